@@ -1,0 +1,88 @@
+import {isKnownUnit} from '@dosewren/domain';
+import type {TFunction} from 'i18next';
+import type {LocaleSettings} from '../../shared/ports/device';
+import common from './en/common.json';
+import {remember} from './remember';
+
+export type TextFormatters = {
+  /** Never grouped, so it can be typed back into a field. */
+  quantity(quantity: number): string;
+  /** Takes 0 to 100. */
+  percent(percent: number): string;
+  /** tablets */
+  unit(unit: string, quantity: number): string;
+  /** 2 tablets */
+  amount(quantity: number, unit: string): string;
+  /** Metformin 500 mg */
+  medicine(label: {name: string; strength: string | null}): string;
+  /** A, B and C */
+  list(items: readonly string[]): string;
+  /** Words a schema's `FieldProblem`. With `bounds` it names the limit passed. */
+  problem(
+    problem: string | undefined,
+    bounds?: {min?: number; max: number},
+  ): string | undefined;
+  /** Words an `ErrorCode`, or anything thrown by its `code`. */
+  error(error: unknown): string;
+};
+
+const keyOf = <Texts extends {unknown: string}>(
+  texts: Texts,
+  key: unknown,
+): keyof Texts =>
+  typeof key === 'string' && Object.hasOwn(texts, key)
+    ? (key as keyof Texts)
+    : 'unknown';
+
+export const createTextFormatters = (
+  {languageTag}: LocaleSettings,
+  t: TFunction,
+): TextFormatters => {
+  const numbers = new Intl.NumberFormat(languageTag, {
+    useGrouping: false,
+    maximumFractionDigits: 2,
+    numberingSystem: 'latn',
+  });
+  const unitNames = remember((unit: string) =>
+    remember((count: number) =>
+      isKnownUnit(unit) ? t(`common.units.${unit}`, {count}) : unit,
+    ),
+  );
+
+  const format: TextFormatters = {
+    quantity: remember(quantity => numbers.format(quantity)),
+    percent: percent => `${format.quantity(percent)}%`,
+    unit: (unit, quantity) => unitNames(unit)(quantity),
+    amount: (quantity, unit) =>
+      `${format.quantity(quantity)} ${format.unit(unit, quantity)}`,
+    medicine: ({name, strength}) => (strength ? `${name} ${strength}` : name),
+    list: items =>
+      items.length < 2
+        ? items.join('')
+        : t('common.list', {
+            others: items.slice(0, -1).join(', '),
+            last: items.slice(-1).join(''),
+          }),
+    problem: (problem, bounds) => {
+      if (problem === undefined) {
+        return undefined;
+      }
+      if (bounds && problem === 'outOfRange') {
+        return t('common.bounds.range', {
+          min: format.quantity(bounds.min ?? 0),
+          max: format.quantity(bounds.max),
+        });
+      }
+      if (bounds && problem === 'tooLong') {
+        return t('common.bounds.length', {max: bounds.max});
+      }
+      return t(`common.problems.${keyOf(common.problems, problem)}`);
+    },
+    error: error => {
+      const code =
+        error instanceof Object && 'code' in error ? error.code : error;
+      return t(`common.errors.${keyOf(common.errors, code)}`);
+    },
+  };
+  return format;
+};

@@ -105,12 +105,13 @@ export const medicineSchema = z.object({
   recentRefills: z.array(z.object({clientId: idSchema, quantity: z.number()})),
   /** Picks the badge's hue and shape. Unique among a patient's medicines. */
   badge: z.int(),
-  /** The identity of each clock time, which survives moving that time. */
-  slots: z.record(z.string(), z.int()),
+  /** For each weekday, its clock times. A time's index is its identity. */
+  slots: z.array(z.array(z.string().nullable())),
   /** Days between a dose's local date and the date in its identity. */
   dayShift: z.int(),
   /** The day it was added or restored. No dose precedes it. */
   activeFrom: localDateSchema,
+  /** When its details were last saved. */
   updatedAt: instantSchema,
 });
 export type Medicine = z.infer<typeof medicineSchema>;

@@ -12,11 +12,15 @@ export const utcMidnightOf = (date: LocalDate): number => Date.parse(date);
 export const utcDateOf = (time: number): LocalDate =>
   new Date(time).toISOString().slice(0, 10);
 
+/** Days since the epoch. */
+export const dayNumberOf = (date: LocalDate): number =>
+  utcMidnightOf(date) / DAY;
+
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   days === 0 ? date : utcDateOf(utcMidnightOf(date) + days * DAY);
 
 export const daysBetween = (from: LocalDate, to: LocalDate): number =>
-  (utcMidnightOf(to) - utcMidnightOf(from)) / DAY;
+  dayNumberOf(to) - dayNumberOf(from);
 
 /** Both ends are included. */
 export const datesBetween = (from: LocalDate, to: LocalDate): LocalDate[] =>

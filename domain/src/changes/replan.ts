@@ -1,0 +1,108 @@
+import {plannedDoses} from '../doses/generate';
+import {stateAt} from '../doses/state';
+import type {Dose} from '../model/dose';
+import type {Medicine} from '../model/medicine';
+import type {Instant} from '../model/primitives';
+import type {Patient} from '../model/user';
+import {MINUTE, addDays, startOfMinute} from '../time/dates';
+import {localDateOf} from '../time/zones';
+
+export type DoseChanges = {
+  addedDoses: Dose[];
+  changedDoses: Dose[];
+  removedDoseIds: string[];
+};
+
+export type Replan = {
+  /** Both as they are after the change. */
+  medicine: Medicine;
+  patient: Patient;
+  stored: readonly Dose[];
+  now: Instant;
+  /** Whether to make a dose of today whose time has already passed. */
+  fillsPast: (dose: Dose) => boolean;
+};
+
+// A zone change can move a future dose back by two dates.
+const DAYS_BACK = 2;
+
+const movingFields = [
+  'name',
+  'strength',
+  'unit',
+  'amount',
+  'localDate',
+  'timeZone',
+  'scheduledAt',
+  'graceEndsAt',
+] as const;
+
+const withGraceFrom = (dose: Dose, start: Instant, patient: Patient): Dose => {
+  const graceEndsAt = start + patient.graceMinutes * MINUTE;
+  return {...dose, graceEndsAt, missedAt: graceEndsAt};
+};
+
+/** Makes one medicine's stored doses follow its plan. Only future pending ones move. */
+export const replan = ({
+  medicine,
+  patient,
+  stored,
+  now,
+  fillsPast,
+}: Replan): DoseChanges => {
+  const today = localDateOf(now, patient.timeZone);
+  const own = stored.filter(dose => dose.medicineId === medicine.id);
+  const unplanned = new Map(own.map(dose => [dose.id, dose]));
+  const canMove = (dose: Dose): boolean =>
+    dose.state === 'pending' && dose.scheduledAt > now;
+  const quiet = (dose: Dose): Dose =>
+    withGraceFrom({...dose, kind: 'quiet'}, now, patient);
+
+  const addedDoses: Dose[] = [];
+  const changedDoses: Dose[] = [];
+  const overtaken: Dose[] = [];
+  for (const planned of plannedDoses(
+    medicine,
+    patient,
+    addDays(today, -DAYS_BACK),
+    patient.generatedThrough,
+  )) {
+    const old = unplanned.get(planned.id);
+    unplanned.delete(planned.id);
+    const isFuture = planned.scheduledAt > now;
+    if (!old) {
+      if (isFuture || (planned.localDate === today && fillsPast(planned))) {
+        addedDoses.push(planned.graceEndsAt > now ? planned : quiet(planned));
+      }
+    } else if (
+      canMove(old) &&
+      movingFields.some(field => old[field] !== planned[field])
+    ) {
+      const moved = {...planned, actions: old.actions};
+      (isFuture ? changedDoses : overtaken).push(moved);
+    }
+  }
+
+  // Of the doses moved into the past, only the last is due now, and none is
+  // while another is due: two at once would invite a double dose.
+  const isAnotherDue = [...own, ...addedDoses].some(
+    dose =>
+      dose.kind === 'scheduled' &&
+      dose.scheduledAt <= now &&
+      stateAt(dose, now) === 'pending',
+  );
+  const dueNow = isAnotherDue ? undefined : overtaken.pop();
+  changedDoses.push(...overtaken.map(quiet));
+  if (dueNow) {
+    const scheduledAt = startOfMinute(now);
+    changedDoses.push(
+      withGraceFrom({...dueNow, scheduledAt}, scheduledAt, patient),
+    );
+  }
+
+  return {
+    addedDoses,
+    changedDoses,
+    removedDoseIds: [...unplanned.values()].filter(canMove).map(({id}) => id),
+  };
+};

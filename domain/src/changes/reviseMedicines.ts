@@ -1,0 +1,64 @@
+import {plannedDoseById} from '../doses/generate';
+import {stateAt} from '../doses/state';
+import type {Dose} from '../model/dose';
+import type {Medicine, StockChange} from '../model/medicine';
+import type {Instant} from '../model/primitives';
+import {
+  afterCatchingUp,
+  joinDoseChanges,
+  type Regimen,
+  type RegimenChange,
+} from './change';
+import {replan, type DoseChanges} from './replan';
+
+export type Revision = {medicine: Medicine; stockChange?: StockChange | null};
+
+const followMedicine = (
+  {patient, medicines, doses}: Regimen,
+  medicine: Medicine,
+  now: Instant,
+): DoseChanges => {
+  const before = medicines.find(each => each.id === medicine.id);
+  const isPlannedBy = (plan: Medicine | undefined, dose: Dose): boolean =>
+    plan !== undefined && plannedDoseById(dose.id, plan, patient) !== undefined;
+  // The hours of today that were paused had no doses.
+  const isResumed = Boolean(before?.pause) && medicine.pause === null;
+
+  const changes = replan({
+    medicine,
+    patient,
+    stored: doses,
+    now,
+    fillsPast: dose =>
+      !isPlannedBy(before, dose) && (!isResumed || dose.graceEndsAt > now),
+  });
+
+  // A due dose stays in the history, but an alert for one that is no longer
+  // wanted would be false.
+  const silenced = doses
+    .filter(
+      dose =>
+        dose.medicineId === medicine.id &&
+        dose.kind === 'scheduled' &&
+        dose.scheduledAt <= now &&
+        stateAt(dose, now) === 'pending' &&
+        !isPlannedBy(medicine, dose),
+    )
+    .map((dose): Dose => ({...dose, kind: 'quiet'}));
+  return {...changes, changedDoses: [...changes.changedDoses, ...silenced]};
+};
+
+/** Saves new versions of medicines, with all that follows for their doses. */
+export const reviseMedicines = (
+  regimen: Regimen,
+  revisions: Revision[],
+  now: Instant,
+): RegimenChange =>
+  afterCatchingUp(regimen, now, current => ({
+    ...joinDoseChanges(
+      revisions.map(({medicine}) => followMedicine(current, medicine, now)),
+    ),
+    patient: current.patient,
+    medicines: revisions.map(({medicine}) => medicine),
+    stockChanges: revisions.flatMap(({stockChange}) => stockChange ?? []),
+  }));

@@ -1,0 +1,84 @@
+import {standingTakens} from '../doses/actionLog';
+import type {Dose} from '../model/dose';
+import type {Medicine, Refill, StockChange} from '../model/medicine';
+import type {Instant} from '../model/primitives';
+import {sumQuantities} from '../quantity/arithmetic';
+
+const RECENT_REFILLS = 5;
+
+export type StockOutcome = {
+  medicine: Medicine;
+  stockChange: StockChange | null;
+};
+
+/** The only way that stock moves, so it always equals the sum of its changes. */
+const changeStock = (
+  medicine: Medicine,
+  delta: number,
+  reason: StockChange['reason'],
+  at: Instant,
+): StockOutcome =>
+  delta === 0
+    ? {medicine, stockChange: null}
+    : {
+        medicine: {
+          ...medicine,
+          stockQty: sumQuantities([medicine.stockQty, delta]),
+        },
+        stockChange: {medicineId: medicine.id, delta, reason, at},
+      };
+
+export const recountStock = (
+  medicine: Medicine,
+  count: number,
+  now: Instant,
+): StockOutcome =>
+  changeStock(
+    {...medicine, countedAt: now},
+    sumQuantities([count, -medicine.stockQty]),
+    'correction',
+    now,
+  );
+
+/** A refill that the medicine already has does nothing. */
+export const applyRefill = (
+  medicine: Medicine,
+  {clientId, quantity, at}: Refill,
+): StockOutcome => {
+  if (medicine.recentRefills.some(refill => refill.clientId === clientId)) {
+    return {medicine, stockChange: null};
+  }
+  const recentRefills = [{clientId, quantity}, ...medicine.recentRefills].slice(
+    0,
+    RECENT_REFILLS,
+  );
+  const delta = at < medicine.countedAt ? 0 : quantity;
+  return changeStock({...medicine, recentRefills}, delta, 'refill', at);
+};
+
+/** The last count already reflects whatever was taken before it. */
+const takenSinceCount = (dose: Dose | null, {countedAt}: Medicine): number => {
+  const taken = dose && standingTakens(dose)[0];
+  return taken && taken.takenAt >= countedAt ? (dose.takenAmount ?? 0) : 0;
+};
+
+/** Moves stock from what `before` took to what `after` takes, never below zero. */
+export const settleDoseStock = (
+  medicine: Medicine,
+  before: Dose,
+  after: Dose | null,
+  at: Instant,
+): StockOutcome & {deducted: number} => {
+  const had = takenSinceCount(before, medicine);
+  const wants = takenSinceCount(after, medicine);
+  const held = had === 0 ? 0 : before.deducted;
+  const deducted =
+    wants > had
+      ? Math.min(
+          sumQuantities([held, wants, -had]),
+          sumQuantities([held, medicine.stockQty]),
+        )
+      : Math.min(held, wants);
+  const delta = sumQuantities([held, -deducted]);
+  return {...changeStock(medicine, delta, 'dose', at), deducted};
+};

@@ -2,6 +2,7 @@ const esmPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  '@dr\\.pogodin',
   '@gorhom',
   '@notifee',
   '@reduxjs',
@@ -16,15 +17,34 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${esmPackages.join('|')})/)`,
 ];
 
+const folders = '<rootDir>/{domain,server,src,dev,test}';
+
+const phoneProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setUpViews.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  testMatch: [`${folders}/**/*.{test.tsx,phone.test.ts}`],
+  transformIgnorePatterns,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{domain,server,src,dev,test}/**/*.test.ts'],
+      testMatch: [`${folders}/**/*.test.ts`],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.ts$'],
       transformIgnorePatterns,
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

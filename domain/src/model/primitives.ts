@@ -42,9 +42,7 @@ export const problem = (error: FieldProblem): {error: FieldProblem} => ({
 
 const LAST_INSTANT = Date.UTC(2200, 0, 1);
 // PostgreSQL refuses NUL and half a surrogate pair; the rest cannot be shown.
-// eslint-disable-next-line no-control-regex
-const UNPRINTABLE =
-  /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
+const UNPRINTABLE = /[^\t\n\r -~\u0080-\ud7ff\ue000-\u{10ffff}]/u;
 
 export const idSchema = z.string().regex(/^[\w-]{1,40}$/);
 export const instantSchema = z.int().min(0).max(LAST_INSTANT);

@@ -1,0 +1,82 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {sizes} from '../theme/theme';
+import {themedStyles} from '../theme/useTheme';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+const looks = {
+  onCard: {selected: ['filled', 'card'], idle: ['field', 'ink']},
+  onGradient: {selected: ['card', 'ink'], idle: ['panel', 'onGradient']},
+} as const;
+
+type ChoiceChipProps = {
+  label: string;
+  /** The visible text, where it is shorter than the label. */
+  title?: string;
+  selected?: boolean;
+  onPress: () => void;
+  /** One of several, any of several, or a shortcut that is never selected. */
+  role?: 'radio' | 'checkbox' | 'button';
+  variant?: keyof typeof looks;
+  disabled?: boolean;
+};
+
+export const ChoiceChip = ({
+  label,
+  title = label,
+  selected = false,
+  onPress,
+  role = 'radio',
+  variant = 'onCard',
+  disabled,
+}: ChoiceChipProps): ReactElement => {
+  const styles = useStyles();
+  const [ground, color] = looks[variant][selected ? 'selected' : 'idle'];
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.chip, styles[ground]]}
+    >
+      <AppText variant="bodyStrong" color={color} centered>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
+
+type ChoiceGroupProps = {
+  label: string;
+  role?: 'radiogroup' | 'group';
+  children: ReactNode;
+};
+
+/** Chips that wrap onto further lines. */
+export const ChoiceGroup = ({
+  label,
+  role = 'radiogroup',
+  children,
+}: ChoiceGroupProps): ReactElement => (
+  <View role={role} aria-label={label} style={useStyles().group}>
+    {children}
+  </View>
+);
+
+const useStyles = themedStyles(({colors, tones}) => ({
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  chip: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: sizes.radius,
+  },
+  field: {backgroundColor: colors.field},
+  filled: {backgroundColor: tones.accent.text},
+  card: {backgroundColor: colors.card},
+  panel: {backgroundColor: colors.panel},
+}));

@@ -1,0 +1,77 @@
+import {shownDoseSchema, type Instant, type ShownDose} from '@dosewren/domain';
+import {z} from 'zod';
+import type {NotificationContent} from '../../shared/ports/notifier';
+
+type Data = NotificationContent['data'];
+
+/** What a reminder carries, so that it can be answered whatever changed since. */
+export type ReminderData = {accountId: string; at: Instant; doses: ShownDose[]};
+
+export type NotificationTarget =
+  | {kind: 'reminder'; doseIds: string[]}
+  | {kind: 'alert'; patientId: string | null}
+  | {kind: 'home'};
+
+/** Pending notifications outlast an update, so old versions must stay readable. */
+const VERSION = '1';
+const shownDoseFields = Object.keys(shownDoseSchema.shape);
+
+const reminderDataSchema = z.object({
+  version: z.literal(VERSION),
+  accountId: z.string(),
+  at: z.coerce.number(),
+  doses: z.array(shownDoseSchema),
+});
+
+export const encodeDoses = (doses: readonly ShownDose[]): string =>
+  JSON.stringify(doses, shownDoseFields);
+
+export const reminderData = (fields: {
+  accountId: string;
+  at: Instant;
+  encodedDoses: string;
+  /** The phone reports only the data of a shown notification, not its text. */
+  body: string;
+  /** Tells a notification from an earlier one with the same id. */
+  plannedAt: Instant;
+}): Data => ({
+  version: VERSION,
+  accountId: fields.accountId,
+  at: String(fields.at),
+  doses: fields.encodedDoses,
+  body: fields.body,
+  plannedAt: String(fields.plannedAt),
+});
+
+export const noticeData = (fields: {
+  accountId: string;
+  opens: Exclude<NotificationTarget, {kind: 'reminder'}>;
+  namesMedicines: boolean;
+}): Data => ({
+  version: VERSION,
+  accountId: fields.accountId,
+  opens: fields.opens.kind,
+  patientId: (fields.opens.kind === 'alert' && fields.opens.patientId) || '',
+  namesMedicines: String(fields.namesMedicines),
+});
+
+export const isNoticeWithNames = (data: Data): boolean =>
+  data.namesMedicines === 'true';
+
+/** Undefined for a notification that is not about doses. */
+export const readReminder = (data: Data): ReminderData | undefined =>
+  data.doses
+    ? reminderDataSchema.safeParse({...data, doses: JSON.parse(data.doses)})
+        .data
+    : undefined;
+
+export const targetOf = (data: Data): NotificationTarget | undefined => {
+  const reminder = readReminder(data);
+  if (reminder) {
+    return {kind: 'reminder', doseIds: reminder.doses.map(({id}) => id)};
+  }
+  if (data.opens === 'alert') {
+    return {kind: 'alert', patientId: data.patientId || null};
+  }
+  return data.opens === 'home' ? {kind: 'home'} : undefined;
+};

@@ -1,0 +1,104 @@
+import {
+  DAYS_AHEAD,
+  addDays,
+  datesBetween,
+  instantOf,
+  isCurrent,
+  lowMedicines,
+  type Instant,
+  type LocalDate,
+  type Medicine,
+} from '@dosewren/domain';
+import {remember} from '../../localisation/remember';
+import {noticeData} from '../notificationData';
+import {soonestFirst, type Planned, type Situation} from './situation';
+
+/** What the server would push, for a phone that it cannot reach. */
+export type MorningNotice = {
+  id: string;
+  kind: 'refill' | 'pauseEnded';
+  at: Instant;
+  medicines: Medicine[];
+};
+
+const NOTICE_TIME = '09:00';
+
+export const morningNotices = ({view, hasPush}: Situation): MorningNotice[] => {
+  if (hasPush) {
+    return [];
+  }
+  const {patient, medicines, doses, today} = view;
+  const noticeOn = (
+    date: LocalDate,
+    kind: MorningNotice['kind'],
+    about: Medicine[],
+  ): MorningNotice[] => {
+    const current = about.filter(medicine => isCurrent(medicine, date));
+    if (current.length === 0) {
+      return [];
+    }
+    const at = instantOf(date, NOTICE_TIME, patient.timeZone);
+    return [{id: `${kind}:${date}`, kind, at, medicines: current}];
+  };
+
+  // Stock changes only by a tap or a sync, and each of those plans anew.
+  const todaysDoses = doses.filter(({localDate}) => localDate === today);
+  const low = lowMedicines(medicines, todaysDoses, today).map(
+    ({medicine}) => medicine,
+  );
+  const refills = datesBetween(today, addDays(today, DAYS_AHEAD)).flatMap(
+    date => noticeOn(date, 'refill', low),
+  );
+
+  const resumeDates = new Set(medicines.map(({pause}) => pause?.resumesOn));
+  const pauseEnds = [...resumeDates].flatMap(date =>
+    date && date >= today
+      ? noticeOn(
+          date,
+          'pauseEnded',
+          medicines.filter(({pause}) => pause?.resumesOn === date),
+        )
+      : [],
+  );
+  return [...pauseEnds, ...refills].sort(soonestFirst);
+};
+
+export const createNoticeWording = ({
+  view: {patient},
+  localisation: {t, format},
+}: Situation): ((notice: MorningNotice) => Planned) => {
+  const titleOf = remember((kind: MorningNotice['kind']) =>
+    remember((count: number) => t(`reminders.${kind}.title`, {count})),
+  );
+  const stockLineOf = remember((medicine: Medicine) =>
+    t(
+      medicine.stockQty > 0 ? 'reminders.refill.left' : 'reminders.refill.out',
+      {
+        medicine: format.medicine(medicine),
+        stock: format.amount(medicine.stockQty, medicine.unit),
+      },
+    ),
+  );
+  const namesMedicines = !patient.hideMedicineNames;
+
+  return ({id, kind, at, medicines}) => ({
+    doseIds: [],
+    isFirstCall: false,
+    notification: {
+      id,
+      at,
+      category: 'notice',
+      title: titleOf(kind)(medicines.length),
+      body: namesMedicines
+        ? medicines
+            .map(kind === 'refill' ? stockLineOf : format.medicine)
+            .join('\n')
+        : t('reminders.namesHidden'),
+      data: noticeData({
+        accountId: patient.id,
+        opens: {kind: 'home'},
+        namesMedicines,
+      }),
+    },
+  });
+};

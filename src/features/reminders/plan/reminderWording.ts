@@ -1,0 +1,91 @@
+import {
+  localDateOf,
+  type Dose,
+  type Instant,
+  type TakenDose,
+} from '@dosewren/domain';
+import {remember} from '../../localisation/remember';
+import {encodeDoses, reminderData} from '../notificationData';
+import type {Ring} from './rings';
+import type {Planned, Situation} from './situation';
+import {createTooSoonCheck} from './tooSoon';
+
+export type ReminderWording = (ring: Ring) => Planned;
+
+/** Days repeat themselves, so each distinct phrase is made only once. */
+export const createReminderWording = (
+  situation: Situation,
+): ReminderWording => {
+  const {view, now, localisation} = situation;
+  const {t, format} = localisation;
+  const {id: accountId, timeZone, hideMedicineNames} = view.patient;
+  const tooSoon = createTooSoonCheck(situation);
+
+  const titleOf = remember((key: 'due' | 'stillDue') =>
+    remember((count: number) =>
+      remember((time: string) => t(`reminders.title.${key}`, {count, time})),
+    ),
+  );
+
+  const listOf = (doses: Dose[]): string => {
+    const lines = doses.map(
+      dose =>
+        `${format.medicine(dose)}, ${format.amount(dose.amount, dose.unit)}`,
+    );
+    const instructions =
+      doses.length === 1 &&
+      view.medicines.find(({id}) => id === doses[0]?.medicineId)?.instructions;
+    return (instructions ? [...lines, instructions] : lines).join('\n');
+  };
+  const hiddenList = hideMedicineNames ? t('reminders.namesHidden') : null;
+
+  const describe = remember((doses: Dose[]) => ({
+    time: format.timeAt(doses[0]?.scheduledAt ?? now, timeZone),
+    list: hiddenList ?? listOf(doses),
+    doseIds: doses.map(({id}) => id),
+    encodedDoses: encodeDoses(doses),
+  }));
+
+  const warningOf = (other: TakenDose, at: Instant): string => {
+    const date = localDateOf(other.takenAt, timeZone);
+    const day = date === localDateOf(at, timeZone) ? 'sameDay' : 'otherDay';
+    const taken = t(`reminders.tooSoon.${day}`, {
+      medicine: hideMedicineNames
+        ? t('reminders.tooSoon.unnamedMedicine')
+        : format.medicine(other),
+      date: format.date(date, 'weekdayShort'),
+      time: format.timeAt(other.takenAt, timeZone),
+    });
+    const recorder =
+      other.recordedBy?.id === accountId
+        ? t('reminders.tooSoon.byYou')
+        : t('reminders.tooSoon.by', {
+            name:
+              other.recordedBy?.name ?? t('reminders.tooSoon.formerCaretaker'),
+          });
+    return `${taken} ${recorder}`;
+  };
+
+  return ({id, kind, at, doses}) => {
+    const {time, list, doseIds, encodedDoses} = describe(doses);
+    // Warnings lead, since a collapsed notification shows only its first line.
+    const warnings = doses.reduce((text, dose) => {
+      const other = tooSoon(dose, at);
+      return other ? `${text}${warningOf(other, at)}\n` : text;
+    }, '');
+    const body = warnings + list;
+    const isFirstCall = kind === 'due';
+    return {
+      doseIds,
+      isFirstCall,
+      notification: {
+        id,
+        at,
+        category: 'reminder',
+        title: titleOf(isFirstCall ? 'due' : 'stillDue')(doses.length)(time),
+        body,
+        data: reminderData({accountId, at, encodedDoses, body, plannedAt: now}),
+      },
+    };
+  };
+};

@@ -1,0 +1,76 @@
+import {MINUTE, stateAt, type Dose} from '@dosewren/domain';
+import {bookingOf} from '../memory';
+import {snoozedUntil, type Ring} from './rings';
+import {SCHEDULING_MARGIN, type Situation} from './situation';
+
+/** How late the phone may be with a notification before the app rings it. */
+export const PATIENCE = MINUTE;
+
+type Triage = {
+  ahead: Ring[];
+  imminentIds: string[];
+  /** Each holds only its doses that have not rung. */
+  overdue: Ring[];
+};
+
+/** Rewriting what the phone is about to deliver could lose it or double it. */
+export const isImminent = (
+  {id, at}: Pick<Ring, 'id' | 'at'>,
+  {now, phone}: Situation,
+): boolean =>
+  at <= now + SCHEDULING_MARGIN &&
+  now < at + PATIENCE &&
+  phone.pendingIds.has(id);
+
+const isShown = (ring: Ring, {phone}: Situation): boolean =>
+  phone.shown.some(({id}) => id === ring.id);
+
+const isOwed = (dose: Dose, ring: Ring, situation: Situation): boolean => {
+  const {memory, phone, now} = situation;
+  // Android goes on listing a trigger whose alarm was lost or put off.
+  const isStuck = phone.pendingIds.has(ring.id) && !isShown(ring, situation);
+  const hasRung = !isStuck && bookingOf(memory, ring.id, dose.id) !== undefined;
+  const isPending = stateAt(dose, now) === 'pending';
+  switch (ring.kind) {
+    case 'due':
+      return !hasRung && isPending && snoozedUntil(memory, dose) === undefined;
+    case 'snooze':
+      return !hasRung;
+    case 'repeat':
+      return isStuck && isPending;
+  }
+};
+
+/** Sorts rings into those to schedule, to leave alone and to sound at once. */
+export const triage = (rings: Ring[], situation: Situation): Triage => {
+  const {now, memory} = situation;
+  const result: Triage = {ahead: [], imminentIds: [], overdue: []};
+  const ringing = new Set<Dose>();
+
+  for (const ring of rings) {
+    if (
+      isImminent(ring, situation) &&
+      memory.bookings.some(
+        ({id, doseIds}) =>
+          id === ring.id &&
+          doseIds.join() === ring.doses.map(dose => dose.id).join(),
+      )
+    ) {
+      result.imminentIds.push(ring.id);
+    } else if (
+      ring.at > now + SCHEDULING_MARGIN ||
+      (ring.at > now && !isShown(ring, situation))
+    ) {
+      result.ahead.push(ring);
+    } else {
+      const doses = ring.doses.filter(
+        dose => !ringing.has(dose) && isOwed(dose, ring, situation),
+      );
+      doses.forEach(dose => ringing.add(dose));
+      if (doses.length > 0) {
+        result.overdue.push({...ring, at: now, doses});
+      }
+    }
+  }
+  return result;
+};

@@ -1,0 +1,3 @@
+import signIn from './signIn.json';
+
+export const en = {signIn};

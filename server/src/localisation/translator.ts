@@ -1,0 +1,30 @@
+import type {Language} from '@dosewren/domain';
+import {createInstance} from 'i18next';
+import {en} from './en';
+import {es} from './es';
+
+// i18next's own key types are global, and the app's texts have taken them.
+type KeyOf<Texts> = {
+  [Key in keyof Texts & string]: Texts[Key] extends string
+    ? Key extends `${infer Counted}_${'one' | 'many' | 'other'}`
+      ? Counted
+      : Key
+    : `${Key}.${KeyOf<Texts[Key]>}`;
+}[keyof Texts & string];
+
+export type Translate = (
+  key: KeyOf<typeof en>,
+  values?: Record<string, unknown>,
+) => string;
+
+const i18n = createInstance();
+void i18n.init({
+  resources: {en: {translation: en}, es: {translation: es}},
+  fallbackLng: 'en',
+  initAsync: false,
+  // Nothing that the server words is HTML.
+  interpolation: {escapeValue: false},
+});
+
+export const translatorFor = (language: Language): Translate =>
+  i18n.getFixedT(language) as Translate;

@@ -1,0 +1,58 @@
+import {Refusal, type Access} from '@dosewren/domain';
+import type {StoredPatient} from '../store/patientStore';
+import type {Caller} from '../store/sessionStore';
+import type {Tables} from '../store/store';
+import type {CallerContext} from './context';
+
+const RANK: Record<Access, number> = {read: 0, record: 1, owner: 2};
+
+/**
+ * The one place that decides who may read, record or edit for whom. A stranger
+ * cannot tell a patient who exists from one who does not.
+ */
+export const authorise = <Patient extends {id: string}>(
+  {
+    accountId,
+    patient,
+    canRecord,
+  }: Pick<Caller, 'accountId' | 'canRecord'> & {patient: Patient | null},
+  patientId: string,
+  need: Access,
+): {access: Access; patient: Patient} => {
+  const isOwner = accountId === patientId;
+  if (isOwner && !patient) {
+    throw new Refusal('profile_missing', 'Save a profile first.');
+  }
+  if (patient?.id !== patientId || (!isOwner && canRecord === null)) {
+    throw new Refusal('no_access', 'You are not linked to this patient.');
+  }
+  const access = isOwner ? 'owner' : canRecord ? 'record' : 'read';
+  if (RANK[access] < RANK[need]) {
+    throw new Refusal('read_only', 'The patient has not allowed you this.');
+  }
+  return {access, patient};
+};
+
+/**
+ * Runs a write in one transaction under the patient's lock. Links change under
+ * that lock too, so no write lands after its right has been taken away.
+ */
+export const withLockedPatient = async <Result>(
+  {store, caller}: CallerContext,
+  patientId: string,
+  need: Access,
+  work: (tx: Tables, patient: StoredPatient) => Promise<Result>,
+): Promise<Result> => {
+  // Whoever has no right to write has none to make the patient wait.
+  authorise(caller, patientId, need);
+  const {accountId} = caller;
+  return store.transaction(async tx => {
+    const [patient = null] = await tx.patients.lock([patientId]);
+    const link =
+      accountId === patientId
+        ? undefined
+        : await tx.careLinks.findActive(patientId, accountId);
+    const standing = {accountId, patient, canRecord: link?.canRecord ?? null};
+    return work(tx, authorise(standing, patientId, need).patient);
+  });
+};

@@ -1,0 +1,98 @@
+import {
+  addDays,
+  localDateOf,
+  type Dose,
+  type Instant,
+  type Patient,
+  type Snapshot,
+} from '@dosewren/domain';
+import type {StoredPatient} from '../store/patientStore';
+import type {Tables} from '../store/store';
+import {authorise, withLockedPatient} from './access';
+import type {CallerContext} from './context';
+import {noteOwnRead} from './revisions';
+
+type Located = Pick<Patient, 'id' | 'timeZone'>;
+type Contents = Pick<Snapshot, 'medicines' | 'doses'>;
+
+export const profileOf = (patient: StoredPatient): Patient => ({
+  id: patient.id,
+  displayName: patient.displayName,
+  timeZone: patient.timeZone,
+  graceMinutes: patient.graceMinutes,
+  notificationsEnabled: patient.notificationsEnabled,
+  repeatReminders: patient.repeatReminders,
+  hideMedicineNames: patient.hideMedicineNames,
+  language: patient.language,
+  uses24HourClock: patient.uses24HourClock,
+  createdAt: patient.createdAt,
+  generatedThrough: patient.generatedThrough,
+});
+
+export const readCurrentDoses = (
+  tables: Tables,
+  {id, timeZone}: Located,
+  now: Instant,
+): Promise<Dose[]> =>
+  tables.doses.listCurrent(id, addDays(localDateOf(now, timeZone), -1));
+
+const readContents = async (
+  tables: Tables,
+  patient: Located,
+  now: Instant,
+): Promise<Contents> => {
+  const [medicines, doses] = await Promise.all([
+    tables.medicines.listKept(patient.id),
+    readCurrentDoses(tables, patient, now),
+  ]);
+  return {medicines, doses};
+};
+
+const snapshotOf = (
+  {caller}: CallerContext,
+  patient: StoredPatient,
+  contents: Contents,
+): Snapshot => ({
+  revision: patient.revision,
+  access: authorise(caller, patient.id, 'read').access,
+  patient: profileOf(patient),
+  ...contents,
+});
+
+export const readLockedSnapshot = async (
+  context: CallerContext,
+  tx: Tables,
+  patient: StoredPatient,
+): Promise<Snapshot> =>
+  snapshotOf(context, patient, await readContents(tx, patient, context.now));
+
+/** Needs the lock only if a write came between its reads, which the revision shows. */
+const readSnapshot = async (
+  context: CallerContext,
+  before: Located & {revision: number},
+): Promise<Snapshot> => {
+  const {store, now} = context;
+  const contents = await readContents(store, before, now);
+  const after = await store.patients.find(before.id);
+  return after?.revision === before.revision
+    ? snapshotOf(context, after, contents)
+    : withLockedPatient(context, before.id, 'read', (tx, patient) =>
+        readLockedSnapshot(context, tx, patient),
+      );
+};
+
+export const readHome = async (
+  context: CallerContext,
+  patientId: string,
+  knownRevision: number | undefined,
+): Promise<Snapshot | undefined> => {
+  const {access, patient} = authorise(context.caller, patientId, 'read');
+  const snapshot =
+    patient.revision === knownRevision
+      ? undefined
+      : await readSnapshot(context, patient);
+  if (access === 'owner') {
+    await noteOwnRead(context, patient, (snapshot ?? patient).revision);
+  }
+  return snapshot;
+};

@@ -1,0 +1,11 @@
+import type {Instant} from '@dosewren/domain';
+
+export type StoredAccount = {id: string; email: string; createdAt: Instant};
+
+export type AccountStore = {
+  find(id: string): Promise<StoredAccount | undefined>;
+  /** Gives the account that has this address, which may be an older one. */
+  findOrAdd(account: StoredAccount): Promise<StoredAccount>;
+  /** Removes every row that belongs to the account too. */
+  remove(id: string): Promise<void>;
+};

@@ -1,0 +1,61 @@
+import {sql} from 'drizzle-orm';
+import type {PatientStore} from '../patientStore';
+import type {Database} from './connection';
+import {patients} from './schema/patients';
+import {fieldsOf, orReplace, param, prepare, prepareInsert} from './statements';
+
+type Row = typeof patients.$inferSelect;
+
+const find = prepare<Row>(
+  'find_patient',
+  sql`select ${fieldsOf(patients)} from patients where id = ${param('id')}`,
+);
+
+// "No key" lets other transactions go on adding rows that refer to the patient.
+const lock = prepare<Row>(
+  'lock_patients',
+  sql`select ${fieldsOf(patients)} from patients where id = any(${param('ids')})
+      order by id for no key update`,
+);
+
+const listDueForGeneration = prepare<{id: string}>(
+  'list_patients_due_for_generation',
+  sql`select id from patients where generate_at <= ${param('now')}
+      order by generate_at limit ${param('limit')}`,
+);
+
+const save = prepareInsert(
+  'save',
+  patients,
+  orReplace(patients, [patients.id]),
+);
+
+const raiseRevisions = prepare(
+  'raise_revisions',
+  sql`update patients set revision = revision + 1
+      where id = any(${param('ids')})`,
+);
+
+const noteSynced = prepare(
+  'note_synced',
+  sql`update patients set synced_at = ${param('at')},
+        synced_revision = greatest(synced_revision, ${param('revision')})
+      where id = ${param('id')}`,
+);
+
+export const patientsIn = (db: Database): PatientStore => ({
+  find: async id => (await find(db, {id}))[0],
+  lock: ids => lock(db, {ids}),
+  listDueForGeneration: async (now, limit) =>
+    (await listDueForGeneration(db, {now, limit})).map(({id}) => id),
+  addNew: async patient => {
+    await db.insert(patients).values(patient).onConflictDoNothing();
+  },
+  save: saved => save(db, saved),
+  raiseRevisions: async ids => {
+    await raiseRevisions(db, {ids});
+  },
+  noteSynced: async (id, revision, at) => {
+    await noteSynced(db, {id, revision, at});
+  },
+});

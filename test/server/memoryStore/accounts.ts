@@ -1,0 +1,41 @@
+import type {AccountStore} from '../../../server/src/store/accountStore';
+import type {SupportCallStore} from '../../../server/src/store/supportCallStore';
+import {involves} from './careLinks';
+import {removeWhere, update, where, type Rows} from './rows';
+
+export const accountsIn = (rows: Rows): AccountStore => ({
+  find: async id => rows.accounts.get(id),
+  findOrAdd: async account => {
+    const [stored = account] = where(
+      rows.accounts,
+      ({email}) => email === account.email,
+    );
+    rows.accounts.set(stored.id, stored);
+    return stored;
+  },
+  // What PostgreSQL's foreign keys do.
+  remove: async id => {
+    rows.accounts.delete(id);
+    rows.patients.delete(id);
+    rows.owned.delete(id);
+    removeWhere(rows.sessions, ({accountId}) => accountId === id);
+    removeWhere(rows.careLinks, link => involves(link, id));
+    rows.owned.forEach(({receipts}) =>
+      where(receipts, ({caretakerId}) => caretakerId === id).forEach(
+        ({clientId}) =>
+          update(receipts, clientId, () => ({caretakerId: undefined})),
+      ),
+    );
+  },
+});
+
+export const supportCallsIn = (rows: Rows): SupportCallStore => ({
+  addNew: async (accountId, call) => {
+    const {supportCalls} = rows.of(accountId);
+    supportCalls.set(call.clientId, supportCalls.get(call.clientId) ?? call);
+  },
+  list: async accountId =>
+    [...rows.of(accountId).supportCalls.values()].sort(
+      (a, b) => a.startedAt - b.startedAt,
+    ),
+});

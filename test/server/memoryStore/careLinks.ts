@@ -1,0 +1,28 @@
+import type {
+  CareLinkStore,
+  StoredCareLink,
+} from '../../../server/src/store/careLinkStore';
+import {where, type Rows} from './rows';
+
+export const involves = (link: StoredCareLink, personId: string) =>
+  link.patientId === personId || link.caretakerId === personId;
+
+const activeLinks = (rows: Rows) =>
+  where(rows.careLinks, ({status}) => status === 'active');
+
+export const findActiveLink = (
+  rows: Rows,
+  patientId: string,
+  caretakerId: string,
+) =>
+  activeLinks(rows).find(
+    link => link.patientId === patientId && link.caretakerId === caretakerId,
+  );
+
+export const careLinksIn = (rows: Rows): CareLinkStore => ({
+  findActive: async (patientId, caretakerId) =>
+    findActiveLink(rows, patientId, caretakerId),
+  listActive: async personId =>
+    activeLinks(rows).filter(link => involves(link, personId)),
+  save: async link => void rows.careLinks.set(link.id, link),
+});

@@ -1,0 +1,24 @@
+import type {PatientStore} from '../../../server/src/store/patientStore';
+import {update, where, type Rows} from './rows';
+
+export const patientsIn = ({patients}: Rows): PatientStore => ({
+  find: async id => patients.get(id),
+  lock: async ids => where(patients, ({id}) => ids.includes(id)),
+  listDueForGeneration: async (now, limit) =>
+    where(patients, ({generateAt}) => generateAt <= now)
+      .slice(0, limit)
+      .map(({id}) => id),
+  addNew: async patient =>
+    void patients.set(patient.id, patients.get(patient.id) ?? patient),
+  save: async saved =>
+    saved.forEach(patient => patients.set(patient.id, patient)),
+  raiseRevisions: async ids =>
+    new Set(ids).forEach(id =>
+      update(patients, id, ({revision}) => ({revision: revision + 1})),
+    ),
+  noteSynced: async (id, revision, at) =>
+    update(patients, id, ({syncedRevision}) => ({
+      syncedAt: at,
+      syncedRevision: Math.max(syncedRevision, revision),
+    })),
+});

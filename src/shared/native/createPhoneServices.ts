@@ -1,0 +1,37 @@
+import type {Services} from '../ports/services';
+import {createBackgroundSync} from './backgroundSync';
+import {clipboard} from './clipboard';
+import {clock} from './clock';
+import {controls} from './controls/controls';
+import {dialler} from './dialler';
+import {haptics} from './haptics';
+import {lifecycle} from './lifecycle';
+import {locale} from './locale';
+import {createNetwork} from './network';
+import {createNotifier} from './notifee/notifier';
+import {systemSettings} from './notifee/systemSettings';
+import {createSecretStore} from './secrets';
+import {createSharing} from './sharing';
+import {storage} from './storage';
+
+/** Call once, as the entry point loads. */
+export const createPhoneServices = (apiUrl: string): Services => {
+  const network = createNetwork(apiUrl, lifecycle);
+  return {
+    apiUrl,
+    clock,
+    storage,
+    secrets: createSecretStore(storage),
+    network,
+    lifecycle,
+    notifier: createNotifier(network.refresh),
+    backgroundSync: createBackgroundSync(network.refresh),
+    locale,
+    haptics,
+    clipboard,
+    sharing: createSharing(clock),
+    systemSettings,
+    dialler,
+    controls,
+  };
+};

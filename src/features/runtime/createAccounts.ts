@@ -1,0 +1,111 @@
+import type {QueryClient} from '@tanstack/react-query';
+import type {Services} from '../../shared/ports/services';
+import {AppError} from '../api/appError';
+import type {Api} from '../api/createApi';
+import {createCache, type Cache} from '../cache/createCache';
+import {watchQueryData} from '../cache/createQueryClient';
+import type {Localisation} from '../localisation/createLocalisation';
+import {createOutbox, outboxKey, type Outbox} from '../outbox/createOutbox';
+import {accountClosed} from '../session/sessionSlice';
+import {ownerOfKey} from '../storage/keys';
+import type {Store} from '../store/createStore';
+import {createDeviceReport} from '../sync/createDeviceReport';
+import {createSync, type Sync} from '../sync/createSync';
+import {keepSelectionValid} from '../view/keepSelectionValid';
+
+/** Made anew for each account, so that late work of one never reaches the next. */
+export type OpenAccount = {
+  id: string;
+  cache: Cache;
+  outbox: Outbox;
+  sync: Sync;
+};
+
+/** The data on this phone, of which one account's is open at a time. */
+export type Accounts = {
+  current(): OpenAccount | undefined;
+  /** Throws `unauthenticated` when none is open. */
+  require(): OpenAccount;
+  /** Reads an account's data from disk, unless it is open already. */
+  open(accountId: string): Promise<void>;
+  /** Stops all work for the open account. Its outbox may stay, to wait for it. */
+  close(options: {keepOutbox: boolean}): Promise<void>;
+  /** Removes all but the outboxes of accounts that are not open. */
+  removeLeftovers(): Promise<void>;
+};
+
+type AccountsOptions = {
+  services: Services;
+  api: Api;
+  store: Store;
+  queryClient: QueryClient;
+  localisation: Localisation;
+  clearReminders: () => Promise<void>;
+};
+
+export const createAccounts = (options: AccountsOptions): Accounts => {
+  const {services, store, queryClient, clearReminders} = options;
+  const {storage, push} = services;
+  let current: OpenAccount | undefined;
+
+  const checkSelection = (): void =>
+    current && keepSelectionValid(store, current.cache, current.id);
+  watchQueryData(queryClient, checkSelection);
+
+  return {
+    current: () => current,
+
+    require: () => {
+      if (!current) {
+        throw new AppError('unauthenticated');
+      }
+      return current;
+    },
+
+    open: async accountId => {
+      if (current?.id === accountId) {
+        return;
+      }
+      const cache = createCache(services, queryClient, accountId);
+      const outbox = createOutbox(storage, store, accountId);
+      const device = createDeviceReport({...options, cache, accountId});
+      const sync = createSync({...options, cache, outbox, device, accountId});
+      await Promise.all([outbox.restore(), device.restore()]);
+      await cache.restore();
+      current = {id: accountId, cache, outbox, sync};
+      checkSelection();
+    },
+
+    close: async ({keepOutbox}) => {
+      if (!current) {
+        return;
+      }
+      const {id, cache, outbox, sync} = current;
+      current = undefined;
+      sync.stop();
+      const closing = Promise.all([outbox.close(), cache.close()]);
+      store.dispatch(accountClosed());
+      await closing;
+      if (!keepOutbox) {
+        await storage.remove([outboxKey(id)]);
+      }
+    },
+
+    removeLeftovers: async () => {
+      const leftovers = async (): Promise<string[]> =>
+        (await storage.keys()).filter(key => {
+          const owner = ownerOfKey(key);
+          return owner && owner !== current?.id && key !== outboxKey(owner);
+        });
+      if ((await leftovers()).length === 0) {
+        return;
+      }
+      // The keys go last, so a kill in between leaves a sign of unfinished work.
+      if (!current) {
+        push?.unregister().catch(console.warn);
+        await clearReminders();
+      }
+      await storage.remove(await leftovers());
+    },
+  };
+};

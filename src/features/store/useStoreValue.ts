@@ -1,0 +1,4 @@
+import {useSelector} from 'react-redux';
+import type {StoreState} from './createStore';
+
+export const useStoreValue = useSelector.withTypes<StoreState>();

@@ -1,0 +1,83 @@
+import {
+  addDays,
+  applyDoseAction,
+  applyRefill,
+  byDueTime,
+  earlierDate,
+  lastDateToGenerate,
+  laterDate,
+  plannedDoses,
+  withStateAt,
+  type Dose,
+  type Instant,
+  type Medicine,
+  type Period,
+  type Person,
+  type Snapshot,
+} from '@dosewren/domain';
+import type {OutboxEntry} from '../outbox/outboxEntry';
+
+export const byId = <Item extends {id: string}>(
+  items: readonly Item[],
+): Map<string, Item> => new Map(items.map(item => [item.id, item]));
+
+/** The doses of a period that the server had not yet stored when it last spoke. */
+export const derivedDoses = (
+  {patient, medicines}: Snapshot,
+  period: Period,
+  now: Instant,
+): Dose[] => {
+  const from = laterDate(period.from, addDays(patient.generatedThrough, 1));
+  const to = earlierDate(period.to, lastDateToGenerate(patient.timeZone, now));
+  return from > to
+    ? []
+    : medicines.flatMap(medicine => plannedDoses(medicine, patient, from, to));
+};
+
+/**
+ * Does to known doses what the server will do on hearing of `entries`, and
+ * what its job does as time passes. Of two doses with one id, the later counts.
+ */
+export const applyOutbox = (
+  known: Pick<Snapshot, 'patient' | 'medicines' | 'doses'>,
+  entries: readonly OutboxEntry[],
+  by: Person,
+  now: Instant,
+): {doses: Dose[]; medicines: Medicine[]} => {
+  const doses = byId(known.doses);
+  const medicines = byId(known.medicines);
+
+  for (const entry of entries) {
+    if (entry.kind === 'refill') {
+      const medicine = medicines.get(entry.action.medicineId);
+      if (medicine) {
+        medicines.set(
+          medicine.id,
+          applyRefill(medicine, entry.action).medicine,
+        );
+      }
+      continue;
+    }
+    const {dose, medicine} = applyDoseAction(
+      doses.get(entry.dose.id) ?? entry.dose,
+      {...entry.action, by},
+      medicines.get(entry.dose.medicineId),
+      known.patient,
+    );
+    if (dose) {
+      doses.set(dose.id, dose);
+    } else {
+      doses.delete(entry.dose.id);
+    }
+    if (medicine) {
+      medicines.set(medicine.id, medicine);
+    }
+  }
+
+  return {
+    doses: [...doses.values()]
+      .map(dose => withStateAt(dose, now))
+      .sort(byDueTime),
+    medicines: [...medicines.values()],
+  };
+};

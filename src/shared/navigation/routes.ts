@@ -7,10 +7,13 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-export type SignedOutRoutes = {
+/** All that comes before Home: signing in, and the first-run profile. */
+export type EntryRoutes = {
   Welcome: undefined;
   Email: undefined;
   Code: {email: string};
+  FirstRun: {timeZone: string} | undefined;
+  FirstRunZone: {timeZone: string};
 };
 
 export type TabRoutes = {
@@ -32,8 +35,8 @@ export type AppRoutes = {
   Support: undefined;
 };
 
-export type SignedOutScreenProps<Name extends keyof SignedOutRoutes> =
-  NativeStackScreenProps<SignedOutRoutes, Name>;
+export type EntryScreenProps<Name extends keyof EntryRoutes> =
+  NativeStackScreenProps<EntryRoutes, Name>;
 
 export type AppScreenProps<Name extends keyof AppRoutes> =
   NativeStackScreenProps<AppRoutes, Name>;

@@ -1,0 +1,25 @@
+import {useOpenedNotification} from '../features/reminders/useOpenedNotification';
+import {useRuntime} from '../features/runtime/RuntimeProvider';
+import {useAccountId} from '../features/session/useSession';
+import {useAppNavigation} from '../shared/navigation/routes';
+
+/** Shows what an opened notification is about. Mount it once navigation is ready. */
+export const NotificationRouter = (): null => {
+  const navigation = useAppNavigation();
+  const {selectPatient} = useRuntime();
+  const accountId = useAccountId();
+
+  useOpenedNotification(target => {
+    if (target.kind === 'reminder') {
+      navigation.navigate('Reminder', {doseIds: target.doseIds});
+      return;
+    }
+    if (target.kind === 'alert' && target.patientId === null) {
+      navigation.navigate('Alerts');
+      return;
+    }
+    selectPatient((target.kind === 'alert' && target.patientId) || accountId);
+    navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+  });
+  return null;
+};

@@ -132,13 +132,13 @@ export const applyPlan = async (job: Job): Promise<Coverage> => {
     notices.length > 0 ||
     (await writer.cancel([...wantedIds].filter(isOpenAppNotice)));
 
+  const covered = set.filter(
+    ({isFirstCall, notification}) =>
+      isFirstCall && notification.at < (uncoveredFrom ?? Infinity),
+  );
   return {
     uncoveredFrom,
-    setUntil:
-      set.findLast(
-        ({isFirstCall, notification}) =>
-          isFirstCall && notification.at < (uncoveredFrom ?? Infinity),
-      )?.notification.at ?? null,
+    setUntil: covered.at(-1)?.notification.at ?? null,
     isComplete:
       [dismissed, cancelled, rang, tidied].every(Boolean) &&
       reworded.length === plan.reword.length &&

@@ -1,8 +1,10 @@
 const path = require('node:path');
 
-const phoneEntries = ['index.js', 'dev/phone/index.js'].map(entry =>
-  path.join(__dirname, entry),
-);
+// Only entry points get the plugin, since it inlines every `process.env` value.
+const settingsFor = (entry, options) => ({
+  test: file => file === path.join(__dirname, entry),
+  plugins: [['module:react-native-dotenv', options]],
+});
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -12,12 +14,7 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   overrides: [
-    {
-      // The plugin also inlines every `process.env` value in the files it sees.
-      test: file => phoneEntries.includes(file),
-      plugins: [
-        ['module:react-native-dotenv', {allowlist: ['API_URL', 'PORT']}],
-      ],
-    },
+    settingsFor('index.js', {allowlist: ['API_URL'], allowUndefined: false}),
+    settingsFor('dev/phone/index.js', {allowlist: ['DEV_API_URL', 'PORT']}),
   ],
 };

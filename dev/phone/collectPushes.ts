@@ -20,9 +20,9 @@ export const collectPushes = (
       await Promise.all(data.map(push.inject));
     }
   };
-  const poll = (): void =>
-    void collect()
-      .catch(console.debug)
-      .then(() => clock.after(POLL_MS, poll));
-  poll();
+  const poll = async (): Promise<void> => {
+    await collect().catch(console.debug);
+    clock.after(POLL_MS, poll);
+  };
+  void poll();
 };

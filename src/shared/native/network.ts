@@ -42,7 +42,7 @@ export const createNetwork = (
     isOnline: () => online,
     onChange: listener => {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
   };
 };

@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#100E24</color>
+    <color name="accent">#8CC6FF</color>
+</resources>

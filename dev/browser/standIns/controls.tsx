@@ -1,0 +1,58 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {TextInput, View, type ViewStyle} from 'react-native';
+import type {
+  Controls,
+  DateTimePickerProps,
+  GradientProps,
+} from '../../../src/shared/ports/controls';
+
+const Gradient = ({
+  colors,
+  start,
+  end,
+  style,
+  children,
+}: GradientProps): ReactElement => {
+  const angle = Math.atan2(end.x - start.x, start.y - end.y);
+  const fill = {
+    backgroundImage: `linear-gradient(${angle}rad, ${colors.join()})`,
+  } as ViewStyle;
+  return <View style={[style, fill]}>{children}</View>;
+};
+
+const DateTimePicker = ({
+  mode,
+  label,
+  value,
+  // Without bounds, each digit of a year that is being typed makes a date.
+  minimumDate = '1900-01-01',
+  maximumDate = '2199-12-31',
+  onChange,
+}: DateTimePickerProps): ReactElement => {
+  const [typed, setTyped] = useState(value);
+  useEffect(() => setTyped(value), [value]);
+
+  return (
+    <input
+      className="date-time-picker"
+      type={mode}
+      aria-label={label}
+      required
+      value={typed}
+      {...(mode === 'date' && {min: minimumDate, max: maximumDate})}
+      onChange={({target}) => {
+        setTyped(target.value);
+        if (target.validity.valid) {
+          onChange(target.value);
+        }
+      }}
+    />
+  );
+};
+
+export const controls: Controls = {
+  Gradient,
+  SheetInput: TextInput,
+  DateTimePicker,
+  pickerPresentation: 'inline',
+};

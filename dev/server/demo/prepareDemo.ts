@@ -1,0 +1,70 @@
+import {addDays, instantOf, localDateOf} from '@dosewren/domain';
+import {buildApi} from '../../../server/src/api/buildApi';
+import type {Dependencies} from '../../../server/src/dependencies';
+import {runJobs} from '../../../server/src/jobs/runJobs';
+import {testLogins} from '../../protocol';
+import {createStillClock} from '../../standIns/adjustableClock';
+import {signInApiUser, type ApiUser} from './apiUser';
+import {createLocalMailbox} from '../localMailbox';
+import {patientActionsOf} from './patientActions';
+import {liveDay} from './liveDay';
+import {HISTORY_DAYS, prescriptions} from './prescriptions';
+
+const LINKED_DAYS_AGO = 14;
+
+/** Plays the test logins' past through the real routes and jobs, day by day. */
+export const prepareDemo = async (
+  present: Dependencies,
+  timeZone: string,
+): Promise<void> => {
+  const end = present.clock.now();
+  const dateOf = (daysAgo: number) =>
+    addDays(localDateOf(end, timeZone), -daysAgo);
+  const morningOf = (daysAgo: number) =>
+    instantOf(dateOf(daysAgo), '07:30', timeZone);
+
+  const clock = createStillClock(morningOf(HISTORY_DAYS));
+  const dependencies = {...present, clock, mailer: createLocalMailbox(clock)};
+  const past = {api: buildApi(dependencies), dependencies};
+  const runDueJobs = () => runJobs(dependencies, clock.now());
+  const reach = (instant: number): boolean => {
+    clock.advance(Math.min(instant, end) - clock.now());
+    return instant <= end;
+  };
+
+  const join = async (role: keyof typeof testLogins): Promise<ApiUser> => {
+    const {email, name: displayName} = testLogins[role];
+    const user = await signInApiUser(past, email);
+    await user.call('createProfile', {
+      body: {displayName, timeZone, language: 'en', uses24HourClock: true},
+    });
+    return user;
+  };
+
+  const user = await join('patient');
+  const caretaker = await join('caretaker');
+  if (user.hasProfile) {
+    return;
+  }
+
+  const patient = patientActionsOf(user);
+  for (const prescription of prescriptions) {
+    await patient.addMedicine(prescription, dateOf(HISTORY_DAYS));
+  }
+  for (let daysAgo = HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
+    reach(morningOf(daysAgo));
+    if (daysAgo === LINKED_DAYS_AGO) {
+      await present.store.careLinks.save({
+        id: user.id,
+        patientId: user.id,
+        caretakerId: caretaker.id,
+        canRecord: false,
+        status: 'active',
+        createdAt: clock.now(),
+      });
+    }
+    await liveDay({patient, date: dateOf(daysAgo), daysAgo, reach, runDueJobs});
+  }
+  reach(end);
+  await runDueJobs();
+};

@@ -3,6 +3,7 @@ import type {Unsubscribe} from '../../shared/ports/clock';
 import {coalesced} from '../storage/serialQueue';
 import {applyPlan} from './applyPlan';
 import {TEST_REMINDER_ID, type Health} from './health/createHealth';
+import {canRing} from './health/reminderProblems';
 import {withRung} from './memory';
 import {readReminder} from './notificationData';
 import {planReminders} from './plan/planReminders';
@@ -82,13 +83,12 @@ export const createReconciler = (
       hasPush: host.hasPush(),
     };
     const plan = planReminders(situation);
-    const canRing = health.canRing();
     const coverage = await applyPlan({
       plan,
       situation,
       writer,
       memory,
-      canRing,
+      canRing: canRing(health.get().status),
     });
     health.report(coverage);
     if (!coverage.isComplete || plan.imminentIds.length > 0) {

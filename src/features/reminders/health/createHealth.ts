@@ -20,7 +20,6 @@ export type HealthState = {
 export type Health = Omit<WatchedValue<HealthState>, 'set'> & {
   refresh(): Promise<void>;
   report(coverage: Coverage | null): void;
-  canRing(): boolean;
   markAsked(): Promise<void>;
   /** Goes the way of a real reminder, so it tests the alarm too. */
   sendTestReminder(): Promise<void>;
@@ -56,12 +55,6 @@ export const createHealth = ({
       }
     },
     report: coverage => update({coverage}),
-    canRing: () => {
-      const {status} = get();
-      return (
-        !status || (status.permission === 'granted' && !status.channelBlocked)
-      );
-    },
     markAsked: async () => {
       update({hasAsked: true});
       await storage

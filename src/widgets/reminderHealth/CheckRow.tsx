@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ReminderProblem} from '../../features/reminders/health/reminderProblems';
+import {Row} from '../../shared/ui/Row';
+import {toneIcons} from '../../shared/ui/toneIcons';
+import {toneOf} from './problemLook';
+import {useRemedy} from './useRemedy';
+
+const problemsByCheck = {
+  permission: ['denied', 'notAsked'],
+  setting: ['switchedOff'],
+  channel: ['channelBlocked'],
+  exactAlarms: ['inexact'],
+  battery: ['battery'],
+} satisfies Record<string, ReminderProblem[]>;
+
+export type Check = keyof typeof problemsByCheck;
+
+type CheckRowProps = {check: Check; problems: ReminderProblem[]};
+
+export const CheckRow = ({check, problems}: CheckRowProps): ReactElement => {
+  const {t} = useTranslation();
+  const remedy = useRemedy();
+  const problem = problemsByCheck[check].find(each => problems.includes(each));
+  const tone = toneOf(problem);
+
+  return (
+    <Row
+      icon={toneIcons[tone]}
+      tone={tone}
+      label={t(`reminderCheck.checks.${check}.label`)}
+      value={t(
+        problem
+          ? `reminderCheck.problems.${problem}.state`
+          : `reminderCheck.checks.${check}.fine`,
+      )}
+      hint={problem && t(`reminderCheck.problems.${problem}.advice`)}
+      onPress={problem && (() => remedy(problem))}
+    />
+  );
+};

@@ -1,0 +1,96 @@
+import {isCurrent, type Medicine} from '@dosewren/domain';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePauseMedicines} from '../../features/changes/useChanges';
+import {useFormat} from '../../features/localisation/useFormat';
+import {pausesOf, type SharedPause} from '../../features/medicines/pauses';
+import {useIsOnline} from '../../features/sync/useSync';
+import type {PatientView} from '../../features/view/patientView';
+import {Banner} from '../../shared/ui/Banner';
+import {Gutter} from '../../shared/ui/layout';
+import {showToast} from '../../shared/ui/toasts/showToast';
+
+type OnePauseProps = SharedPause & {view: PatientView};
+
+const OnePause = ({
+  view,
+  medicines,
+  resumesOn,
+}: OnePauseProps): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const pausing = usePauseMedicines();
+
+  const count = medicines.length;
+  const isAll =
+    count > 1 &&
+    count === view.medicines.filter(each => isCurrent(each, view.today)).length;
+  const isOwner = view.access === 'owner';
+  const names = format.list(medicines.map(({name}) => name));
+  const until = resumesOn
+    ? t('medicines.pause.bannerUntil', {
+        date: format.date(resumesOn, 'weekdayLong'),
+      })
+    : t('medicines.pause.bannerOpen');
+
+  const resume = (): void =>
+    void pausing
+      .mutateAsync({medicineIds: medicines.map(({id}) => id), pause: null})
+      .then(
+        () => showToast({message: t('medicines.pause.resumed')}),
+        error => showToast({message: format.error(error), tone: 'danger'}),
+      );
+
+  return (
+    <Banner
+      tone="accent"
+      icon={CirclePause}
+      title={
+        isAll
+          ? t('medicines.pause.bannerAll')
+          : t('medicines.pause.banner', {names, count})
+      }
+      message={
+        isOwner && !isOnline
+          ? `${until} ${t('medicines.pause.resumeOffline')}`
+          : until
+      }
+      action={
+        isOwner
+          ? {
+              label: isAll
+                ? t('medicines.pause.resumeAll')
+                : t('medicines.pause.resumeNamed', {names}),
+              title: t('medicines.pause.resume'),
+              onPress: resume,
+              busy: pausing.isPending,
+              disabled: !isOnline,
+            }
+          : undefined
+      }
+    />
+  );
+};
+
+type PauseBannerProps = {
+  view: PatientView;
+  /** Speaks of this medicine alone. */
+  medicine?: Medicine;
+};
+
+/** What is paused and until when, in its own gutter. Nothing while no medicine is. */
+export const PauseBanner = ({
+  view,
+  medicine,
+}: PauseBannerProps): ReactElement | null => {
+  const pauses = pausesOf(medicine ? [medicine] : view.medicines, view.today);
+  return pauses.length === 0 ? null : (
+    <Gutter>
+      {pauses.map(pause => (
+        <OnePause key={String(pause.resumesOn)} view={view} {...pause} />
+      ))}
+    </Gutter>
+  );
+};

@@ -161,11 +161,11 @@ export const createLocalNotifier = ({
     setStatus,
     subscribe: listener => {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
     onRing: listener => {
       ringListeners.add(listener);
-      return () => void ringListeners.delete(listener);
+      return () => ringListeners.delete(listener);
     },
     press: async (id, type) => {
       const pressed = state.tray.find(shown => shown.id === id);

@@ -26,7 +26,7 @@ export const createLocalPushChannel = (
     unregister: () => storage.remove([TOKEN_KEY]),
     onMessage: listener => {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
     token: () => storage.get(TOKEN_KEY),
     inject: async message => {

@@ -169,7 +169,7 @@ describe('when the phone fails', () => {
 
   test('one refused reminder spares the rest, is covered, and is tried again', async () => {
     const refused = rig.story.instant('2027-01-09 08:00');
-    refuse((_, {id}) => id === `due:${refused}`);
+    refuse((_, {at, category}) => at === refused && category === 'reminder');
     await rig.run();
     expect(rig.pending('due')).toHaveLength(7);
     expect(rig.pending('openApp')[0].at).toBe(refused);

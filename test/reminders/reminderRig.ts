@@ -111,7 +111,7 @@ export const reminderRig = (start, options = {}) => {
   const disk = new Map();
   const storage = {
     get: async key => disk.get(key) ?? null,
-    set: async (key, value) => void disk.set(key, value),
+    set: async (key, value) => disk.set(key, value),
   };
   const host = {
     ready: async () => {},
@@ -197,7 +197,7 @@ export const reminderRig = (start, options = {}) => {
     pending: (prefix = '') =>
       notifier.state().pending.filter(({id}) => id.startsWith(prefix)),
     tray: () => notifier.state().tray.map(({title, body}) => [title, body]),
-    /** Every sound so far, as `08:00 1 dose due at 08:00`. */
+    /** Every sound so far, as `08:00 1 dose due · 08:00`. */
     heard: () =>
       rig.rings.map(
         ({shownAt, title}) =>

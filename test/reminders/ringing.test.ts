@@ -11,8 +11,8 @@ describe.each(['android', 'ios'])('on %s', platform => {
     await rig.run();
     return rig;
   };
-  const FIRST = '1 dose due at 08:00';
-  const AGAIN = '1 dose still due from 08:00';
+  const FIRST = '1 dose due · 08:00';
+  const AGAIN = '1 dose still due · 08:00';
 
   test('doses of one minute share a reminder that counts and names them', async () => {
     const rig = await withMetformin();
@@ -25,7 +25,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     await rig.until('08:00');
     expect(rig.tray()).toEqual([
       [
-        '2 doses due at 08:00',
+        '2 doses due · 08:00',
         'Aspirin, 0.5 tablets\nMetformin 500 mg, 1 tablet',
       ],
     ]);
@@ -39,7 +39,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   test('a reminder speaks the language of the phone', async () => {
     const rig = await withMetformin('07:00', {languageTag: 'es-ES'});
     await rig.until('08:00');
-    expect(rig.heard()).toEqual(['08:00 Toca 1 dosis (08:00)']);
+    expect(rig.heard()).toEqual(['08:00 Toca 1 dosis · 08:00']);
     expect(rig.notifier.state().labels.snooze).toBe('Posponer 10 min');
   });
 
@@ -72,7 +72,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     await rig.until('19:59');
     expect(rig.tray().map(([title]) => title)).toEqual([AGAIN]);
     await rig.until('20:00');
-    expect(rig.tray().map(([title]) => title)).toEqual(['1 dose due at 20:00']);
+    expect(rig.tray().map(([title]) => title)).toEqual(['1 dose due · 20:00']);
   });
 
   test('a swipe records nothing, and only the repeat follows', async () => {
@@ -91,7 +91,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     rig.story.revise('Aspirin', {schedule: daily('17:50')});
     await rig.run();
     await rig.until('18:00');
-    expect(rig.heard()).toEqual(['17:50 1 dose due at 17:50']);
+    expect(rig.heard()).toEqual(['17:50 1 dose due · 17:50']);
   });
 
   test('a dose added after its grace never rings', async () => {
@@ -114,7 +114,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     rig.story.revise('Metformin', {schedule: daily('05:00', '20:00')});
     await rig.run();
     await rig.run();
-    expect(rig.heard()).toEqual(['07:30 1 dose due at 07:30']);
+    expect(rig.heard()).toEqual(['07:30 1 dose due · 07:30']);
   });
 
   test('a dose learnt of late joins the shown reminder, with a sound', async () => {
@@ -124,7 +124,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     await rig.run();
     expect(rig.heard()).toEqual([
       `08:00 ${FIRST}`,
-      '08:10 2 doses due at 08:00',
+      '08:10 2 doses due · 08:00',
     ]);
     expect(rig.tray()).toHaveLength(1);
   });
@@ -268,7 +268,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(texts()).toMatch(/needs a refill.*starts again today/s);
     expect(rig.tray()).toEqual([
       [
-        '1 dose due at 20:00',
+        '1 dose due · 20:00',
         'Another dose of the same medicine was taken at 19:00. You recorded it.\nOpen Dosewren to see the details.',
       ],
     ]);

@@ -17,7 +17,7 @@ export const watchedValue = <Value>(initial: Value): WatchedValue<Value> => {
     },
     subscribe: listener => {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => listeners.delete(listener);
     },
   };
 };

@@ -14,7 +14,9 @@ export const ReminderCheckScreen = (): ReactElement => {
   const {t} = useTranslation();
   const {reconcile} = useRuntime().reminders;
   const {status, problems, coverage} = useReminderHealth();
-  useEffect(() => void reconcile(), [reconcile]);
+  useEffect(() => {
+    void reconcile();
+  }, [reconcile]);
 
   return (
     <Screen title={t('reminderCheck.title')} onRefresh={reconcile}>

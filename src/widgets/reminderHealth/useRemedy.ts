@@ -23,7 +23,7 @@ export const useRemedy = (): ((problem: ReminderProblem) => void) => {
     battery: () => systemSettings.open('battery'),
   };
   return problem =>
-    void remedies[problem]().catch(() =>
+    remedies[problem]().catch(() =>
       showToast({tone: 'danger', message: t('reminderCheck.openFailed')}),
     );
 };

@@ -33,7 +33,7 @@ export const planReminders = (situation: Situation): Plan => {
   }
 
   const remindable = remindableDoses(situation);
-  const due = dueRings(remindable);
+  const due = dueRings(remindable, situation);
   const snoozes = due.flatMap(ring => snoozeRings(ring, situation));
   const repeats = view.patient.repeatReminders
     ? due.flatMap(ring => repeatRings(ring, situation))

@@ -3,7 +3,7 @@ import type {NotificationContent} from '../../../shared/ports/notifier';
 import {isNoticeWithNames, type ReminderData} from '../notificationData';
 import {isOpenAppNotice} from './openAppNotices';
 import type {ReminderWording} from './reminderWording';
-import {snoozedUntil, type Ring} from './rings';
+import {kindOfRing, snoozedUntil, type Ring} from './rings';
 import type {Planned, Situation} from './situation';
 
 export type TrayPlan = {
@@ -65,7 +65,7 @@ export const planTray = (
       dismissIds.push(id);
       continue;
     }
-    const kind = id.startsWith('due:') ? 'due' : 'repeat';
+    const kind = kindOfRing(id);
     const {notification} = word({id, kind, at: reminder.at, doses});
     if (
       notification.body !== data.body ||

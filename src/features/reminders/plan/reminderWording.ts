@@ -22,9 +22,7 @@ export const createReminderWording = (
   const tooSoon = createTooSoonCheck(situation);
 
   const titleOf = remember((key: 'due' | 'stillDue') =>
-    remember((count: number) =>
-      remember((time: string) => t(`reminders.title.${key}`, {count, time})),
-    ),
+    remember((count: number) => t(`reminders.title.${key}`, {count})),
   );
 
   const listOf = (doses: Dose[]): string => {
@@ -82,7 +80,7 @@ export const createReminderWording = (
         id,
         at,
         category: 'reminder',
-        title: titleOf(isFirstCall ? 'due' : 'stillDue')(doses.length)(time),
+        title: `${titleOf(isFirstCall ? 'due' : 'stillDue')(doses.length)} · ${time}`,
         body,
         data: reminderData({accountId, at, encodedDoses, body, plannedAt: now}),
       },

@@ -41,21 +41,31 @@ export const remindableDoses = ({view, now}: Situation): Dose[] => {
   });
 };
 
-/** Takes doses in order of due time. */
-export const dueRings = (doses: readonly Dose[]): Ring[] => {
+/** Takes doses by due time, and stops at the first ring that cannot fit. */
+export const dueRings = (
+  doses: readonly Dose[],
+  {now, phone}: Situation,
+): Ring[] => {
   const rings: Ring[] = [];
   let ring: Ring | undefined;
-  doses.forEach(dose => {
+  let ahead = 0;
+  for (const dose of doses) {
     if (ring && dose.scheduledAt - ring.at < MINUTE) {
       ring.doses.push(dose);
+    } else if (ahead > phone.capacity) {
+      break;
     } else {
       const at = startOfMinute(dose.scheduledAt);
-      ring = {id: `due:${at}`, kind: 'due', at, doses: [dose]};
+      ring = {id: `due:${at / MINUTE}`, kind: 'due', at, doses: [dose]};
       rings.push(ring);
+      ahead += at > now ? 1 : 0;
     }
-  });
+  }
   return rings;
 };
+
+export const kindOfRing = (id: string): Ring['kind'] =>
+  id.split(':')[0] as Ring['kind'];
 
 const followUps = (
   due: Ring,
@@ -67,7 +77,7 @@ const followUps = (
   return distinct
     .filter(at => at !== undefined)
     .map(at => ({
-      id: `${kind}:${due.at}:${at}`,
+      id: `${kind}:${due.at / MINUTE}:${at - due.at}`,
       kind,
       at,
       // Sharing the list lets its wording be shared too.

@@ -23,11 +23,17 @@ export const sharePlaces = (
     phone.capacity - placesInUse - placesForOpenApp(situation) - SPARE_PLACES;
   const sorted = [...candidates].sort(soonestFirst);
   const chosen = new Set<Candidate>();
-  const choose = (most: number, fits: (each: Candidate) => boolean): void =>
-    sorted
-      .filter(each => !chosen.has(each) && fits(each))
-      .slice(0, Math.max(0, Math.min(most, places - chosen.size)))
-      .forEach(each => chosen.add(each));
+  const choose = (most: number, fits: (each: Candidate) => boolean): void => {
+    const limit = Math.min(places, chosen.size + most);
+    for (const each of sorted) {
+      if (chosen.size >= limit) {
+        return;
+      }
+      if (fits(each)) {
+        chosen.add(each);
+      }
+    }
+  };
 
   choose(SNOOZE_PLACES, ({kind}) => kind === 'snooze');
   choose(REPEAT_PLACES, ({kind, at}) => kind === 'repeat' && at <= now + DAY);

@@ -23,7 +23,6 @@ export const App = ({runtime}: AppProps): ReactElement => {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <ServicesContext value={runtime.services}>
-      {' '}
       <RuntimeProvider runtime={runtime}>
         <LocalisationContext value={runtime.localisation}>
           <I18nextProvider i18n={runtime.localisation.i18n}>

@@ -1,12 +1,21 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useSession} from '../features/session/useSession';
+import {useCallLogSync} from '../features/support/useSupportCall';
 import {StartScreen} from '../screens/auth/StartScreen';
 import {useTheme} from '../shared/theme/useTheme';
 import {SheetHost} from '../shared/ui/sheets/SheetHost';
+import {PermissionPrompt} from '../widgets/reminderHealth/PermissionPrompt';
 import {AppNavigator} from './AppNavigator';
 import {EntryNavigator} from './EntryNavigator';
-import {NotificationRouter} from './NotificationRouter';
+import {useNotificationRouting} from './useNotificationRouting';
+
+/** What belongs to no one screen. It needs navigation to be ready. */
+const SignedInDuties = (): ReactElement => {
+  useNotificationRouting();
+  useCallLogSync();
+  return <PermissionPrompt />;
+};
 
 type NavigationProps = {isSignedIn: boolean};
 
@@ -36,11 +45,7 @@ const Navigation = ({isSignedIn}: NavigationProps): ReactElement => {
     >
       <SheetHost>
         {isSignedIn ? <AppNavigator /> : <EntryNavigator />}
-        {isSignedIn && isReady && (
-          <>
-            <NotificationRouter />
-          </>
-        )}
+        {isSignedIn && isReady && <SignedInDuties />}
       </SheetHost>
     </NavigationContainer>
   );

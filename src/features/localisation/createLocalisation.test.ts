@@ -77,6 +77,7 @@ test('dates follow the locale', () => {
   );
   expect(format.date('2026-12-01', 'month')).toBe('December 2026');
   expect(format.weekday(0, 'long')).toBe('Sunday');
+  expect(format.weekdays([0, 5, 1])).toBe('Mon, Fri, Sun');
   expect(format.relativeDay('2026-12-31', '2027-01-01')).toBe('Yesterday');
   expect(format.relativeDay('2026-12-30', '2027-01-01')).toBe('30 Dec 2026');
 });

@@ -1,5 +1,6 @@
 import {
   addDays,
+  allWeekdays,
   DAY,
   daysBetween,
   HOUR,
@@ -45,6 +46,8 @@ export type DateFormatters = {
   date(date: LocalDate, style?: DateStyle): string;
   /** 0 is Sunday. */
   weekday(weekday: number, width?: WeekdayWidth): string;
+  /** Mon, Fri, Sun: in the order of the phone's week. */
+  weekdays(weekdays: readonly number[]): string;
   /** Today, Yesterday, Tomorrow, or else the date. */
   relativeDay(date: LocalDate, today: LocalDate): string;
   /** Yesterday, 20:00 */
@@ -58,7 +61,7 @@ export type DateFormatters = {
 };
 
 export const createDateFormatters = (
-  {languageTag, uses24HourClock}: LocaleSettings,
+  {languageTag, uses24HourClock, firstWeekday}: LocaleSettings,
   t: TFunction,
 ): DateFormatters => {
   // Wall-clock values are printed as UTC, so the phone's own zone data, which
@@ -97,6 +100,12 @@ export const createDateFormatters = (
     date: (date, style = 'medium') => datePrinter(style)(utcMidnightOf(date)),
     weekday: (weekday, width = 'short') =>
       weekdayPrinter(width)(utcMidnightOf(addDays(A_SUNDAY, weekday))),
+    weekdays: weekdays =>
+      allWeekdays
+        .map(day => (firstWeekday + day) % 7)
+        .filter(day => weekdays.includes(day))
+        .map(day => format.weekday(day))
+        .join(', '),
     relativeDay: (date, today) =>
       nearDays[daysBetween(today, date) + 1] ??
       format.date(

@@ -13,7 +13,7 @@ import {Button} from '../../shared/ui/Button';
 import {CodeCells} from '../../shared/ui/fields/CodeCells';
 import {FormScreen} from '../../shared/ui/FormScreen';
 import {showToast} from '../../shared/ui/toasts/showToast';
-import {StepCard} from '../../widgets/auth/StepCard';
+import {TaskCard} from '../../widgets/common/TaskCard';
 
 const isWhole = (code: string): boolean =>
   code.length === limits.signInCodeLength;
@@ -66,7 +66,7 @@ export const CodeScreen = ({route}: EntryScreenProps<'Code'>): ReactElement => {
         />
       }
     >
-      <StepCard
+      <TaskCard
         icon={MailOpen}
         heading={t('auth.code.heading')}
         message={t('auth.code.message', {email})}
@@ -89,7 +89,7 @@ export const CodeScreen = ({route}: EntryScreenProps<'Code'>): ReactElement => {
           disabled={!isOnline}
         />
         {resend.error && <ErrorBanner message={format.error(resend.error)} />}
-      </StepCard>
+      </TaskCard>
     </FormScreen>
   );
 };

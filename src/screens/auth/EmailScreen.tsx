@@ -13,7 +13,7 @@ import type {EntryScreenProps} from '../../shared/navigation/routes';
 import {ErrorBanner} from '../../shared/ui/Banner';
 import {Button} from '../../shared/ui/Button';
 import {FormScreen} from '../../shared/ui/FormScreen';
-import {StepCard} from '../../widgets/auth/StepCard';
+import {TaskCard} from '../../widgets/common/TaskCard';
 import {FormTextField} from '../../widgets/common/FormTextField';
 
 const resolver = zodResolver(z.object({email: emailSchema}));
@@ -50,7 +50,7 @@ export const EmailScreen = ({
         />
       }
     >
-      <StepCard
+      <TaskCard
         icon={Mail}
         heading={t('auth.email.heading')}
         message={t('auth.email.message')}
@@ -68,7 +68,7 @@ export const EmailScreen = ({
           onSubmitEditing={() => send()}
         />
         {request.error && <ErrorBanner message={format.error(request.error)} />}
-      </StepCard>
+      </TaskCard>
     </FormScreen>
   );
 };

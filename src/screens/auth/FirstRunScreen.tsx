@@ -15,7 +15,7 @@ import {Button} from '../../shared/ui/Button';
 import {Field} from '../../shared/ui/fields/Field';
 import {FieldButton} from '../../shared/ui/fields/FieldButton';
 import {FormScreen} from '../../shared/ui/FormScreen';
-import {StepCard} from '../../widgets/auth/StepCard';
+import {TaskCard} from '../../widgets/common/TaskCard';
 import {FormTextField} from '../../widgets/common/FormTextField';
 
 const resolver = zodResolver(newProfileSchema.pick({displayName: true}));
@@ -55,7 +55,7 @@ export const FirstRunScreen = ({
         />
       }
     >
-      <StepCard
+      <TaskCard
         icon={UserRound}
         heading={t('auth.profile.heading')}
         message={t('auth.profile.message')}
@@ -88,7 +88,7 @@ export const FirstRunScreen = ({
           />
         </Field>
         {error && <ErrorBanner message={format.error(error)} />}
-      </StepCard>
+      </TaskCard>
       <Button
         variant="link"
         label={t('auth.profile.otherAccount')}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import {Button} from '../../shared/ui/Button';
 import {Gutter} from '../../shared/ui/layout';
 import {LightStatusBar} from '../../shared/ui/LightStatusBar';
 import {BrandHero} from '../../widgets/auth/BrandHero';
+import {SignOutSheet} from '../../widgets/settings/SignOutSheet';
 
 export const WelcomeScreen = ({
   navigation,
@@ -19,6 +20,7 @@ export const WelcomeScreen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isExpired = useSession().status === 'expired';
+  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
       <LightStatusBar />
@@ -26,7 +28,7 @@ export const WelcomeScreen = ({
       <View
         style={[styles.card, {paddingBottom: insets.bottom + sizes.radius}]}
       >
-        <Gutter>
+        <Gutter style={styles.texts}>
           <AppText role="heading" variant="title" centered>
             {t(isExpired ? 'auth.welcome.expiredTitle' : 'auth.welcome.title')}
           </AppText>
@@ -42,15 +44,24 @@ export const WelcomeScreen = ({
           label={t('auth.welcome.signIn')}
           onPress={() => navigation.navigate('Email')}
         />
+        {isExpired && (
+          <Button
+            variant="link"
+            label={t('settings.signOut.label')}
+            onPress={() => setIsSigningOut(true)}
+          />
+        )}
       </View>
+      {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </ScrollView>
   );
 };
 
 const useStyles = themedStyles(({colors}) => ({
   content: {flexGrow: 1},
+  texts: {marginBottom: 28},
   card: {
-    gap: 36,
+    gap: 8,
     marginTop: -sizes.cardRadius,
     paddingTop: sizes.cardRadius,
     paddingHorizontal: sizes.gutter,

@@ -1,27 +1,30 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
+import type {Tone} from '../../shared/theme/theme';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/IconDisc';
-import {NeedsInternet} from '../common/NeedsInternet';
+import {NeedsInternet} from './NeedsInternet';
 
-type StepCardProps = {
+type TaskCardProps = {
   icon: LucideIcon;
+  tone?: Tone;
   heading: string;
   message: string;
   children: ReactNode;
 };
 
-/** One step of signing in: what is asked and why, then its fields. */
-export const StepCard = ({
+/** A screen's one task, which needs a connection: what it is, then its controls. */
+export const TaskCard = ({
   icon,
+  tone,
   heading,
   message,
   children,
-}: StepCardProps): ReactElement => (
+}: TaskCardProps): ReactElement => (
   <Card style={styles.card}>
-    <IconDisc icon={icon} />
+    <IconDisc icon={icon} tone={tone} />
     <AppText role="heading" variant="title" centered>
       {heading}
     </AppText>

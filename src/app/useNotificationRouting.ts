@@ -3,8 +3,8 @@ import {useRuntime} from '../features/runtime/RuntimeProvider';
 import {useAccountId} from '../features/session/useSession';
 import {useAppNavigation} from '../shared/navigation/routes';
 
-/** Shows what an opened notification is about. Mount it once navigation is ready. */
-export const NotificationRouter = (): null => {
+/** Shows what an opened notification is about. */
+export const useNotificationRouting = (): void => {
   const navigation = useAppNavigation();
   const {selectPatient} = useRuntime();
   const accountId = useAccountId();
@@ -21,5 +21,4 @@ export const NotificationRouter = (): null => {
     selectPatient((target.kind === 'alert' && target.patientId) || accountId);
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
   });
-  return null;
 };

@@ -1,0 +1,82 @@
+import type {Dose, Intake} from '@dosewren/domain';
+import type {Runtime} from '../../features/runtime/createRuntime';
+import {hideToast, showToast} from '../../shared/ui/toasts/showToast';
+import type {DoseActions} from './doseActions';
+
+type Recorder = Pick<DoseActions, 'take' | 'skip' | 'correct' | 'undo'>;
+type Outcome = 'taken' | 'skipped' | 'corrected' | 'undone';
+
+/** Runs each command with its haptic and its toast. */
+export const createRecorder = (
+  {commandsFor, localisation, services, views}: Runtime,
+  patientId: string,
+  raiseGuard: () => Promise<void>,
+): Recorder => {
+  const commands = commandsFor(patientId);
+
+  const announce = (outcome: Outcome, doses: Dose[]): void => {
+    const {t, format} = localisation;
+    const view = views.of(patientId);
+    const result = t(`doses.toast.${outcome}`, {
+      count: doses.length,
+      medicine: format.list(doses.map(format.medicine)),
+    });
+    showToast({
+      message:
+        view?.access === 'record'
+          ? t('doses.toast.forPatient', {
+              result,
+              name: view.patient.displayName,
+            })
+          : result,
+      action:
+        outcome === 'taken' || outcome === 'skipped'
+          ? {label: t('common.undo'), onPress: () => undo(doses)}
+          : undefined,
+    });
+  };
+
+  const run = async (
+    outcome: Outcome,
+    command: () => Promise<(Dose | null)[]>,
+  ): Promise<void> => {
+    hideToast();
+    const guarded = raiseGuard();
+    try {
+      const doses = (await command()).filter(dose => dose !== null);
+      if (doses.length > 0) {
+        services.haptics.play(outcome === 'taken' ? 'success' : 'selection');
+        // The toast's Undo could land under the finger too.
+        await guarded;
+        announce(outcome, doses);
+      }
+    } catch (error) {
+      services.haptics.play('warning');
+      showToast({message: localisation.format.error(error), tone: 'danger'});
+    }
+  };
+
+  const takeOne = (dose: Dose, intake?: Intake): Promise<Dose | null> =>
+    dose.kind === 'asNeeded'
+      ? commands.takeAsNeeded(dose.medicineId, intake)
+      : commands.take(dose, intake);
+
+  const undo = (doses: Dose[]): Promise<void> =>
+    run('undone', async () => {
+      await Promise.all(doses.map(commands.undo));
+      return doses;
+    });
+
+  return {
+    take: (doses, intake) =>
+      run('taken', () =>
+        doses.length > 1
+          ? commands.takeAll(doses)
+          : Promise.all(doses.map(dose => takeOne(dose, intake))),
+      ),
+    skip: doses => run('skipped', () => Promise.all(doses.map(commands.skip))),
+    correct: (dose, intake) =>
+      run('corrected', async () => [await commands.correct(dose, intake)]),
+    undo: dose => undo([dose]),
+  };
+};

@@ -20,6 +20,9 @@ export type DevRoutes = {
   'demo/prepare': (body: {timeZone: string}) => null;
 };
 
+/** On every reply, so a phone learns of a jump before the app can notice it. */
+export const CLOCK_OFFSET_HEADER = 'x-dev-clock-offset';
+
 export const testLogins = {
   patient: {name: 'Margaret Ellis', email: 'margaret@example.com'},
   caretaker: {name: 'Daniel Ellis', email: 'daniel@example.com'},

@@ -7,7 +7,7 @@ import type {Dependencies, ServerSettings} from '../../server/src/dependencies';
 import {runJobs} from '../../server/src/jobs/runJobs';
 import {createPostgresStore} from '../../server/src/store/postgres/createPostgresStore';
 import {createSerialQueue} from '../../src/features/storage/serialQueue';
-import type {DevRoutes} from '../protocol';
+import {CLOCK_OFFSET_HEADER, type DevRoutes} from '../protocol';
 import {prepareDemo} from './demo/prepareDemo';
 import {createLocalMailbox, type LocalMailbox} from './localMailbox';
 import {createLocalPushSender} from './localPushSender';
@@ -93,6 +93,10 @@ export const createDevServer = (
   );
 
   api.addHook('onRequest', refuseOtherSites);
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(CLOCK_OFFSET_HEADER, offsetMs);
+    done();
+  });
   api.addHook('onClose', async () => {
     clearInterval(ticker);
     await inTurn(store.close);

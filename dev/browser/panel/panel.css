@@ -80,7 +80,7 @@ code {
 button,
 select {
   min-height: 32px;
-  padding: 0 12px;
+  padding: 0 10px;
   border: 0;
   border-radius: 16px;
   font: inherit;

@@ -36,7 +36,7 @@ iframe {
 
 aside {
   display: grid;
-  flex: 0 1 760px;
+  flex: 0 1 820px;
   grid-template-columns: repeat(auto-fit, minmax(280px, 1fr));
   align-content: start;
   gap: 12px;

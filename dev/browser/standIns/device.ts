@@ -68,7 +68,7 @@ export const createDevice = (name: string, clock: SharedClock): Device => {
       clock: clock.app,
       storage: disk.storage,
       secrets: disk.secrets,
-      network: installNetwork(switches),
+      network: installNetwork(switches, clock),
       lifecycle: createLifecycle(switches),
       locale: createLocale(switches),
       notifier,

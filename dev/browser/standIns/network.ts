@@ -1,12 +1,15 @@
 import type {Network} from '../../../src/shared/ports/device';
+import {CLOCK_OFFSET_HEADER} from '../../protocol';
 import type {Switches} from '../phone/switches';
 import {createObservable, type Observable} from './observable';
+import type {SharedClock} from './sharedClock';
 
 export type BrowserNetwork = Network & {isBusy(): boolean};
 
 /** Also takes over this window's XMLHttpRequest, so that offline is real. */
 export const installNetwork = (
   switches: Observable<Switches>,
+  clock: SharedClock,
 ): BrowserNetwork => {
   const isOnline = (): boolean => switches.get().online && navigator.onLine;
   const online = createObservable(isOnline());
@@ -24,6 +27,12 @@ export const installNetwork = (
       }
       openRequests += 1;
       this.addEventListener('loadend', () => (openRequests -= 1));
+      this.addEventListener('load', () => {
+        const offset = this.getResponseHeader(CLOCK_OFFSET_HEADER);
+        if (offset) {
+          clock.follow(Number(offset));
+        }
+      });
       super.send(body);
     }
   };

@@ -40,3 +40,6 @@ export * from './stock/supply';
 export * from './time/dates';
 export * from './time/months';
 export * from './time/zones';
+export * from './wording/describeSchedule';
+export * from './wording/scheduleParts';
+export * from './wording/wording';

@@ -1,4 +1,4 @@
-import {isKnownUnit} from '@dosewren/domain';
+import {unitName} from '@dosewren/domain';
 import type {TFunction} from 'i18next';
 import type {LocaleSettings} from '../../shared/ports/device';
 import common from './en/common.json';
@@ -44,9 +44,7 @@ export const createTextFormatters = (
     numberingSystem: 'latn',
   });
   const unitNames = remember((unit: string) =>
-    remember((count: number) =>
-      isKnownUnit(unit) ? t(`common.units.${unit}`, {count}) : unit,
-    ),
+    remember((count: number) => unitName(unit, count, t)),
   );
 
   const format: TextFormatters = {

@@ -1,3 +1,4 @@
+import {scheduleTexts} from '@dosewren/domain';
 import alerts from './alerts.json';
 import auth from './auth.json';
 import care from './care.json';
@@ -10,7 +11,6 @@ import medicines from './medicines.json';
 import reminderCheck from './reminderCheck.json';
 import reminders from './reminders.json';
 import report from './report.json';
-import schedule from './schedule.json';
 import settings from './settings.json';
 import support from './support.json';
 import sync from './sync.json';
@@ -28,7 +28,7 @@ export const en = {
   reminderCheck,
   reminders,
   report,
-  schedule,
+  schedule: scheduleTexts.en,
   settings,
   support,
   sync,

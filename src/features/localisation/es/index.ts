@@ -1,3 +1,4 @@
+import {scheduleTexts} from '@dosewren/domain';
 import type {en} from '../en';
 import alerts from './alerts.json';
 import auth from './auth.json';
@@ -11,7 +12,6 @@ import medicines from './medicines.json';
 import reminderCheck from './reminderCheck.json';
 import reminders from './reminders.json';
 import report from './report.json';
-import schedule from './schedule.json';
 import settings from './settings.json';
 import support from './support.json';
 import sync from './sync.json';
@@ -29,7 +29,7 @@ export const es: typeof en = {
   reminderCheck,
   reminders,
   report,
-  schedule,
+  schedule: scheduleTexts.es,
   settings,
   support,
   sync,

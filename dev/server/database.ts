@@ -75,8 +75,12 @@ export const createDatabase = async (name: DatabaseName): Promise<string> => {
 };
 
 export const dropDatabase = (name: DatabaseName): Promise<void> =>
-  onServer(client =>
-    client.query(
-      `drop database if exists ${escapeIdentifier(name)} with (force)`,
-    ),
-  );
+  onServer(async client => {
+    // `with (force)` is refused to an ordinary role while autovacuum runs there.
+    await client.query(
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = $1 and usename = current_user`,
+      [name],
+    );
+    await client.query(`drop database if exists ${escapeIdentifier(name)}`);
+  });

@@ -29,7 +29,7 @@ const dependenciesOf = (environment: Environment): Dependencies => {
   };
 };
 
-const stopSignal = (): Promise<unknown> =>
+const stopSignal = (): Promise<NodeJS.Signals> =>
   new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
 /**
@@ -45,13 +45,18 @@ export const startServer = async ({
   const dependencies = {...dependenciesOf(environment), pushSender};
   const api = buildApi(dependencies);
   const stopped = stopSignal();
-  const jobs = await scheduleJobs(dependencies, environment.DATABASE_URL);
+  const stopping = new AbortController();
+  const jobs = scheduleJobs(
+    dependencies,
+    environment.DATABASE_URL,
+    stopping.signal,
+  );
   try {
     await api.listen({host: environment.HOST, port: environment.PORT});
-    // A copy whose jobs have ended would look healthy and mark nothing missed.
-    await Promise.race([stopped, jobs.promise]);
+    dependencies.logger.info({signal: await stopped}, 'Stopping');
   } finally {
-    await Promise.allSettled([api.close(), jobs.stop()]);
+    stopping.abort();
+    await Promise.all([api.close(), jobs]);
     await dependencies.store.close();
   }
 };

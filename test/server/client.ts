@@ -99,3 +99,10 @@ export const signUp = async (
   });
   return {...user, hasProfile: true};
 };
+
+/** The code that a call is refused with, or `accepted`. */
+export const outcomeOf = (attempt: Promise<unknown>): Promise<string> =>
+  attempt.then(
+    () => 'accepted',
+    error => (error instanceof Refusal ? error.code : Promise.reject(error)),
+  );

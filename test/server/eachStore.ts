@@ -47,6 +47,12 @@ export const withPostgres = () => {
   return {
     url: () => url,
     query,
+    /** Ends every connection that a server has to this suite's database. */
+    dropConnections: () =>
+      query(`
+        select pg_terminate_backend(pid, 10000) from pg_stat_activity
+        where datname = current_database() and pid <> pg_backend_pid()
+          and backend_type = 'client backend'`),
     /** Each call starts another copy of the server on the same database. */
     start: (options?: TestServerOptions) => {
       const store = createPostgresStore(

@@ -38,6 +38,20 @@ describeEachStore(start => {
     });
   });
 
+  test('stock and doses agree when a Taken lands between their reads', async () => {
+    const {listKept} = server.store.medicines;
+    jest
+      .spyOn(server.store.medicines, 'listKept')
+      .mockImplementationOnce(async patientId => {
+        const stale = await listKept(patientId);
+        await ann.take('08:00');
+        return stale;
+      });
+    const raced = await ann.home();
+    expect(raced.medicines).toMatchObject([{stockQty: 29}]);
+    expect(raced).toEqual(await ann.home());
+  });
+
   test('stays small after months, but keeps the last taken dose of each medicine', async () => {
     await ann.take('08:00');
     await ann.waitUntil('20:00');

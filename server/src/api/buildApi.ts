@@ -39,8 +39,16 @@ export const buildApi = (dependencies: Dependencies): FastifyInstance => {
   api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(replyWithError);
   api.setNotFoundHandler(refuseUnknownRoute);
+  let isClosing = false;
+  api.addHook('preClose', async () => {
+    isClosing = true;
+  });
   api.addHook('onSend', (_request, reply, _payload, done) => {
     stamp(reply);
+    if (isClosing) {
+      // Kept alive, this connection would hold up the exit for over a minute.
+      reply.header('connection', 'close');
+    }
     done();
   });
   api.addHook('onResponse', ({log, method, routeOptions}, reply, done) => {

@@ -1,4 +1,5 @@
 import {idSchema, routes, type Route, type RouteName} from '@dosewren/domain';
+import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Dependencies} from '../dependencies';
 import type {RequestContext} from '../services/context';
@@ -23,7 +24,7 @@ const contextOf = async (
   const context = {
     ...dependencies,
     now: dependencies.clock.now(),
-    address: request.ip,
+    address: normalizeIP(request.ip),
   };
   if (route.isPublic) {
     return context;

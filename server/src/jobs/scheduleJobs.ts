@@ -1,9 +1,12 @@
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {Logger, run, type Runner} from 'graphile-worker';
 import type {Dependencies} from '../dependencies';
 import {runJobs} from './runJobs';
 
-/** Each minute, one of the running copies of the server runs the jobs. */
-export const scheduleJobs = (
+const RESTART_DELAY = 2_000;
+
+const startWorker = (
   dependencies: Dependencies,
   databaseUrl: string,
 ): Promise<Runner> => {
@@ -19,8 +22,35 @@ export const scheduleJobs = (
       // A failure has been logged, and the next minute's run is its retry.
       run_jobs: () => runJobs(dependencies, clock.now()).catch(() => {}),
     },
+    // Unbatched, failing to mark a run as complete is an unhandled rejection.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     logger: new Logger(() => (level: string, message) => {
       logger[['error', 'warning'].includes(level) ? 'warn' : 'debug'](message);
     }),
   });
+};
+
+/**
+ * Each minute, one of the running copies of the server runs the jobs. This
+ * copy takes part until `signal` aborts. graphile-worker stops for good when it
+ * loses the database during a run, so it is then started again.
+ */
+export const scheduleJobs = async (
+  dependencies: Dependencies,
+  databaseUrl: string,
+  signal: AbortSignal,
+): Promise<void> => {
+  const aborted = once(signal, 'abort');
+  while (!signal.aborted) {
+    try {
+      const worker = await startWorker(dependencies, databaseUrl);
+      await Promise.race([aborted, worker.promise]);
+      if (signal.aborted) {
+        return await worker.stop();
+      }
+    } catch (err) {
+      dependencies.logger.error({err}, 'The job scheduler failed');
+    }
+    await sleep(RESTART_DELAY);
+  }
 };

@@ -6,7 +6,7 @@ import type {Caller} from '../store/sessionStore';
 export type Context = Dependencies & {now: Instant};
 
 export type RequestContext = Context & {
-  /** The client's network address. */
+  /** The client's IPv4 address or IPv6 subnet. */
   address: string;
 };
 

@@ -66,6 +66,14 @@ describe.each(['android', 'ios'])(
       expect(stampsOf(rig, '')).toEqual(['2027-02-03 10:00']);
     });
 
+    test('when the notice wakes the app, the reminder takes its place', async () => {
+      const rig = reminderRig(START, {platform});
+      rig.story.prescribe('Aspirin', daily('08:00'));
+      await leaveUntil(rig, '2027-01-15 08:00');
+      await rig.run();
+      expect(rig.tray()).toEqual([['1 dose due · 08:00', 'Aspirin, 1 tablet']]);
+    });
+
     test('no notice follows the end of a course or an open-ended pause', async () => {
       const rig = reminderRig(START, {platform});
       rig.story
@@ -133,6 +141,17 @@ describe('the 09:00 notices', () => {
         'Metformin, 4 tablets left',
       ],
     ]);
+  });
+
+  test('leave the tray once a refill makes them untrue', async () => {
+    const rig = reminderRig(START);
+    rig.story.prescribe('Metformin', daily('20:00'), {stockQty: 4});
+    await leaveUntil(rig, '10:00');
+    await rig.run();
+    expect(rig.tray()).toHaveLength(1);
+    rig.story.revise('Metformin', {stockQty: 34});
+    await rig.run();
+    expect([...rig.tray(), ...rig.pending('refill')]).toEqual([]);
   });
 
   test('are left to the server when there is push', async () => {
@@ -213,6 +232,21 @@ describe('when the phone fails', () => {
     expect(rig.tray()).toEqual([
       ["Your answer wasn't saved", 'Open Dosewren and record the dose there.'],
     ]);
+  });
+
+  test('a damaged reminder stops no other, and its Taken says so', async () => {
+    await leaveUntil(rig, '05:01');
+    const [first] = rig.pending('due');
+    await rig.notifier.cancelPending([first.id]);
+    await rig.notifier.show({
+      ...first,
+      id: 'damaged',
+      data: {...first.data, doses: '[{'},
+    });
+    await rig.run();
+    expect(rig.pending('due')).toHaveLength(8);
+    await rig.press('taken');
+    expect(rig.tray()[0][0]).toBe("Your answer wasn't saved");
   });
 
   test('a launch rewrites every trigger, and a second run writes nothing', async () => {

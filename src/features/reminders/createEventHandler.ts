@@ -2,11 +2,11 @@ import type {NotificationEvent} from '../../shared/ports/notifier';
 import {createSerialQueue} from '../storage/serialQueue';
 import {withAnswer, withRung, withSnooze} from './memory';
 import {
+  isAboutDoses,
   noticeData,
   readReminder,
   targetOf,
   type NotificationTarget,
-  type ReminderData,
 } from './notificationData';
 import type {ReminderParts} from './reminderParts';
 
@@ -27,15 +27,16 @@ export const createEventHandler = (
     return data.accountId === host.accountId();
   };
 
-  const saveAnswer = async (
-    event: NotificationEvent,
-    reminder: ReminderData,
-  ): Promise<void> => {
+  const saveAnswer = async (event: NotificationEvent): Promise<void> => {
     const tappedAt = clock.now();
     if (!(await isOwn(event))) {
       return;
     }
     const {type, id, data} = event;
+    const reminder = readReminder(data);
+    if (!reminder) {
+      throw new Error('The data of a reminder cannot be read.');
+    }
     const {accountId, doses} = reminder;
     const answer = [
       type,
@@ -61,7 +62,9 @@ export const createEventHandler = (
     });
   };
 
-  const reportUnsaved = async ({accountId}: ReminderData): Promise<void> => {
+  const reportUnsaved = async ({
+    data: {accountId = ''},
+  }: NotificationEvent): Promise<void> => {
     await writer.prepare();
     await writer.show({
       id: 'unsaved',
@@ -76,15 +79,16 @@ export const createEventHandler = (
     });
   };
 
+  /** The plan takes a real reminder away: its id may by now hold other doses. */
   const handleAnswer = async (event: NotificationEvent): Promise<void> => {
-    const reminder = readReminder(event.data);
-    if (reminder) {
-      await saveAnswer(event, reminder).catch((error: unknown) => {
+    if (isAboutDoses(event.data)) {
+      await saveAnswer(event).catch((error: unknown) => {
         console.warn(error);
-        return reportUnsaved(reminder);
+        return reportUnsaved(event);
       });
+    } else {
+      await writer.dismiss([event.id]);
     }
-    await writer.dismiss([event.id]);
   };
 
   const handleSighting = async (event: NotificationEvent): Promise<void> => {

@@ -58,12 +58,19 @@ export const noticeData = (fields: {
 export const isNoticeWithNames = (data: Data): boolean =>
   data.namesMedicines === 'true';
 
-/** Undefined for a notification that is not about doses. */
-export const readReminder = (data: Data): ReminderData | undefined =>
-  data.doses
-    ? reminderDataSchema.safeParse({...data, doses: JSON.parse(data.doses)})
-        .data
-    : undefined;
+export const isAboutDoses = (data: Data): boolean => 'doses' in data;
+
+/** Undefined for a notification that is not about doses, or cannot be read. */
+export const readReminder = (data: Data): ReminderData | undefined => {
+  try {
+    return reminderDataSchema.parse({
+      ...data,
+      doses: JSON.parse(data.doses ?? ''),
+    });
+  } catch {
+    return undefined;
+  }
+};
 
 export const targetOf = (data: Data): NotificationTarget | undefined => {
   const reminder = readReminder(data);

@@ -27,7 +27,7 @@ export const reminderProblems = (
     ['denied', status?.permission === 'denied'],
     ['notAsked', status?.permission === 'undetermined'],
     ['channelBlocked', status?.channelBlocked === true],
-    ['notSet', coverage?.isComplete === false],
+    ['notSet', canRing(status) && coverage?.isComplete === false],
     ['inexact', status?.exactAlarms === false],
     ['battery', status?.batteryRestricted === true],
   ];

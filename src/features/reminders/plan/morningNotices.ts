@@ -63,6 +63,19 @@ export const morningNotices = ({view, hasPush}: Situation): MorningNotice[] => {
   return [...pauseEnds, ...refills].sort(soonestFirst);
 };
 
+/** Shown ones that a refill, or a later day, has made untrue. */
+export const outdatedNoticeIds = (
+  current: readonly MorningNotice[],
+  {phone}: Situation,
+): string[] =>
+  phone.shown
+    .map(({id}) => id)
+    .filter(
+      id =>
+        /^(refill|pauseEnded):/.test(id) &&
+        !current.some(each => each.id === id),
+    );
+
 export const createNoticeWording = ({
   view: {patient},
   localisation: {t, format},

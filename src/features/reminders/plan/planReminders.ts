@@ -1,11 +1,15 @@
 import type {Instant} from '@dosewren/domain';
-import {createNoticeWording, morningNotices} from './morningNotices';
+import {
+  createNoticeWording,
+  morningNotices,
+  outdatedNoticeIds,
+} from './morningNotices';
 import {planTray, type TrayPlan} from './planTray';
 import {createReminderWording} from './reminderWording';
 import {dueRings, remindableDoses, repeatRings, snoozeRings} from './rings';
 import {sharePlaces} from './sharePlaces';
 import {SCHEDULING_MARGIN, type Planned, type Situation} from './situation';
-import {isImminent, triage} from './triage';
+import {triageNotices, triageRings} from './triage';
 
 export type Plan = TrayPlan & {
   /** Soonest first. */
@@ -27,7 +31,7 @@ const silence = ({phone}: Situation): Plan => ({
 
 /** The notifications that the phone should hold and show. It changes nothing. */
 export const planReminders = (situation: Situation): Plan => {
-  const {view, memory, now} = situation;
+  const {view, now} = situation;
   if (!view.patient.notificationsEnabled) {
     return silence(situation);
   }
@@ -38,31 +42,27 @@ export const planReminders = (situation: Situation): Plan => {
   const repeats = view.patient.repeatReminders
     ? due.flatMap(ring => repeatRings(ring, situation))
     : [];
-  const rings = triage([...due, ...snoozes, ...repeats], situation);
+  const rings = triageRings([...due, ...snoozes, ...repeats], situation);
 
-  const imminentIds = [...rings.imminentIds];
-  const notices = morningNotices(situation).filter(notice => {
-    if (isImminent(notice, situation)) {
-      imminentIds.push(notice.id);
-      return false;
-    }
-    // After travelling west, 09:00 comes twice on one date.
-    return (
-      notice.at > now &&
-      !memory.bookings.some(({id, at}) => id === notice.id && at <= now)
-    );
-  });
+  const allNotices = morningNotices(situation);
+  const notices = triageNotices(allNotices, situation);
+  const imminentIds = [...rings.imminentIds, ...notices.imminentIds];
 
   const {chosen, uncoveredFrom} = sharePlaces(
-    [...rings.ahead, ...notices],
+    [...rings.ahead, ...notices.ahead],
     imminentIds.length,
     situation,
   );
   const wordReminder = createReminderWording(situation);
   const wordNotice = createNoticeWording(situation);
   const earliest = now + SCHEDULING_MARGIN;
+  const tray = planTray(remindable, rings.overdue, wordReminder, situation);
   return {
-    ...planTray(remindable, rings.overdue, wordReminder, situation),
+    ...tray,
+    dismissIds: [
+      ...tray.dismissIds,
+      ...outdatedNoticeIds(allNotices, situation),
+    ],
     schedule: chosen
       .map(each => (each.at < earliest ? {...each, at: earliest} : each))
       .map(each => ('doses' in each ? wordReminder(each) : wordNotice(each))),

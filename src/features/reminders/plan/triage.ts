@@ -1,5 +1,6 @@
 import {MINUTE, stateAt, type Dose} from '@dosewren/domain';
 import {bookingOf} from '../memory';
+import type {MorningNotice} from './morningNotices';
 import {snoozedUntil, type Ring} from './rings';
 import {SCHEDULING_MARGIN, type Situation} from './situation';
 
@@ -14,7 +15,7 @@ type Triage = {
 };
 
 /** Rewriting what the phone is about to deliver could lose it or double it. */
-export const isImminent = (
+const isImminent = (
   {id, at}: Pick<Ring, 'id' | 'at'>,
   {now, phone}: Situation,
 ): boolean =>
@@ -42,7 +43,7 @@ const isOwed = (dose: Dose, ring: Ring, situation: Situation): boolean => {
 };
 
 /** Sorts rings into those to schedule, to leave alone and to sound at once. */
-export const triage = (rings: Ring[], situation: Situation): Triage => {
+export const triageRings = (rings: Ring[], situation: Situation): Triage => {
   const {now, memory} = situation;
   const result: Triage = {ahead: [], imminentIds: [], overdue: []};
   const ringing = new Set<Dose>();
@@ -73,4 +74,23 @@ export const triage = (rings: Ring[], situation: Situation): Triage => {
     }
   }
   return result;
+};
+
+export const triageNotices = (
+  notices: MorningNotice[],
+  situation: Situation,
+): {ahead: MorningNotice[]; imminentIds: string[]} => {
+  const {now, memory} = situation;
+  const imminentIds = notices
+    .filter(notice => isImminent(notice, situation))
+    .map(({id}) => id);
+  // After travelling west, 09:00 comes twice on one date.
+  const hasRung = (id: string): boolean =>
+    memory.bookings.some(booking => booking.id === id && booking.at <= now);
+  return {
+    imminentIds,
+    ahead: notices.filter(
+      ({id, at}) => at > now && !imminentIds.includes(id) && !hasRung(id),
+    ),
+  };
 };

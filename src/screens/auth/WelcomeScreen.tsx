@@ -8,6 +8,7 @@ import {sizes} from '../../shared/theme/theme';
 import {themedStyles} from '../../shared/theme/useTheme';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
 import {Gutter} from '../../shared/ui/layout';
 import {LightStatusBar} from '../../shared/ui/LightStatusBar';
 import {BrandHero} from '../../widgets/auth/BrandHero';
@@ -22,13 +23,15 @@ export const WelcomeScreen = ({
   const isExpired = useSession().status === 'expired';
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+    <View style={styles.screen}>
       <LightStatusBar />
-      <BrandHero />
-      <View
-        style={[styles.card, {paddingBottom: insets.bottom + sizes.radius}]}
+      <ScrollView
+        tabIndex={0}
+        bounces={false}
+        contentContainerStyle={styles.content}
       >
-        <Gutter style={styles.texts}>
+        <BrandHero />
+        <Card style={styles.card}>
           <AppText role="heading" variant="title" centered>
             {t(isExpired ? 'auth.welcome.expiredTitle' : 'auth.welcome.title')}
           </AppText>
@@ -39,7 +42,14 @@ export const WelcomeScreen = ({
                 : 'auth.welcome.message',
             )}
           </AppText>
-        </Gutter>
+        </Card>
+      </ScrollView>
+      <Gutter
+        style={{
+          paddingTop: sizes.gutter,
+          paddingBottom: insets.bottom + sizes.cardGap,
+        }}
+      >
         <Button
           label={t('auth.welcome.signIn')}
           onPress={() => navigation.navigate('Email')}
@@ -51,22 +61,14 @@ export const WelcomeScreen = ({
             onPress={() => setIsSigningOut(true)}
           />
         )}
-      </View>
+      </Gutter>
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
-    </ScrollView>
+    </View>
   );
 };
 
 const useStyles = themedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.card},
   content: {flexGrow: 1},
-  texts: {marginBottom: 28},
-  card: {
-    gap: 8,
-    marginTop: -sizes.cardRadius,
-    paddingTop: sizes.cardRadius,
-    paddingHorizontal: sizes.gutter,
-    borderTopLeftRadius: sizes.cardRadius,
-    borderTopRightRadius: sizes.cardRadius,
-    backgroundColor: colors.card,
-  },
+  card: {marginTop: -sizes.cardRadius, paddingVertical: sizes.cardRadius},
 }));

@@ -34,6 +34,8 @@ const dateStyles = {
   weekdayLong: {weekday: 'long', day: 'numeric', month: 'long'},
   /** January 2027 */
   month: {month: 'long', year: 'numeric'},
+  /** January */
+  monthName: {month: 'long'},
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof dateStyles;

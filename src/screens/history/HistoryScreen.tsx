@@ -1,4 +1,60 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useHistoryMedicines} from '../../features/history/useHistoryMedicines';
+import {useFormat} from '../../features/localisation/useFormat';
+import {useConnection} from '../../features/sync/useSync';
+import {usePatientView} from '../../features/view/usePatientView';
+import {useSelectedPatient} from '../../features/view/useSelectedPatient';
+import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
+import {NotLoaded} from '../../widgets/common/NotLoaded';
+import {DoseFlow} from '../../widgets/doses/DoseFlow';
+import {HistoryPage} from '../../widgets/history/HistoryPage';
+import {MedicineFilter} from '../../widgets/history/MedicineFilter';
 
-export const HistoryScreen = (): ReactElement => <Screen title="History" />;
+const PatientHistory = (): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {patientId, followed} = useSelectedPatient();
+  const {view, error} = usePatientView(patientId);
+  const isOnline = useConnection() === 'online';
+  const medicines = useHistoryMedicines(patientId);
+  const [medicineId, setMedicineId] = useState<string>();
+  const chosen = medicines.find(({id}) => id === medicineId);
+  const subtitle = [followed?.person.name, chosen && format.medicine(chosen)]
+    .filter(Boolean)
+    .join(' | ');
+
+  return (
+    <Screen
+      title={t('common.tabs.History')}
+      subtitle={subtitle || undefined}
+      actions={!isOnline && <OfflineLabel />}
+      scrolls={!view}
+    >
+      {view ? (
+        <DoseFlow patientId={patientId}>
+          <HistoryPage
+            view={view}
+            medicines={medicines}
+            medicineId={chosen?.id}
+            filter={
+              <MedicineFilter
+                medicines={medicines}
+                chosen={chosen}
+                onChoose={setMedicineId}
+              />
+            }
+          />
+        </DoseFlow>
+      ) : (
+        <NotLoaded error={error} />
+      )}
+    </Screen>
+  );
+};
+
+/** One patient's day and filter mean nothing for the next. */
+export const HistoryScreen = (): ReactElement => (
+  <PatientHistory key={useSelectedPatient().patientId} />
+);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View, type ViewProps} from 'react-native';
 import {sizes} from '../theme/theme';
 import {themedStyles} from '../theme/useTheme';
@@ -9,12 +9,15 @@ type DayCardProps = ViewProps & {
   title: string;
   /** Follow the title in the cap, muted and parted by bars. */
   details?: readonly string[];
+  /** A control at the end of the cap. */
+  action?: ReactNode;
 };
 
 /** A card under a tinted cap. `style` goes to the card. */
 export const DayCard = ({
   title,
   details = [],
+  action,
   style,
   children,
   ...props
@@ -22,12 +25,15 @@ export const DayCard = ({
   const styles = useStyles();
   return (
     <View {...props} style={styles.frame}>
-      <AppText role="heading" centered style={styles.cap}>
-        {title}
-        <AppText color="muted">
-          {details.map(detail => ` | ${detail}`).join('')}
+      <View style={styles.cap}>
+        <AppText role="heading" centered style={styles.title}>
+          {title}
+          <AppText color="muted">
+            {details.map(detail => ` | ${detail}`).join('')}
+          </AppText>
         </AppText>
-      </AppText>
+        {action}
+      </View>
       <Card style={style}>{children}</Card>
     </View>
   );
@@ -35,5 +41,13 @@ export const DayCard = ({
 
 const useStyles = themedStyles(({colors}) => ({
   frame: {borderRadius: sizes.cardRadius, backgroundColor: colors.field},
-  cap: {paddingHorizontal: sizes.cardPadding, paddingVertical: 10},
+  cap: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 16,
+    paddingHorizontal: sizes.gutter,
+  },
+  title: {paddingVertical: 10},
 }));

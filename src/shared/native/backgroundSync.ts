@@ -13,14 +13,11 @@ const schedule = {
 const finish = async (taskId: string): Promise<void> =>
   BackgroundFetch.finish(taskId);
 
-export const createBackgroundSync = (
-  onWake: () => Promise<void>,
-): BackgroundSync => ({
+export const backgroundSync: BackgroundSync = {
   register: task => {
     // The system gives fewer turns to an app that leaves one unfinished.
     const run = (taskId: string): Promise<void> =>
-      onWake()
-        .then(task)
+      task()
         .catch(console.warn)
         .then(() => finish(taskId));
 
@@ -30,4 +27,4 @@ export const createBackgroundSync = (
     // iOS rejects when the user has turned Background App Refresh off.
     BackgroundFetch.configure(schedule, run, finish).catch(() => undefined);
   },
-});
+};

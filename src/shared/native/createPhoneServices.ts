@@ -1,5 +1,5 @@
 import type {Services} from '../ports/services';
-import {createBackgroundSync} from './backgroundSync';
+import {backgroundSync} from './backgroundSync';
 import {clipboard} from './clipboard';
 import {clock} from './clock';
 import {controls} from './controls/controls';
@@ -15,23 +15,20 @@ import {createSharing} from './sharing';
 import {storage} from './storage';
 
 /** Call once, as the entry point loads. */
-export const createPhoneServices = (apiUrl: string): Services => {
-  const network = createNetwork(apiUrl, lifecycle);
-  return {
-    apiUrl,
-    clock,
-    storage,
-    secrets: createSecretStore(storage),
-    network,
-    lifecycle,
-    notifier: createNotifier(network.refresh),
-    backgroundSync: createBackgroundSync(network.refresh),
-    locale,
-    haptics,
-    clipboard,
-    sharing: createSharing(clock),
-    systemSettings,
-    dialler,
-    controls,
-  };
-};
+export const createPhoneServices = (apiUrl: string): Services => ({
+  apiUrl,
+  clock,
+  storage,
+  secrets: createSecretStore(storage),
+  network: createNetwork(apiUrl, lifecycle),
+  lifecycle,
+  notifier: createNotifier(),
+  backgroundSync,
+  locale,
+  haptics,
+  clipboard,
+  sharing: createSharing(clock),
+  systemSettings,
+  dialler,
+  controls,
+});

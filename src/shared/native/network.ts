@@ -1,15 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import type {Lifecycle, Network} from '../ports/device';
 
-type PhoneNetwork = Network & {
-  /** iOS reports no change to a suspended app, so ask whenever it wakes. */
-  refresh(): Promise<void>;
-};
-
 export const createNetwork = (
   apiUrl: string,
   lifecycle: Lifecycle,
-): PhoneNetwork => {
+): Network => {
   // Before any other use: the default check goes to Google, and configuring
   // drops earlier listeners.
   NetInfo.configure({
@@ -21,24 +16,23 @@ export const createNetwork = (
   let online = true;
   const listeners = new Set<(online: boolean) => void>();
   NetInfo.addEventListener(({isConnected, isInternetReachable}) => {
-    const latest = isConnected !== false && isInternetReachable !== false;
+    // netinfo calls an unknown link unreachable, without having tried it.
+    const latest =
+      isConnected === null || (isConnected && isInternetReachable !== false);
     if (latest !== online) {
       online = latest;
       listeners.forEach(listener => listener(latest));
     }
   });
 
-  const refresh = async (): Promise<void> => {
-    await NetInfo.refresh().catch(console.warn);
-  };
+  // iOS reports no change to a suspended app.
   lifecycle.onChange(foreground => {
     if (foreground) {
-      void refresh();
+      NetInfo.refresh().catch(console.warn);
     }
   });
 
   return {
-    refresh,
     isOnline: () => online,
     onChange: listener => {
       listeners.add(listener);

@@ -57,7 +57,7 @@ const shown: Notifier['shown'] = async () =>
     identify(notification),
   );
 
-export const createNotifier = (onWake: () => Promise<void>): Notifier => {
+export const createNotifier = (): Notifier => {
   let preparedLabels: NotifierLabels | undefined;
   const labels = (): NotifierLabels => {
     if (!preparedLabels) {
@@ -113,9 +113,6 @@ export const createNotifier = (onWake: () => Promise<void>): Notifier => {
     pendingIds: () => notifee.getTriggerNotificationIds(),
     cancelPending: ids => notifee.cancelTriggerNotifications(ids),
     dismiss: ids => notifee.cancelDisplayedNotifications(ids),
-    onEvent: handler =>
-      onNotifeeEvent(async event => {
-        await Promise.all([onWake(), handler(event)]);
-      }),
+    onEvent: onNotifeeEvent,
   };
 };

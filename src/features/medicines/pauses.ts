@@ -1,4 +1,9 @@
-import {isPaused, type LocalDate, type Medicine} from '@dosewren/domain';
+import {
+  isCurrent,
+  isPaused,
+  type LocalDate,
+  type Medicine,
+} from '@dosewren/domain';
 
 export type SharedPause = {resumesOn: LocalDate | null; medicines: Medicine[]};
 
@@ -15,3 +20,6 @@ export const pausesOf = (
     medicines: paused.filter(medicine => endOf(medicine) === resumesOn),
   }));
 };
+
+export const canPause = (medicine: Medicine, today: LocalDate): boolean =>
+  isCurrent(medicine, today) && !isPaused(medicine, today);

@@ -1,7 +1,12 @@
 import type {ScheduleWording} from '@dosewren/domain';
 import {useLocalisation} from '../localisation/useFormat';
 
-export const useScheduleWording = (): ScheduleWording => {
+export const useScheduleWording = (dateStyle?: 'short'): ScheduleWording => {
   const {t, format, settings} = useLocalisation();
-  return {...format, t, firstWeekday: settings.firstWeekday};
+  return {
+    ...format,
+    t,
+    date: date => format.date(date, dateStyle),
+    firstWeekday: settings.firstWeekday,
+  };
 };

@@ -1,4 +1,33 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConnection} from '../../features/sync/useSync';
+import {usePatientView} from '../../features/view/usePatientView';
+import {useSelectedPatient} from '../../features/view/useSelectedPatient';
+import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
+import {MedicineList} from '../../widgets/medicines/MedicineList';
+import {NotLoaded} from '../../widgets/common/NotLoaded';
 
-export const MedicinesScreen = (): ReactElement => <Screen title="Medicines" />;
+export const MedicinesScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const {patientId, followed} = useSelectedPatient();
+  const {view, error} = usePatientView(patientId);
+  return (
+    <Screen
+      title={t('common.tabs.Medicines')}
+      subtitle={
+        followed
+          ? t('medicines.readOnly', {name: followed.person.name})
+          : undefined
+      }
+      actions={useConnection() !== 'online' && <OfflineLabel />}
+      scrolls={!view}
+    >
+      {view ? (
+        <MedicineList key={patientId} view={view} />
+      ) : (
+        <NotLoaded error={error} />
+      )}
+    </Screen>
+  );
+};

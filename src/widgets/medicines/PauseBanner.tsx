@@ -35,8 +35,8 @@ const OnePause = ({
       })
     : t('medicines.pause.bannerOpen');
 
-  const resume = (): void =>
-    void pausing
+  const resume = (): Promise<void> =>
+    pausing
       .mutateAsync({medicineIds: medicines.map(({id}) => id), pause: null})
       .then(
         () => showToast({message: t('medicines.pause.resumed')}),

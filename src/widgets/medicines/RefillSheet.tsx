@@ -1,4 +1,4 @@
-import {limits, type Medicine} from '@dosewren/domain';
+import {limits} from '@dosewren/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
@@ -11,19 +11,15 @@ import {
 } from '../../features/medicines/refillForm';
 import {useCommands} from '../../features/outbox/useOutbox';
 import {useAccountId} from '../../features/session/useSession';
-import type {PatientView} from '../../features/view/patientView';
 import {usePatientView} from '../../features/view/usePatientView';
 import {ChoiceChip} from '../../shared/ui/ChoiceChip';
 import {Sheet} from '../../shared/ui/sheets/Sheet';
 import {SheetActions} from '../../shared/ui/sheets/SheetActions';
 import {showToast} from '../../shared/ui/toasts/showToast';
 import {FormTextField} from '../common/FormTextField';
+import type {MedicineProps} from './medicineProps';
 
-type RefillFormProps = {
-  view: PatientView;
-  medicine: Medicine;
-  onClose: () => void;
-};
+type RefillFormProps = MedicineProps & {onClose: () => void};
 
 const RefillForm = ({
   view,
@@ -55,8 +51,7 @@ const RefillForm = ({
       }
     },
   });
-  const submit = (): void =>
-    void handleSubmit(({quantity}) => refill.mutate(quantity))();
+  const submit = handleSubmit(({quantity}) => refill.mutate(quantity));
 
   const describeResult = (): string => {
     // While it is being saved, the stock already holds it.
@@ -81,7 +76,7 @@ const RefillForm = ({
         bounds={{min: 0.01, max: limits.refillQuantity}}
         inputMode="decimal"
         autoFocus={!last}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => submit()}
       />
       {last && (
         <ChoiceChip

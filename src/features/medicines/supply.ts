@@ -1,0 +1,35 @@
+import {
+  daysLeft,
+  isCurrent,
+  lowMedicines,
+  type Medicine,
+} from '@dosewren/domain';
+import type {PatientView} from '../view/patientView';
+
+const FULL_SUPPLY_DAYS = 60;
+
+export type Supply = {
+  /** Null when the stock is not being used up. */
+  days: number | null;
+  /** From 0 to 1. */
+  fullness: number;
+  level: 'unused' | 'enough' | 'low' | 'out';
+};
+
+export const supplyOf = (
+  {doses, today}: Pick<PatientView, 'doses' | 'today'>,
+  medicine: Medicine,
+): Supply => {
+  if (!isCurrent(medicine, today)) {
+    return {days: null, fullness: 0, level: 'unused'};
+  }
+  if (medicine.stockQty === 0) {
+    return {days: 0, fullness: 0, level: 'out'};
+  }
+  const days = daysLeft(medicine, doses, today);
+  return {
+    days,
+    fullness: Math.min((days ?? Infinity) / FULL_SUPPLY_DAYS, 1),
+    level: lowMedicines([medicine], doses, today).length > 0 ? 'low' : 'enough',
+  };
+};

@@ -1,0 +1,89 @@
+import {limits, medicineForms, unitsByForm} from '@dosewren/domain';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useEditorForm} from '../../features/editor/useEditor';
+import {useFormat} from '../../features/localisation/useFormat';
+import {Banner} from '../../shared/ui/Banner';
+import {Card} from '../../shared/ui/Card';
+import {SelectField} from '../../shared/ui/fields/SelectField';
+import {EditorText, SEVERAL} from './EditorText';
+import {FieldPair} from './FieldPair';
+
+type AboutCardProps = {isNew: boolean};
+
+export const AboutCard = ({isNew}: AboutCardProps): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {control, setFocus} = useEditorForm();
+  const {field: form} = useController({control, name: 'form'});
+  const {field: unit, fieldState} = useController({
+    control,
+    name: 'unitChoice',
+  });
+  const units = new Set([...unitsByForm[form.value], unit.value, 'own']);
+
+  return (
+    <Card>
+      <EditorText
+        name="name"
+        label={t('editor.name')}
+        bounds={{max: limits.nameLength}}
+        autoFocus={isNew}
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('strength')}
+      />
+      <EditorText
+        name="strength"
+        label={t('editor.strength')}
+        placeholder={t('editor.strengthExample')}
+        bounds={{max: limits.strengthLength}}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <FieldPair>
+        <SelectField
+          label={t('editor.form')}
+          options={medicineForms.map(value => ({
+            value,
+            label: t(`editor.forms.${value}`),
+          }))}
+          value={form.value}
+          onChange={value => {
+            form.onChange(value);
+            if (unit.value !== 'own') {
+              unit.onChange(unitsByForm[value][0]);
+            }
+          }}
+        />
+        <SelectField
+          label={t('editor.unit')}
+          options={[...units].map(value => ({
+            value,
+            label:
+              value === 'own'
+                ? t('editor.otherUnit')
+                : format.unit(value, SEVERAL),
+          }))}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      </FieldPair>
+      {unit.value === 'own' && (
+        <EditorText
+          name="unit"
+          label={t('editor.ownUnit')}
+          bounds={{max: limits.unitLength}}
+          autoCapitalize="none"
+        />
+      )}
+      {!isNew && fieldState.isDirty && (
+        <Banner tone="warning" message={t('editor.unitChanged')} />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,125 @@
+import {limits, type Medicine} from '@dosewren/domain';
+import {useEffect, type ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useEditor} from '../../features/editor/useEditor';
+import {useFormat} from '../../features/localisation/useFormat';
+import {useIsOnline} from '../../features/sync/useSync';
+import type {PatientView} from '../../features/view/patientView';
+import {useAppNavigation} from '../../shared/navigation/routes';
+import {sizes} from '../../shared/theme/theme';
+import {Banner, ErrorBanner} from '../../shared/ui/Banner';
+import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
+import {FormScreen} from '../../shared/ui/FormScreen';
+import {Gutter} from '../../shared/ui/layout';
+import {NeedsInternet} from '../common/NeedsInternet';
+import {AboutCard} from './AboutCard';
+import {EditorText} from './EditorText';
+import {AnchorsContext} from './FieldAnchor';
+import {LeaveGuard} from './LeaveGuard';
+import {NextDosesCard} from './NextDosesCard';
+import {ConflictSheet, QuestionSheet} from './SaveSheets';
+import {ScheduleCard} from './ScheduleCard';
+import {SupplyCard} from './SupplyCard';
+import {useProblemScroll} from './useProblemScroll';
+
+type MedicineEditorProps = {
+  title: string;
+  view: PatientView;
+  medicine?: Medicine;
+};
+
+export const MedicineEditor = ({
+  title,
+  view,
+  medicine,
+}: MedicineEditorProps): ReactElement => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const {anchors, scroller, content, showFirstProblem} = useProblemScroll();
+  const {form, opened, question, conflict, savedId, ...editor} = useEditor(
+    view,
+    medicine,
+  );
+  const patientId = view.patient.id;
+  const isFull =
+    view.medicines.filter(({status}) => status === 'active').length >=
+    limits.activeMedicines;
+
+  // After the render that takes the guard away, or it would ask about what is now saved.
+  useEffect(() => {
+    if (savedId) {
+      navigation.popTo('MedicineDetail', {patientId, medicineId: savedId});
+    }
+  }, [navigation, patientId, savedId]);
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={title}
+        scrollRef={scroller}
+        footer={
+          <>
+            <NeedsInternet message={t('editor.needsInternet')} />
+            <ErrorBanner
+              message={
+                editor.error && isOnline
+                  ? format.error(editor.error)
+                  : undefined
+              }
+            />
+            <Button
+              label={t('common.save')}
+              busy={editor.isSaving}
+              disabled={!isOnline}
+              onPress={form.handleSubmit(editor.submit, showFirstProblem)}
+            />
+          </>
+        }
+      >
+        <AnchorsContext value={anchors}>
+          <View ref={content} collapsable={false} style={styles.cards}>
+            {isFull && !opened && (
+              <Gutter>
+                <Banner
+                  tone="warning"
+                  message={t('editor.full', {limit: limits.activeMedicines})}
+                />
+              </Gutter>
+            )}
+            <AboutCard isNew={!opened} />
+            <ScheduleCard today={view.today} />
+            <NextDosesCard view={view} medicine={opened} />
+            <SupplyCard isNew={!opened} />
+            <Card>
+              <EditorText
+                multiline
+                name="instructions"
+                label={t('editor.instructions')}
+                placeholder={t('editor.instructionsExample')}
+                bounds={{max: limits.instructionsLength}}
+              />
+            </Card>
+          </View>
+        </AnchorsContext>
+      </FormScreen>
+      {question && (
+        <QuestionSheet
+          question={question}
+          onConfirm={() => editor.save(question.result)}
+          onClose={editor.dismiss}
+        />
+      )}
+      {conflict && (
+        <ConflictSheet medicine={conflict} onClose={editor.dismiss} />
+      )}
+      {!savedId && <LeaveGuard />}
+    </FormProvider>
+  );
+};
+
+const styles = StyleSheet.create({cards: {gap: sizes.cardGap}});

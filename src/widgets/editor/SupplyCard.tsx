@@ -1,0 +1,27 @@
+import {limits} from '@dosewren/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../shared/ui/Card';
+import {CountField, QuantityField, useUnitLabel} from './EditorText';
+
+type SupplyCardProps = {isNew: boolean};
+
+export const SupplyCard = ({isNew}: SupplyCardProps): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <Card title={t('editor.stock.title')}>
+      <QuantityField
+        name="stockQty"
+        label={t('editor.stock.current', {unit: useUnitLabel()})}
+        hint={t(isNew ? 'editor.stock.hintNew' : 'editor.stock.hintEdit')}
+        bounds={{max: limits.stock}}
+      />
+      <CountField
+        name="refillThresholdDays"
+        label={t('editor.stock.threshold')}
+        hint={t('editor.stock.thresholdHint')}
+        bounds={limits.refillThresholdDays}
+      />
+    </Card>
+  );
+};

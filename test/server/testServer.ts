@@ -49,7 +49,11 @@ export const createTestServer = (
   const dependencies: Dependencies = {
     store,
     clock,
-    mailer: {send: async mail => void mailbox.push(mail)},
+    mailer: {
+      send: async mail => {
+        mailbox.push(mail);
+      },
+    },
     logger: createLogger('error', process.stderr),
     settings: {...testSettings, ...settings},
     ...ports,

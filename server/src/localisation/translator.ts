@@ -1,19 +1,11 @@
-import type {Language} from '@dosewren/domain';
+import type {Language, TextKeyOf} from '@dosewren/domain';
 import {createInstance} from 'i18next';
 import {en} from './en';
 import {es} from './es';
 
 // i18next's own key types are global, and the app's texts have taken them.
-type KeyOf<Texts> = {
-  [Key in keyof Texts & string]: Texts[Key] extends string
-    ? Key extends `${infer Counted}_${'one' | 'many' | 'other'}`
-      ? Counted
-      : Key
-    : `${Key}.${KeyOf<Texts[Key]>}`;
-}[keyof Texts & string];
-
 export type Translate = (
-  key: KeyOf<typeof en>,
+  key: TextKeyOf<typeof en>,
   values?: Record<string, unknown>,
 ) => string;
 

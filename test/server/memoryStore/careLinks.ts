@@ -24,5 +24,7 @@ export const careLinksIn = (rows: Rows): CareLinkStore => ({
     findActiveLink(rows, patientId, caretakerId),
   listActive: async personId =>
     activeLinks(rows).filter(link => involves(link, personId)),
-  save: async link => void rows.careLinks.set(link.id, link),
+  save: async link => {
+    rows.careLinks.set(link.id, link);
+  },
 });

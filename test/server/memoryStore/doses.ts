@@ -68,8 +68,9 @@ export const dosesIn = (rows: Rows): DoseStore => {
 
 export const receiptsIn = (rows: Rows): ReceiptStore => ({
   has: async (patientId, clientId) => rows.of(patientId).receipts.has(clientId),
-  add: async receipt =>
-    void rows.of(receipt.patientId).receipts.set(receipt.clientId, receipt),
+  add: async receipt => {
+    rows.of(receipt.patientId).receipts.set(receipt.clientId, receipt);
+  },
   listDosesActedOn: async caretakerId =>
     Array.from(rows.owned, ([patientId, {receipts}]) => {
       const sent = where(

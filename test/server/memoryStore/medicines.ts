@@ -35,8 +35,9 @@ export const medicinesIn = (rows: Rows): MedicineStore => {
 };
 
 export const stockChangesIn = (rows: Rows): StockChangeStore => ({
-  add: async (patientId, changes) =>
-    void rows.of(patientId).stockChanges.push(...changes),
+  add: async (patientId, changes) => {
+    rows.of(patientId).stockChanges.push(...changes);
+  },
   list: async (patientId, medicineId) =>
     rows
       .of(patientId)

@@ -8,8 +8,9 @@ export const patientsIn = ({patients}: Rows): PatientStore => ({
     where(patients, ({generateAt}) => generateAt <= now)
       .slice(0, limit)
       .map(({id}) => id),
-  addNew: async patient =>
-    void patients.set(patient.id, patients.get(patient.id) ?? patient),
+  addNew: async patient => {
+    patients.set(patient.id, patients.get(patient.id) ?? patient);
+  },
   save: async saved =>
     saved.forEach(patient => patients.set(patient.id, patient)),
   raiseRevisions: async ids =>

@@ -5,7 +5,9 @@ import {findActiveLink} from './careLinks';
 import {removeWhere, update, where, type Rows} from './rows';
 
 export const sessionsIn = (rows: Rows): SessionStore => ({
-  add: async session => void rows.sessions.set(session.id, session),
+  add: async session => {
+    rows.sessions.set(session.id, session);
+  },
   findCaller: async (tokenHash, patientId, now) => {
     const [session] = where(
       rows.sessions,
@@ -39,13 +41,17 @@ export const sessionsIn = (rows: Rows): SessionStore => ({
     where(rows.sessions, row => row.accountId === accountId).flatMap(
       ({pushToken}) => pushToken ?? [],
     ),
-  remove: async id => void rows.sessions.delete(id),
+  remove: async id => {
+    rows.sessions.delete(id);
+  },
   removeExpired: async now =>
     removeWhere(rows.sessions, ({expiresAt}) => expiresAt <= now),
 });
 
 export const signInCodesIn = ({signInCodes}: Rows): SignInCodeStore => ({
-  save: async code => void signInCodes.set(code.emailHash, code),
+  save: async code => {
+    signInCodes.set(code.emailHash, code);
+  },
   countTry: async emailHash => {
     update(signInCodes, emailHash, ({tries}) => ({tries: tries + 1}));
     return signInCodes.get(emailHash);

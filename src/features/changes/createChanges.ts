@@ -1,23 +1,8 @@
-import type {
-  Medicine,
-  MedicineDetails,
-  RouteInput,
-  Settings,
-  Snapshot,
-} from '@dosewren/domain';
-import {nanoid} from 'nanoid';
+import type {Medicine, RouteInput, Settings, Snapshot} from '@dosewren/domain';
+import {isRefusal} from '../api/appError';
 import type {Api} from '../api/createApi';
 import type {Accounts} from '../runtime/createAccounts';
-
-export type MedicineDraft =
-  | {opened?: undefined; details: MedicineDetails; stockQty: number}
-  | {
-      /** The medicine as the editor opened it, so no edit is overwritten unseen. */
-      opened: Pick<Medicine, 'id' | 'updatedAt'>;
-      details: MedicineDetails;
-      /** Only if the user changed it: it is taken as a new count. */
-      stockQty?: number;
-    };
+import {createMedicineSaver, type MedicineDraft} from './createMedicineSaver';
 
 export type StatusChange = {
   medicineId: string;
@@ -44,7 +29,15 @@ export const createChanges = (api: Api, accounts: Accounts): Changes => {
   ): Promise<void> => {
     const {id, sync, cache} = accounts.require();
     await sync.drain();
-    cache.putSnapshot(await send(id));
+    try {
+      cache.putSnapshot(await send(id));
+    } catch (error) {
+      // A refusal means that we were out of date, and the screen needs what is true.
+      if (isRefusal(error)) {
+        await sync.readHome(id);
+      }
+      throw error;
+    }
   };
 
   const saveDraft = (clientId: string, draft: MedicineDraft): Promise<void> =>
@@ -68,45 +61,8 @@ export const createChanges = (api: Api, accounts: Accounts): Changes => {
       ?.snapshot.medicines.find(each => each.id === medicineId);
   };
 
-  const medicineSaver: Changes['medicineSaver'] = () => {
-    let clientId = nanoid();
-    /** Each draft sent under this clientId. Any one of them may have counted. */
-    let tried: MedicineDraft[] = [];
-    /** Set while what counted may differ from the latest draft. */
-    let toMend:
-      {opened: Medicine; stocks: MedicineDraft['stockQty'][]} | undefined;
-
-    const save = async (draft: MedicineDraft): Promise<string> => {
-      const isCounted = toMend?.stocks.every(stock => stock === draft.stockQty);
-      const sent: MedicineDraft = toMend
-        ? {
-            ...draft,
-            opened: toMend.opened,
-            stockQty: isCounted ? undefined : draft.stockQty,
-          }
-        : draft;
-      const id = clientId;
-      tried.push(draft);
-      await saveDraft(id, sent);
-
-      const medicineId = sent.opened?.id ?? id;
-      const opened = savedMedicine(medicineId);
-      const wasChanged = tried.some(
-        other => JSON.stringify(other) !== JSON.stringify(draft),
-      );
-      toMend =
-        opened && wasChanged
-          ? {opened, stocks: tried.map(({stockQty}) => stockQty)}
-          : undefined;
-      clientId = nanoid();
-      tried = [];
-      return toMend ? save(draft) : medicineId;
-    };
-    return save;
-  };
-
   return {
-    medicineSaver,
+    medicineSaver: () => createMedicineSaver(saveDraft, savedMedicine),
     setMedicineStatus: ({medicineId, status}) =>
       change(patientId =>
         api.call('setMedicineStatus', {

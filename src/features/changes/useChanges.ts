@@ -3,7 +3,8 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {AppError} from '../api/appError';
 import {useRuntime} from '../runtime/RuntimeProvider';
-import type {MedicineDraft, PauseChange, StatusChange} from './createChanges';
+import type {PauseChange, StatusChange} from './createChanges';
+import type {MedicineDraft} from './createMedicineSaver';
 
 // When one of these succeeds, every view already shows its result.
 

@@ -1,3 +1,4 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../../shared/ports/storage';
 import {throwStorageError} from '../api/appError';
 import {accountKey} from '../storage/keys';
@@ -11,6 +12,7 @@ import {
   entryRemoved,
   noticeDismissed,
   outboxRestored,
+  outboxSlice,
   type OutboxState,
 } from './outboxSlice';
 
@@ -56,17 +58,20 @@ export const createOutbox = (
     }
   };
 
-  const takeOut = ({action}: OutboxEntry, notice: Notice | null): void => {
-    store.dispatch(entryRemoved({clientId: action.clientId, notice}));
+  const change = async (action: UnknownAction): Promise<void> => {
+    if (!stateAtClose) {
+      store.dispatch(action);
+      await inTurn(write);
+    }
   };
 
   return {
     restore: async () => {
       const text = await storage.get(key);
-      if (text !== null) {
-        store.dispatch(outboxRestored(format.decode(text) ?? DAMAGED));
-        onDisk = store.getState().outbox;
-      }
+      const stored =
+        text === null ? outboxSlice.getInitialState() : format.decode(text);
+      store.dispatch(outboxRestored(stored ?? DAMAGED));
+      onDisk = store.getState().outbox;
     },
 
     add: entries => {
@@ -75,7 +80,9 @@ export const createOutbox = (
         // An earlier tap's write may have carried these too.
         if (!entries.every(entry => onDisk.entries.includes(entry))) {
           await write().catch((error: unknown) => {
-            entries.forEach(entry => takeOut(entry, null));
+            entries.forEach(entry =>
+              store.dispatch(entryRemoved({entry, notice: null})),
+            );
             throw error;
           });
         }
@@ -87,15 +94,9 @@ export const createOutbox = (
       return oldest && onDisk.entries.includes(oldest) ? oldest : undefined;
     },
 
-    remove: (entry, notice) => {
-      takeOut(entry, notice);
-      return inTurn(write);
-    },
+    remove: (entry, notice) => change(entryRemoved({entry, notice})),
 
-    dismissNotice: id => {
-      store.dispatch(noticeDismissed(id));
-      return inTurn(write);
-    },
+    dismissNotice: id => change(noticeDismissed(id)),
 
     close: () => {
       stateAtClose = store.getState().outbox;

@@ -18,10 +18,10 @@ export const outboxSlice = createSlice({
     },
     entryRemoved: (
       state,
-      {payload}: PayloadAction<{clientId: string; notice: Notice | null}>,
+      {payload}: PayloadAction<{entry: OutboxEntry; notice: Notice | null}>,
     ) => {
       const index = state.entries.findIndex(
-        ({action}) => action.clientId === payload.clientId,
+        ({action}) => action.clientId === payload.entry.action.clientId,
       );
       if (index >= 0) {
         state.entries.splice(index, 1);

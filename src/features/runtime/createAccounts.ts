@@ -11,7 +11,7 @@ import {ownerOfKey} from '../storage/keys';
 import type {Store} from '../store/createStore';
 import {createDeviceReport} from '../sync/createDeviceReport';
 import {createSync, type Sync} from '../sync/createSync';
-import {keepSelectionValid} from '../view/keepSelectionValid';
+import {patientToShow} from '../view/patientToShow';
 
 /** Made anew for each account, so that late work of one never reaches the next. */
 export type OpenAccount = {
@@ -28,10 +28,10 @@ export type Accounts = {
   require(): OpenAccount;
   /** Reads an account's data from disk, unless it is open already. */
   open(accountId: string): Promise<void>;
-  /** Stops all work for the open account. Its outbox may stay, to wait for it. */
-  close(options: {keepOutbox: boolean}): Promise<void>;
-  /** Removes all but the outboxes of accounts that are not open. */
-  removeLeftovers(): Promise<void>;
+  /** Stops all work for the open account, and forgets what memory holds of it. */
+  close(): Promise<void>;
+  /** Clears the disk of closed accounts. Their outboxes wait, but for `discarding`'s. */
+  removeLeftovers(discarding?: string): Promise<void>;
 };
 
 type AccountsOptions = {
@@ -41,15 +41,22 @@ type AccountsOptions = {
   queryClient: QueryClient;
   localisation: Localisation;
   clearReminders: () => Promise<void>;
+  selectPatient: (patientId: string) => void;
 };
 
 export const createAccounts = (options: AccountsOptions): Accounts => {
-  const {services, store, queryClient, clearReminders} = options;
+  const {services, store, queryClient, clearReminders, selectPatient} = options;
   const {storage, push} = services;
   let current: OpenAccount | undefined;
 
-  const checkSelection = (): void =>
-    current && keepSelectionValid(store, current.cache, current.id);
+  const checkSelection = (): void => {
+    const selected = store.getState().selectedPatientId;
+    const patientId =
+      current && patientToShow(selected, current.cache, current.id);
+    if (patientId && patientId !== selected) {
+      selectPatient(patientId);
+    }
+  };
   watchQueryData(queryClient, checkSelection);
 
   return {
@@ -76,26 +83,27 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
       checkSelection();
     },
 
-    close: async ({keepOutbox}) => {
+    close: async () => {
       if (!current) {
         return;
       }
-      const {id, cache, outbox, sync} = current;
+      const {cache, outbox, sync} = current;
       current = undefined;
       sync.stop();
       const closing = Promise.all([outbox.close(), cache.close()]);
       store.dispatch(accountClosed());
       await closing;
-      if (!keepOutbox) {
-        await storage.remove([outboxKey(id)]);
-      }
     },
 
-    removeLeftovers: async () => {
+    removeLeftovers: async discarding => {
       const leftovers = async (): Promise<string[]> =>
         (await storage.keys()).filter(key => {
           const owner = ownerOfKey(key);
-          return owner && owner !== current?.id && key !== outboxKey(owner);
+          return (
+            owner &&
+            owner !== current?.id &&
+            (owner === discarding || key !== outboxKey(owner))
+          );
         });
       if ((await leftovers()).length === 0) {
         return;

@@ -73,6 +73,12 @@ export const createRuntime = (
     onSessionEnd: () => session.checkExpiry().catch(warnIfUnexpected),
     onNoAccess: patientId => accounts.current()?.cache.dropPatient(patientId),
   });
+  const loadPatient = async (patientId: string): Promise<void> =>
+    accounts.current()?.sync.readHome(patientId);
+  const selectPatient = (patientId: string): void => {
+    store.dispatch(patientSelected(patientId));
+    void loadPatient(patientId);
+  };
   const accounts: Accounts = createAccounts({
     services,
     api,
@@ -80,6 +86,7 @@ export const createRuntime = (
     queryClient,
     localisation,
     clearReminders: () => reminders.clear(),
+    selectPatient,
   });
   const session: Session = createSession({
     services,
@@ -132,9 +139,6 @@ export const createRuntime = (
   });
   session.ready().catch(warnIfUnexpected);
 
-  const loadPatient = async (patientId: string): Promise<void> =>
-    accounts.current()?.sync.readHome(patientId);
-
   return {
     services,
     localisation,
@@ -147,10 +151,7 @@ export const createRuntime = (
     reminders,
     commandsFor,
     dismissNotice: async id => accounts.require().outbox.dismissNotice(id),
-    selectPatient: patientId => {
-      store.dispatch(patientSelected(patientId));
-      void loadPatient(patientId);
-    },
+    selectPatient,
     loadPatient,
     sync,
     refresh,

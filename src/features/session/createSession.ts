@@ -1,13 +1,13 @@
 import type {Account, NewProfile} from '@dosewren/domain';
 import type {Services} from '../../shared/ports/services';
-import {AppError, throwStorageError} from '../api/appError';
+import {AppError, hasCode, throwStorageError} from '../api/appError';
 import type {Api} from '../api/createApi';
 import type {TokenVault} from '../api/createTokenVault';
 import type {Localisation} from '../localisation/createLocalisation';
 import type {Accounts} from '../runtime/createAccounts';
 import {createSerialQueue} from '../storage/serialQueue';
-import {storedFormat} from '../storage/storedFormat';
 import type {Store} from '../store/createStore';
+import {createStoredSession, SIGNED_OUT} from './createStoredSession';
 import {sessionChanged, type SessionState} from './sessionSlice';
 
 export type Session = {
@@ -37,18 +37,13 @@ type SessionOptions = {
   onChange: () => void;
 };
 
-/** Written on first launch, so its absence marks a new install. */
-const SESSION_KEY = 'session';
-const format = storedFormat<SessionState>();
-const SIGNED_OUT: SessionState = {status: 'signedOut', account: null};
-
 const signedInAs = (account: Account): SessionState => ({
   status: account.hasProfile ? 'signedIn' : 'needsProfile',
   account,
 });
 
 export const createSession = ({
-  services: {storage, secrets},
+  services,
   store,
   api,
   vault,
@@ -56,13 +51,13 @@ export const createSession = ({
   localisation,
   onChange,
 }: SessionOptions): Session => {
+  const {load, save} = createStoredSession(services);
   const inTurn = createSerialQueue();
   let loading: Promise<void> | undefined;
+  /** A session whose deletion got no reply. If it then ends, the deletion counted. */
+  let perhapsDeleted: SessionState | undefined;
 
   const state = (): SessionState => store.getState().session;
-
-  const save = (session: SessionState): Promise<void> =>
-    storage.set(SESSION_KEY, format.encode(session)).catch(throwStorageError);
 
   const enter = async (session: SessionState): Promise<void> => {
     if (session.account) {
@@ -71,37 +66,34 @@ export const createSession = ({
     store.dispatch(sessionChanged(session));
   };
 
-  const load = async (): Promise<void> => {
-    const stored = await storage.get(SESSION_KEY);
-    if (stored === null) {
-      // The iOS keychain outlives an uninstall. If this fails, the next launch repeats it.
-      await secrets
-        .clear()
-        .then(() => save(SIGNED_OUT))
-        .catch(console.warn);
-    }
-    await enter(format.decode(stored ?? '') ?? SIGNED_OUT);
-  };
-
   /** Finishes a sign-out, also one that the app was killed in the middle of. */
   const tidy = async (): Promise<void> => {
-    await accounts.removeLeftovers();
-    if (state().status === 'signedOut' && (await vault.active())) {
+    const session = state();
+    if (session.status !== 'signedOut') {
+      return accounts.removeLeftovers();
+    }
+    await accounts.removeLeftovers(session.discarding);
+    if (session.discarding) {
+      await save(SIGNED_OUT);
+    }
+    if (await vault.active()) {
       await vault.switchTo(null);
     }
   };
 
   const ready = (): Promise<void> =>
-    (loading ??= load().then(
-      () => {
-        void inTurn(tidy).catch(console.warn).then(onChange);
-      },
-      (cause: unknown) => {
-        loading = undefined;
-        store.dispatch(sessionChanged({status: 'unreadable', account: null}));
-        return throwStorageError(cause);
-      },
-    ));
+    (loading ??= load()
+      .then(enter)
+      .then(
+        () => {
+          void inTurn(tidy).catch(console.warn).then(onChange);
+        },
+        (cause: unknown) => {
+          loading = undefined;
+          store.dispatch(sessionChanged({status: 'unreadable', account: null}));
+          return throwStorageError(cause);
+        },
+      ));
 
   const change = async (task: () => Promise<void>): Promise<void> => {
     await ready();
@@ -112,10 +104,16 @@ export const createSession = ({
     }
   };
 
-  const leave = async (options: {keepOutbox: boolean}): Promise<void> => {
-    await save(SIGNED_OUT);
-    store.dispatch(sessionChanged(SIGNED_OUT));
-    await accounts.close(options).then(tidy).catch(console.warn);
+  const leave = async ({keepOutbox}: {keepOutbox: boolean}): Promise<void> => {
+    const discarding = keepOutbox ? undefined : state().account?.id;
+    const session: SessionState = {
+      status: 'signedOut',
+      account: null,
+      discarding,
+    };
+    await save(session);
+    store.dispatch(sessionChanged(session));
+    await accounts.close().then(tidy).catch(console.warn);
   };
 
   const signOut = (): Promise<void> => change(() => leave({keepOutbox: false}));
@@ -165,7 +163,14 @@ export const createSession = ({
       }),
 
     deleteAccount: async () => {
-      await api.call('deleteAccount');
+      // Doses recorded for others outlive the account, so they go first.
+      await accounts.require().sync.run();
+      await api.call('deleteAccount').catch((error: unknown) => {
+        if (hasCode(error, 'unreachable')) {
+          perhapsDeleted = state();
+        }
+        throw error;
+      });
       await signOut();
     },
 
@@ -174,14 +179,18 @@ export const createSession = ({
         const {status, account} = state();
         const tokens = await vault.active();
         if (
-          account &&
-          status !== 'expired' &&
-          tokens?.accountId !== account.id
+          !account ||
+          status === 'expired' ||
+          tokens?.accountId === account.id
         ) {
-          const session: SessionState = {status: 'expired', account};
-          await enter(session);
-          await save(session);
+          return;
         }
+        if (state() === perhapsDeleted) {
+          return leave({keepOutbox: false});
+        }
+        const session: SessionState = {status: 'expired', account};
+        await enter(session);
+        await save(session);
       }),
   };
 };

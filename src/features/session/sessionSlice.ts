@@ -3,7 +3,9 @@ import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type SessionState =
   /** `unreadable` means that the disk failed, so who is signed in is unknown. */
-  | {status: 'starting' | 'unreadable' | 'signedOut'; account: null}
+  | {status: 'starting' | 'unreadable'; account: null}
+  /** `discarding` names an account whose outbox is yet to be removed. */
+  | {status: 'signedOut'; account: null; discarding?: string}
   /** While `expired`, reminders go on and the outbox waits for that account. */
   | {status: 'expired' | 'needsProfile' | 'signedIn'; account: Account};
 

@@ -5,6 +5,7 @@ import type {Api} from '../api/createApi';
 import type {Cache} from '../cache/createCache';
 import type {Localisation} from '../localisation/createLocalisation';
 import {accountKey} from '../storage/keys';
+import {coalesced} from '../storage/serialQueue';
 import {storedFormat} from '../storage/storedFormat';
 import type {Store} from '../store/createStore';
 import {pushRegistered} from './syncSlice';
@@ -76,15 +77,19 @@ export const createDeviceReport = ({
       await remember(locale);
     },
 
-    sendPushToken: async () => {
+    sendPushToken: coalesced(async () => {
       const {session} = store.getState();
-      if (push && session !== registeredSession) {
+      if (
+        push &&
+        session !== registeredSession &&
+        session.account?.id === accountId
+      ) {
         const pushToken = await push.register();
         await api.call('setPushToken', {body: {pushToken}});
         registeredSession = session;
         store.dispatch(pushRegistered());
         await remember({hasPush: true});
       }
-    },
+    }),
   };
 };

@@ -113,7 +113,6 @@ export const createSync = ({
   /** A failed query keeps its own error, for the screen that shows it. */
   const readForScreens = (): Promise<unknown> =>
     Promise.all([
-      queryClient.query(careCircleQuery(api)).catch(ignore),
       // Read ahead of need, so that Support has its hours when offline.
       queryClient
         .query({...supportDeskQuery(api), staleTime: 'static'})
@@ -136,10 +135,14 @@ export const createSync = ({
       ...[...touched].filter(cache.home),
     ]);
     touched.clear();
+    // Not awaited: a push vendor that never answers must not hold up the doses.
+    device.sendPushToken().catch(warnIfUnexpected);
     await Promise.all([
       ...[...patientIds].map(readHome),
+      // The circle also tells of a link that has ended, whose data must go.
+      (isOnScreen || cache.careCircle()?.patients.length) &&
+        queryClient.query(careCircleQuery(api)).catch(ignore),
       isOnScreen && readForScreens(),
-      device.sendPushToken().catch(warnIfUnexpected),
     ]);
     await device.sendLocale().catch(warnIfUnexpected);
   });

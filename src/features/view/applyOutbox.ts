@@ -3,10 +3,13 @@ import {
   applyDoseAction,
   applyRefill,
   byDueTime,
+  daysBetween,
   earlierDate,
   lastDateToGenerate,
   laterDate,
+  localDateOf,
   plannedDoses,
+  unstoredDose,
   withStateAt,
   type Dose,
   type Instant,
@@ -15,7 +18,7 @@ import {
   type Person,
   type Snapshot,
 } from '@dosewren/domain';
-import type {OutboxEntry} from '../outbox/outboxEntry';
+import type {DoseEntry, OutboxEntry} from '../outbox/outboxEntry';
 
 export const byId = <Item extends {id: string}>(
   items: readonly Item[],
@@ -33,6 +36,15 @@ export const derivedDoses = (
     ? []
     : medicines.flatMap(medicine => plannedDoses(medicine, patient, from, to));
 };
+
+/**
+ * A snapshot has every dose dated yesterday or later, so one that it lacks is
+ * gone from the server too. Of an older one, we know only what was shown.
+ */
+const unknownDose = ({dose, action}: DoseEntry): Dose =>
+  daysBetween(dose.localDate, localDateOf(action.at, dose.timeZone)) > 1
+    ? dose
+    : unstoredDose(dose);
 
 /**
  * Does to known doses what the server will do on hearing of `entries`, and
@@ -59,7 +71,7 @@ export const applyOutbox = (
       continue;
     }
     const {dose, medicine} = applyDoseAction(
-      doses.get(entry.dose.id) ?? entry.dose,
+      doses.get(entry.dose.id) ?? unknownDose(entry),
       {...entry.action, by},
       medicines.get(entry.dose.medicineId),
       known.patient,

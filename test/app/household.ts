@@ -1,0 +1,81 @@
+import {localTimeOf, type Dose} from '@dosewren/domain';
+import {describeNotice} from '../../src/features/outbox/describeNotice';
+import {call, signUp, type TestUser} from '../server/client';
+import {createMemoryServer} from '../server/memoryServer';
+import {newPatient, setLink} from '../server/patient';
+import {createPhone, type PhoneOptions} from './phone';
+
+/** Monday at 07:00 in New York. Ann has 30 Metformin, due at 08:00 and 20:00. */
+export const createHousehold = async () => {
+  const server = createMemoryServer();
+  const ann = await newPatient(server);
+  await ann.add();
+
+  /** A launched and signed-in phone, with short ways to see and record Ann's doses. */
+  const phoneOf = async (user: TestUser, options?: PhoneOptions) => {
+    const phone = createPhone(server, options);
+    await phone.launch();
+    await phone.signIn(user.email);
+
+    const view = () => phone.runtime.views.of(ann.id)!;
+    const outbox = () => phone.runtime.store.getState().outbox;
+    const commands = () => phone.runtime.commandsFor(ann.id);
+    const dose = (when: string) =>
+      view().doses.find(({scheduledAt}) => scheduledAt === ann.time(when))!;
+    const tap =
+      (command: 'take' | 'skip' | 'undo') => async (which: Dose | string) => {
+        await commands()[command](
+          typeof which === 'string' ? dose(which) : which,
+        );
+        await phone.settled();
+      };
+
+    return Object.assign(phone, {
+      view,
+      dose,
+      commands,
+      take: tap('take'),
+      skip: tap('skip'),
+      undo: tap('undo'),
+      status: () => phone.runtime.session.state().status,
+      stock: (id = 'metformin') =>
+        view().medicines.find(each => each.id === id)!.stockQty,
+      unsynced: () => outbox().entries.length,
+      /** Today's doses, each as `HH:mm state`. */
+      day: () =>
+        view()
+          .doses.filter(({localDate}) => localDate === view().today)
+          .map(
+            each =>
+              `${localTimeOf(each.scheduledAt, each.timeZone)} ${each.state}`,
+          ),
+      notices: () =>
+        outbox().notices.map(notice => ({
+          id: notice.id,
+          ...describeNotice(
+            notice,
+            phone.runtime.localisation,
+            user.id,
+            server.clock.now(),
+          ),
+        })),
+      sync: () => phone.runtime.sync().then(phone.settled),
+      /** Ends this phone's session on the server, behind its back. */
+      endSession: async () => {
+        const body = JSON.parse(phone.keychain.secret!).data.active;
+        const {sessionToken} = await call(server, 'refreshSession', {body});
+        await call(server, 'signOut', undefined, sessionToken);
+      },
+    });
+  };
+
+  /** Ben cares for Ann, and has no medicines of his own. */
+  const addCaretaker = async (standing: 'read' | 'record' = 'record') => {
+    const ben = await signUp(server, 'Ben');
+    await setLink(server, ann, ben, standing);
+    const bensPhone = await phoneOf(ben);
+    return {ben, bensPhone};
+  };
+
+  return {server, ann, phoneOf, addCaretaker, phone: await phoneOf(ann)};
+};

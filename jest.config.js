@@ -1,3 +1,6 @@
+// Babel writes this address into index.js. Tests answer it in memory.
+process.env.API_URL = 'https://api.dosewren.test';
+
 const esmPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -23,6 +26,9 @@ const phoneProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  // The preset's environment, plus `node` for the in-memory server's libraries.
+  testEnvironment: 'node',
+  testEnvironmentOptions: {customExportConditions: ['react-native', 'node']},
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -1,0 +1,27 @@
+import {execFileSync} from 'node:child_process';
+import {dependencies} from '../../../package.json';
+import {filesIn} from './projectFiles';
+
+const installed = filesIn('node_modules');
+
+test('every library with native code is linked on both platforms', () => {
+  const config = JSON.parse(
+    execFileSync(process.execPath, [
+      installed.locate('react-native/cli.js'),
+      'config',
+    ]),
+  );
+  const linked = Object.values(config.dependencies)
+    .filter(
+      ({platforms}) =>
+        platforms.ios?.podspecPath && platforms.android?.packageInstance,
+    )
+    .map(({name}) => name);
+  const native = Object.keys(dependencies).filter(
+    name => name !== 'react-native' && installed.has(`${name}/android`),
+  );
+
+  expect(native).toContain('@notifee/react-native');
+  expect(linked.sort()).toEqual(native.sort());
+  expect(config.project.android.applicationId).toBe('app.dosewren');
+});

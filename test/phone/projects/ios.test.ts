@@ -1,0 +1,111 @@
+import {languages} from '@dosewren/domain';
+import plist from 'plist';
+import xcode from 'xcode';
+import {name as appName} from '../../../app.json';
+import {filesIn} from './projectFiles';
+
+const ios = filesIn('ios');
+const project = xcode
+  .project(ios.locate('Dosewren.xcodeproj/project.pbxproj'))
+  .parseSync();
+const objectsIn = section => Object.values(section).filter(({isa}) => isa);
+const readPlist = file => plist.parse(ios.text(file));
+const info = readPlist('Dosewren/Info.plist');
+
+test.each(['Debug', 'Release'])(
+  'a %s build may send time-sensitive reminders',
+  build => {
+    const setting = name => project.getBuildProperty(name, build);
+    expect(setting('PRODUCT_BUNDLE_IDENTIFIER')).toBe('"app.dosewren"');
+    expect(readPlist(setting('CODE_SIGN_ENTITLEMENTS'))).toEqual({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
+  },
+);
+
+test("the project's own files exist, and its resources are copied", () => {
+  const files = objectsIn(project.pbxFileReferenceSection())
+    .map(({path}) => path)
+    .filter(path => path.startsWith('Dosewren/'));
+  expect(files).toContain('Dosewren/AppDelegate.swift');
+  expect(files.filter(file => !ios.has(file))).toEqual([]);
+
+  const copied = project
+    .pbxResourcesBuildPhaseObj()
+    .files.map(
+      ({value}) => project.pbxBuildFileSection()[value].fileRef_comment,
+    );
+  expect(copied.sort()).toEqual([
+    'Images.xcassets',
+    'InfoPlist.strings',
+    'LaunchScreen.storyboard',
+    'PrivacyInfo.xcprivacy',
+  ]);
+});
+
+test('background fetch is declared and registered', () => {
+  expect(info).toMatchObject({
+    UIBackgroundModes: ['fetch'],
+    BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
+  });
+  expect(ios.text('Dosewren/AppDelegate.swift')).toContain(
+    'TSBackgroundFetch.sharedInstance().didFinishLaunching()',
+  );
+});
+
+test('the app follows the phone in language and appearance', () => {
+  expect(info.CFBundleLocalizations).toEqual(languages);
+  expect(project.getFirstProject().firstProject.knownRegions).toEqual([
+    ...languages,
+    'Base',
+  ]);
+  expect(info).not.toHaveProperty('UIUserInterfaceStyle');
+});
+
+test('plain HTTP to the internet is refused', () => {
+  expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('the privacy manifest declares health data and no tracking', () => {
+  const privacy = readPlist('Dosewren/PrivacyInfo.xcprivacy');
+  expect(privacy.NSPrivacyTracking).toBe(false);
+  expect(privacy.NSPrivacyCollectedDataTypes).toContainEqual(
+    expect.objectContaining({
+      NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeHealth',
+      NSPrivacyCollectedDataTypeLinked: true,
+    }),
+  );
+  expect(privacy.NSPrivacyAccessedAPITypes).toContainEqual({
+    NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+    NSPrivacyAccessedAPITypeReasons: ['CA92.1'],
+  });
+});
+
+test('the store icon is 1024 pixels square with no transparency', () => {
+  const png = ios.bytes(
+    'Dosewren/Images.xcassets/AppIcon.appiconset/AppIcon.png',
+  );
+  const opaqueColour = 2;
+  expect({
+    width: png.readUInt32BE(16),
+    height: png.readUInt32BE(20),
+    kind: png[25],
+  }).toEqual({width: 1024, height: 1024, kind: opaqueColour});
+});
+
+test("the launch screen's images exist", () => {
+  const views = ios.elements('Dosewren/LaunchScreen.storyboard', 'imageView');
+  expect(
+    views.map(({image}) =>
+      ios.has(`Dosewren/Images.xcassets/${image}.imageset`),
+    ),
+  ).toEqual([true, true]);
+});
+
+test('the delegate opens the app, from the dev entry in a debug build alone', () => {
+  const delegate = ios.text('Dosewren/AppDelegate.swift');
+  expect(delegate).toContain(`withModuleName: "${appName}"`);
+  expect(delegate).toMatch(
+    /#if DEBUG\n.*"dev\/phone\/index".*\n#else\n.*"jsbundle"/,
+  );
+});

@@ -1,3 +1,4 @@
+import {useBottomSheetModal} from '@gorhom/bottom-sheet';
 import {useOpenedNotification} from '../features/reminders/useOpenedNotification';
 import {useRuntime} from '../features/runtime/RuntimeProvider';
 import {useAccountId} from '../features/session/useSession';
@@ -8,8 +9,10 @@ export const useNotificationRouting = (): void => {
   const navigation = useAppNavigation();
   const {selectPatient} = useRuntime();
   const accountId = useAccountId();
+  const sheets = useBottomSheetModal();
 
   useOpenedNotification(target => {
+    sheets.dismissAll();
     if (target.kind === 'reminder') {
       navigation.navigate('Reminder', {doseIds: target.doseIds});
       return;

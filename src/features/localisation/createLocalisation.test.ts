@@ -58,6 +58,15 @@ test.each([
   expect(phone().format.list(['x', name])).toBe(`x and ${name}`);
 });
 
+test('Spanish lists change their "and" before the sound of i', () => {
+  const {list} = phone({languageTag: 'es-ES'}).format;
+  expect(list(['Calcio', 'Zinc', 'Ibuprofeno'])).toBe(
+    'Calcio, Zinc e Ibuprofeno',
+  );
+  expect(list(['Calcio', 'Hierro'])).toBe('Calcio y Hierro');
+  expect(list(['Calcio'])).toBe('Calcio');
+});
+
 test('times follow the clock setting and not the language', () => {
   const american = {languageTag: 'en-US'};
   expect(phone(american).format.time('00:05')).toBe('00:05');

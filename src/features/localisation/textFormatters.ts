@@ -26,6 +26,9 @@ export type TextFormatters = {
   error(error: unknown): string;
 };
 
+/** Spanish says "Metformina e Ibuprofeno", but "Calcio y Hierro". */
+const SOUND_OF_I = /^h?[ií](?![aeo])/i;
+
 const keyOf = <Texts extends {unknown: string}>(
   texts: Texts,
   key: unknown,
@@ -54,13 +57,16 @@ export const createTextFormatters = (
     amount: (quantity, unit) =>
       `${format.quantity(quantity)} ${format.unit(unit, quantity)}`,
     medicine: ({name, strength}) => (strength ? `${name} ${strength}` : name),
-    list: items =>
-      items.length < 2
-        ? items.join('')
-        : t('common.list', {
-            others: items.slice(0, -1).join(', '),
-            last: items.slice(-1).join(''),
-          }),
+    list: items => {
+      const last = items.at(-1) ?? '';
+      const others = items.slice(0, -1).join(', ');
+      return items.length < 2
+        ? last
+        : t(SOUND_OF_I.test(last) ? 'common.listBeforeI' : 'common.list', {
+            others,
+            last,
+          });
+    },
     problem: (problem, bounds) => {
       if (problem === undefined) {
         return undefined;

@@ -1,4 +1,3 @@
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its pattern. */
 import type {NewProfile} from '@dosewren/domain';
 import {test as base, expect} from '@playwright/test';
 import type {ReceivedMail} from '../../../dev/protocol';

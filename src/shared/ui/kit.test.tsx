@@ -1,0 +1,156 @@
+import {Picker} from '@react-native-picker/picker';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  Text,
+  TextInput,
+  View,
+} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {createTranslator} from '../../features/localisation/createTranslator';
+import {ServicesContext} from '../ports/ServicesContext';
+import {Button} from './Button';
+import {PickerField} from './fields/PickerField';
+import {SelectField} from './fields/SelectField';
+import {TextField} from './fields/TextField';
+import {ConfirmSheet} from './sheets/ConfirmSheet';
+import {SheetHost} from './sheets/SheetHost';
+import {showToast} from './toasts/showToast';
+import {ToastHost} from './toasts/ToastHost';
+
+const controls = {
+  Gradient: View,
+  SheetInput: props => <TextInput {...props} testID="sheet input" />,
+  DateTimePicker: ({onChange}) => (
+    <Text onPress={() => onChange('09:30')}>picker</Text>
+  ),
+  pickerPresentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
+};
+const translator = createTranslator('en');
+
+const show = element =>
+  render(
+    <ServicesContext value={{controls}}>
+      <I18nextProvider i18n={translator}>
+        <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
+          <GestureHandlerRootView>
+            <SheetHost>{element}</SheetHost>
+            <ToastHost />
+          </GestureHandlerRootView>
+        </SafeAreaInsetsContext>
+      </I18nextProvider>
+    </ServicesContext>,
+  );
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+const press = async name => {
+  fireEvent.press(screen.getByRole('button', {name}));
+  await settle();
+};
+
+const Refill = ({onRefill}) => {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Open" onPress={() => setOpen(true)} />
+      <ConfirmSheet
+        visible={open}
+        title="Refill"
+        confirmLabel="Add"
+        onClose={() => setOpen(false)}
+        onConfirm={() => {
+          onRefill();
+          setOpen(false);
+        }}
+      >
+        <TextField label="Quantity" />
+      </ConfirmSheet>
+    </>
+  );
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('a sheet hides the app from screen readers, and uses the sheet input', async () => {
+  show(<Refill />);
+  await press('Open');
+  expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
+  expect(screen.getByLabelText('Quantity')).toHaveProp('testID', 'sheet input');
+  await press('Cancel');
+  expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
+});
+
+test('a second tap on a closing sheet does nothing', async () => {
+  const onRefill = jest.fn();
+  show(<Refill onRefill={onRefill} />);
+  await press('Open');
+  const add = screen.getByRole('button', {name: 'Add'});
+  fireEvent.press(add);
+  fireEvent.press(add);
+  await settle();
+  expect(onRefill).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes a sheet and not its screen', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    show(<Refill />);
+    await press('Open');
+    const [, goBack] = listen.mock.lastCall;
+    expect(await act(async () => goBack())).toBe(true);
+    expect(screen.queryByRole('button', {name: 'Add'})).toBeNull();
+  });
+}
+
+test("a time is taken from Android's dialog at once, and from iOS's wheel on Done", async () => {
+  const onChange = jest.fn();
+  show(
+    <PickerField
+      mode="time"
+      label="Time"
+      value="08:00"
+      text="08:00"
+      onChange={onChange}
+    />,
+  );
+  await press('Time: 08:00');
+  fireEvent.press(screen.getByText('picker'));
+  if (Platform.OS === 'ios') {
+    expect(onChange).not.toHaveBeenCalled();
+    await press('Done');
+  }
+  expect(onChange.mock.calls).toEqual([['09:30']]);
+});
+
+test('a select gives a number back as a number', async () => {
+  const onChange = jest.fn();
+  const options = [1, 2].map(value => ({value, label: `Day ${value}`}));
+  show(
+    <SelectField label="Day" options={options} value={1} onChange={onChange} />,
+  );
+  if (Platform.OS === 'ios') {
+    await press('Day: Day 1');
+  }
+  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', '2', 1);
+  expect(onChange.mock.calls).toEqual([[2]]);
+});
+
+test('a toast is announced, and goes once its action is taken', async () => {
+  const undo = jest.fn();
+  show(null);
+  act(() =>
+    showToast({message: 'Taken', action: {label: 'Undo', onPress: undo}}),
+  );
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Taken',
+  );
+  await press('Undo');
+  expect(undo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Taken')).toBeNull();
+});

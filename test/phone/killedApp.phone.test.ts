@@ -2,7 +2,7 @@ import {MINUTE} from '@dosewren/domain';
 import {accountKey} from '../../src/features/storage/keys';
 import {daily} from '../server/patient';
 import {actionOn, isAndroid, notifeeEvents} from './fakes/fakePhone';
-import {eventually, openApp, signedInPhone} from './phoneApp';
+import {openApp, signedInPhone, waitUntil} from './phoneApp';
 
 const startWithNoScreen = phone => {
   phone.restart('background');
@@ -60,7 +60,7 @@ test('Taken with no screen and no network is stored, then sent by background syn
   await (isAndroid
     ? phone.runHeadlessTask('BackgroundFetch', turn)
     : phone.emit('fetch', turn));
-  await eventually(() =>
+  await waitUntil(() =>
     expect(phone.native.RNBackgroundFetch.finish).toHaveBeenCalledWith('turn'),
   );
   expect(await patient.day()).toEqual(['08:00 taken', '20:00 pending']);
@@ -100,7 +100,7 @@ test('a tap on a reminder starts the app on its screen', async () => {
   await screen.findByText('Snooze 10 min');
   await act(async () => {
     fireEvent.press(screen.getByText('Taken'));
-    await eventually(async () =>
+    await waitUntil(async () =>
       expect(await patient.day()).toContain('08:00 taken'),
     );
   });

@@ -2,20 +2,25 @@ import {name} from '../../app.json';
 import {createMemoryServer} from '../server/memoryServer';
 import {newPatient} from '../server/patient';
 import {TEST_START} from '../server/testServer';
-import {API_URL, createFakePhone, settle} from './fakes/fakePhone';
+import {
+  API_URL,
+  createFakePhone,
+  installFakeTimers,
+  settle,
+} from './fakes/fakePhone';
 
 // With an empty cache, the first test waits for Babel to compile the whole app.
 jest.setTimeout(300_000);
 
-const PATIENCE_STEPS = 500;
+const MAX_ATTEMPTS = 500;
 
-/** Lets the app and the server work until the expectation holds. */
-export const eventually = async (expectation: () => unknown) => {
-  for (let step = 1; ; step++) {
+/** Retries `assertion`, advancing the fake timers by 10 ms between attempts. */
+export const waitUntil = async (assertion: () => unknown) => {
+  for (let attempt = 1; ; attempt++) {
     try {
-      return await expectation();
+      return await assertion();
     } catch (error) {
-      if (step === PATIENCE_STEPS) {
+      if (attempt === MAX_ATTEMPTS) {
         throw error;
       }
       await settle(10);
@@ -23,17 +28,25 @@ export const eventually = async (expectation: () => unknown) => {
   }
 };
 
-/** Loads an entry point, and draws what it registered as the system would. */
+/** Importing Testing Library reinstalls the fake timers at the real time. */
+const loadTestingLibrary = () => {
+  const now = Date.now();
+  const testingLibrary = require('@testing-library/react-native/pure');
+  installFakeTimers(now);
+  testingLibrary.configure({asyncUtilTimeout: 10_000});
+  return testingLibrary;
+};
+
+/** Calls `loadEntry`, then renders the root component that it registered. */
 export const openApp = (loadEntry: () => void) => {
+  const {render} = loadTestingLibrary();
   const register = jest.spyOn(
     require('react-native').AppRegistry,
     'registerComponent',
   );
   loadEntry();
-  const [, rootOf] = register.mock.calls.find(([key]) => key === name)!;
-  const testing = require('@testing-library/react-native/pure');
-  testing.configure({asyncUtilTimeout: 10_000});
-  return testing.render(require('react').createElement(rootOf()));
+  const [, getRoot] = register.mock.calls.find(([key]) => key === name)!;
+  return render(require('react').createElement(getRoot()));
 };
 
 /** A phone whose every request is answered by the in-memory server. */

@@ -33,8 +33,10 @@ test('a download is streamed to the cache, offered and then removed', async () =
     connectionTimeout: 15_000,
     readTimeout: 15_000,
   });
+  // On iOS, react-native-share passes `url` to its native module as `urls`.
+  const url = `file://${path}`;
   expect(sheet.open.mock.lastCall[0]).toMatchObject({
-    url: `file://${path}`,
+    ...(isAndroid ? {url} : {urls: [url]}),
     type: 'application/pdf',
   });
   expect(await filesAfter(0)).toEqual(isAndroid ? [path] : []);

@@ -16,15 +16,18 @@ const reactNative = () => require('react-native');
 /** Lets pending promises run, and timers that are due within `ms`. */
 export const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
+export const installFakeTimers = (now: number) =>
+  jest.useFakeTimers({
+    now,
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'],
+  });
+
 /**
  * A phone's native side, under each library's real JavaScript. `require` the
  * code under test after this call, and again after `restart`.
  */
 export const createFakePhone = (now = Date.now()) => {
-  jest.useFakeTimers({
-    now,
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance'],
-  });
+  installFakeTimers(now);
   const system = {appState: 'active', isConnected: true as boolean | null};
   const native = createNativeModules(system);
   const fetch = jest.fn(async () => new Response(null, {status: 204}));

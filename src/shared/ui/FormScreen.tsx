@@ -13,12 +13,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes} from '../theme/theme';
 import {themedStyles} from '../theme/useTheme';
 import {Screen, type ScreenProps} from './Screen';
+import {useRefreshControl} from './useRefreshControl';
 
 /** Keeps a focused field's hint or error in view as well. */
-const ROOM_UNDER_FIELD = 56;
+const FIELD_BOTTOM_MARGIN = 56;
 
-type FormScreenProps = Omit<ScreenProps, 'scrolls' | 'onRefresh'> & {
-  /** Stays at the foot, and rides above the keyboard. */
+type FormScreenProps = Omit<ScreenProps, 'scrolls'> & {
+  /** Fixed at the bottom, above the keyboard when it is open. */
   footer?: ReactNode;
   scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
 };
@@ -26,18 +27,21 @@ type FormScreenProps = Omit<ScreenProps, 'scrolls' | 'onRefresh'> & {
 export const FormScreen = ({
   footer,
   scrollRef,
+  onRefresh,
   children,
   ...screen
 }: FormScreenProps): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen {...screen} scrolls={false}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + ROOM_UNDER_FIELD}
+        bottomOffset={footerHeight + FIELD_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
         {children}

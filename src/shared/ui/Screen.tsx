@@ -13,6 +13,8 @@ export type ScreenProps = {
   subtitle?: string;
   /** At the right of the header. */
   actions?: ReactNode;
+  /** Fixed between the header and the content. */
+  subheader?: ReactNode;
   /** Turn it off for a screen that brings its own list. */
   scrolls?: boolean;
   onRefresh?: () => Promise<unknown>;
@@ -21,6 +23,7 @@ export type ScreenProps = {
 
 /** A page with its header. One that was pushed has a back button. */
 export const Screen = ({
+  subheader,
   scrolls = true,
   onRefresh,
   children,
@@ -46,6 +49,7 @@ export const Screen = ({
           !isTab && navigation.canGoBack() ? navigation.goBack : undefined
         }
       />
+      {subheader}
       {scrolls ? (
         <ScrollView
           tabIndex={0}

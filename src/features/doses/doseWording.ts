@@ -1,6 +1,7 @@
 import {
   isTakenLate,
   localDateOf,
+  startOfMinute,
   type Dose,
   type DosingWarning,
   type Instant,
@@ -24,6 +25,8 @@ export type DoseWording = {
   /** 1 tablet, with food; or, once recorded: 1 tablet, at 08:04 */
   summary(dose: Dose, instructions?: string | null): string;
   recorder(dose: Dose): string;
+  /** The recorder, followed by `recordedAt` if its minute differs from `takenAt`. Null for an open dose. */
+  describeRecord(dose: Dose): string | null;
   /** The recorder, when it was someone on the patient's behalf. */
   proxy(dose: Dose, patientId: string): string | null;
   warning(warning: DosingWarning, now: Instant): string;
@@ -90,6 +93,18 @@ export const createDoseWording = (
             time,
             date: format.date(day, 'short'),
           });
+    },
+    describeRecord: dose => {
+      const {recordedAt, takenAt, timeZone} = dose;
+      if (recordedAt === null) {
+        return null;
+      }
+      if (startOfMinute(takenAt ?? recordedAt) === startOfMinute(recordedAt)) {
+        return recorder(dose);
+      }
+      const date = format.date(localDateOf(recordedAt, timeZone), 'short');
+      const time = format.timeAt(recordedAt, timeZone);
+      return `${recorder(dose)} (${date}, ${time})`;
     },
     proxy: (dose, patientId) =>
       dose.recordedAt === null || dose.recordedBy?.id === patientId

@@ -1,5 +1,7 @@
 import {
   byDueTime,
+  eventTimeOf,
+  HOUR,
   isCurrent,
   isPaused,
   isTaken,
@@ -13,8 +15,15 @@ import {
 import {isDueSoon} from '../doses/answering';
 import type {PatientView} from '../view/patientView';
 
-/** Today's scheduled doses, with those on either side of midnight that are still or nearly due. */
-export const listedDoses = (
+const LATE_DOSE_WINDOW = 6 * HOUR;
+
+// Without this row, a user who takes 23:30's dose at 00:45 would record tonight's.
+const isRecentlyMissed = (dose: Dose, now: Instant): boolean =>
+  eventTimeOf(dose) >= dose.graceEndsAt &&
+  now - dose.scheduledAt < LATE_DOSE_WINDOW;
+
+/** Lists today's scheduled doses, plus those of the adjacent days that are due soon, in grace or recently missed. */
+export const listHomeDoses = (
   {doses, today}: PatientView,
   now: Instant,
 ): Dose[] =>
@@ -22,7 +31,8 @@ export const listedDoses = (
     dose =>
       dose.kind !== 'asNeeded' &&
       (dose.localDate === today ||
-        (dose.missedAt > now && isDueSoon(dose, now))),
+        (isDueSoon(dose, now) &&
+          (dose.missedAt > now || isRecentlyMissed(dose, now)))),
   );
 
 export const todaysCount = ({

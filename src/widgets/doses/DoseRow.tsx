@@ -26,6 +26,8 @@ export type DoseRowProps = {
   namesZone: boolean;
   /** What stands at the left. With `day`, the time takes the name's place. */
   lead?: 'time' | 'day' | 'dayAndTime';
+  /** By default, the recorder is shown only if it is not the patient. */
+  showsRecorder?: boolean;
   hasButtons?: boolean;
   isUrgent?: boolean;
 };
@@ -40,6 +42,7 @@ export const DoseRow = memo(
     isWaiting,
     namesZone,
     lead = 'time',
+    showsRecorder,
     hasButtons,
     isUrgent,
   }: DoseRowProps): ReactElement => {
@@ -53,7 +56,9 @@ export const DoseRow = memo(
     const time = format.timeAt(dose.scheduledAt, dose.timeZone);
     const notes = [
       wording.summary(dose, instructions),
-      wording.proxy(dose, patientId),
+      showsRecorder
+        ? wording.describeRecord(dose)
+        : wording.proxy(dose, patientId),
       namesZone && wording.zone(dose.timeZone),
     ].filter(Boolean);
     const label = [

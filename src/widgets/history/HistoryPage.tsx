@@ -64,7 +64,7 @@ export const HistoryPage = ({
   const format = useFormat();
   const {patient, today} = view;
   const zoneLabel = useZoneLabel(patient.timeZone);
-  const rowPropsOf = useDoseRowProps(view, medicines);
+  const getRowProps = useDoseRowProps(view, medicines);
   const [chosenDay, setChosenDay] = useState<LocalDate | null>(null);
   const day = earlierDate(chosenDay ?? today, today);
 
@@ -106,8 +106,9 @@ export const HistoryPage = ({
         action: filter,
       }}
       doses={doses.filter(dose => dose.localDate === day)}
-      rowPropsOf={dose => ({
-        ...rowPropsOf(dose),
+      getRowProps={dose => ({
+        ...getRowProps(dose),
+        showsRecorder: true,
         hasButtons: canRecord(view) && dose.state === 'missed',
       })}
       empty={

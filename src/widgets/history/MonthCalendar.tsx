@@ -84,7 +84,7 @@ export const MonthCalendar = ({
 };
 
 const styles = StyleSheet.create({
-  card: {gap: 2, paddingHorizontal: 8, paddingTop: 6, paddingBottom: 12},
+  card: {gap: 2, paddingHorizontal: 6, paddingTop: 6, paddingBottom: 12},
   week: {flexDirection: 'row'},
   column: {flex: 1},
   legend: {

@@ -1,6 +1,6 @@
-import {canUndo} from '@dosewren/domain';
+import {canUndo, type Instant} from '@dosewren/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   canRecord,
@@ -8,7 +8,8 @@ import {
   isDueSoon,
 } from '../../features/doses/answering';
 import {useZoneLabel} from '../../features/doses/useDoseWording';
-import {listedDoses, todaysCount} from '../../features/home/homeDoses';
+import {selectCollapsedDoses} from '../../features/home/collapsedDoses';
+import {listHomeDoses, todaysCount} from '../../features/home/homeDoses';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useNow} from '../../features/runtime/RuntimeProvider';
 import type {PatientView} from '../../features/view/patientView';
@@ -17,7 +18,8 @@ import {DayList} from '../doses/DayList';
 import {useDoseRowProps} from '../doses/useDoseRowProps';
 import {ActivityCard} from './ActivityCard';
 import {AsNeededCard} from './AsNeededCard';
-import {useIsFreshlyAnswered} from './useIsFreshlyAnswered';
+import {EarlierDosesToggle} from './EarlierDosesToggle';
+import {useHomeVisit} from './useHomeVisit';
 
 type TodayListProps = {view: PatientView; above: ReactElement};
 
@@ -26,9 +28,14 @@ export const TodayList = ({view, above}: TodayListProps): ReactElement => {
   const format = useFormat();
   const now = useNow();
   const zoneLabel = useZoneLabel(view.patient.timeZone);
-  const rowPropsOf = useDoseRowProps(view);
-  const doses = listedDoses(view, now);
-  const isFresh = useIsFreshlyAnswered(doses);
+  const getRowProps = useDoseRowProps(view);
+  const doses = listHomeDoses(view, now);
+  const visit = useHomeVisit(doses);
+  const collapsedDoses = selectCollapsedDoses(doses, visit);
+  // Keyed by `startedAt`, so each visit starts collapsed.
+  const [expandedVisit, setExpandedVisit] = useState<Instant | null>(null);
+  const isExpanded = expandedVisit === visit.startedAt;
+  const hiddenDoses = new Set(isExpanded ? [] : collapsedDoses);
   const count = todaysCount(view);
   const {today} = view;
 
@@ -43,14 +50,26 @@ export const TodayList = ({view, above}: TodayListProps): ReactElement => {
           ...(zoneLabel ? [zoneLabel] : []),
         ],
       }}
-      doses={doses}
-      rowPropsOf={dose => ({
-        ...rowPropsOf(dose),
+      summary={
+        collapsedDoses.length > 0 && (
+          <EarlierDosesToggle
+            doses={collapsedDoses}
+            isExpanded={isExpanded}
+            onToggle={() =>
+              setExpandedVisit(isExpanded ? null : visit.startedAt)
+            }
+          />
+        )
+      }
+      doses={doses.filter(dose => !hiddenDoses.has(dose))}
+      getRowProps={dose => ({
+        ...getRowProps(dose),
         lead: dose.localDate === today ? 'time' : 'dayAndTime',
+        // An answered row keeps its height until the visit ends.
         hasButtons:
           canRecord(view) &&
           (isAnswerable(dose, today, now) ||
-            (isFresh(dose) && canUndo(dose, now))),
+            (visit.isAnsweredDuringVisit(dose) && canUndo(dose, now))),
         isUrgent: dose.kind === 'scheduled' && isDueSoon(dose, now),
       })}
       empty={<EmptyState icon={CalendarCheck} title={t('home.nothingToday')} />}
@@ -60,6 +79,7 @@ export const TodayList = ({view, above}: TodayListProps): ReactElement => {
           <ActivityCard view={view} />
         </>
       }
+      scrollResetKey={visit.startedAt}
     />
   );
 };

@@ -1,4 +1,4 @@
-import {MINUTE, type Dose} from '@dosewren/domain';
+import {MINUTE, startOfMinute, type Dose} from '@dosewren/domain';
 import {useMutation} from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../../features/localisation/useFormat';
 import {SNOOZE_MINUTES} from '../../features/reminders/memory';
-import {useRuntime} from '../../features/runtime/RuntimeProvider';
+import {useNow, useRuntime} from '../../features/runtime/RuntimeProvider';
 import {Button} from '../../shared/ui/Button';
 import {Columns} from '../../shared/ui/layout';
 import {showToast} from '../../shared/ui/toasts/showToast';
@@ -35,9 +35,10 @@ export const ReminderActions = ({
   const format = useFormat();
   const {reminders, services} = useRuntime();
   const actions = useDoseActions();
+  const now = useNow();
   const guard = useTapGuard();
   const snoozing = useMutation({
-    // Home's buttons lie under this one, so it stays until the finger has gone.
+    // The screen closes after the tap guard, so a double tap cannot reach Home's buttons.
     mutationFn: () => Promise.all([reminders.snooze(doses), guard.raise()]),
     onMutate: () => services.haptics.play('selection'),
     onSuccess: () =>
@@ -61,6 +62,9 @@ export const ReminderActions = ({
   }
   const group = doses.length === total ? labelKeys.all : labelKeys.rest;
   const keys = total === 1 ? labelKeys.one : group;
+  const canSnooze = doses.some(
+    dose => dose.state === 'pending' && startOfMinute(dose.scheduledAt) <= now,
+  );
   return (
     <>
       <Button
@@ -77,7 +81,7 @@ export const ReminderActions = ({
           onPress={() => actions.skip(doses)}
           style={styles.tall}
         />
-        {doses.some(dose => dose.state === 'pending') && (
+        {canSnooze && (
           <Button
             variant="onGradient"
             label={t('reminders.actions.snooze', {minutes: SNOOZE_MINUTES})}

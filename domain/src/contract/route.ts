@@ -20,8 +20,20 @@ export type Routes = Record<string, Route>;
 
 export const patientParams = z.object({patientId: idSchema});
 
-/** The phone's clock as it sends, by which the server corrects a tap's time. */
-export const sentAtShape = {sentAt: instantSchema};
+/** The readings of the phone's clock and the server's at one instant. */
+export const clockSampleSchema = z.object({
+  phoneTime: instantSchema,
+  serverTime: instantSchema,
+});
+export type ClockSample = z.infer<typeof clockSampleSchema>;
+
+/** The server converts a tap's time to its own clock with these values. */
+export const sentAtShape = {
+  /** The phone's clock at sending. */
+  sentAt: instantSchema,
+  /** The phone's last sample before the tap. */
+  clockSample: clockSampleSchema.optional(),
+};
 
 /** Every reply carries the server's clock, in milliseconds since the epoch. */
 export const SERVER_TIME_HEADER = 'x-server-time';

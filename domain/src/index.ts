@@ -1,3 +1,5 @@
+export * from './alerts/alertWording';
+export * from './alerts/describeAlert';
 export * from './changes/badges';
 export * from './changes/change';
 export * from './changes/medicineChanges';
@@ -41,5 +43,6 @@ export * from './time/dates';
 export * from './time/months';
 export * from './time/zones';
 export * from './wording/describeSchedule';
+export * from './wording/labels';
 export * from './wording/scheduleParts';
 export * from './wording/wording';

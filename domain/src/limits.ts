@@ -20,6 +20,8 @@ export const limits = {
   keptMedicines: 500,
   caretakersPerPatient: 20,
   patientsPerCaretaker: 100,
+  alertsPerPage: 50,
+  dosesPerAlert: 100,
   historyRangeDays: 62,
   exportRangeDays: 36_600,
   signInCodeLength: 6,

@@ -1,4 +1,4 @@
-import {scheduleTexts} from '@dosewren/domain';
+import {alertTexts, scheduleTexts} from '@dosewren/domain';
 import alerts from './alerts.json';
 import auth from './auth.json';
 import care from './care.json';
@@ -16,6 +16,7 @@ import support from './support.json';
 import sync from './sync.json';
 
 export const en = {
+  alert: alertTexts.en,
   alerts,
   auth,
   care,

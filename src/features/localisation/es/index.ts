@@ -1,4 +1,4 @@
-import {scheduleTexts} from '@dosewren/domain';
+import {alertTexts, scheduleTexts} from '@dosewren/domain';
 import type {en} from '../en';
 import alerts from './alerts.json';
 import auth from './auth.json';
@@ -17,6 +17,7 @@ import support from './support.json';
 import sync from './sync.json';
 
 export const es: typeof en = {
+  alert: alertTexts.es,
   alerts,
   auth,
   care,

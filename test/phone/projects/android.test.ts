@@ -22,6 +22,15 @@ test('the app asks for what reminders need, and not for USE_EXACT_ALARM or stora
   ]);
 });
 
+test("a library's maxSdkVersion is not merged into the exact alarm permission", () => {
+  expect(inManifest('uses-permission')).toContainEqual(
+    expect.objectContaining({
+      name: 'android.permission.SCHEDULE_EXACT_ALARM',
+      remove: 'android:maxSdkVersion',
+    }),
+  );
+});
+
 test('alarms are set again after an update', () => {
   expect(inManifest('receiver')).toMatchObject([
     {name: 'app.notifee.core.RebootBroadcastReceiver', exported: 'false'},

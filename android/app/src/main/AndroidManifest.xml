@@ -4,7 +4,11 @@
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
-    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <!-- react-native-background-fetch declares this with maxSdkVersion 33. If that were
+         merged in, exact alarms could never be granted on Android 14 and later. -->
+    <uses-permission
+        android:name="android.permission.SCHEDULE_EXACT_ALARM"
+        tools:remove="android:maxSdkVersion" />
     <uses-permission android:name="android.permission.VIBRATE" />
 
     <!-- The file library asks for this, but exports stay in the app's own cache. -->

@@ -9,6 +9,10 @@ const project = xcode
   .project(ios.locate('Dosewren.xcodeproj/project.pbxproj'))
   .parseSync();
 const objectsIn = section => Object.values(section).filter(({isa}) => isa);
+const listFileNames = buildPhase =>
+  buildPhase.files.map(
+    ({value}) => project.pbxBuildFileSection()[value].fileRef_comment,
+  );
 const readPlist = file => plist.parse(ios.text(file));
 const info = readPlist('Dosewren/Info.plist');
 
@@ -30,17 +34,31 @@ test("the project's own files exist, and its resources are copied", () => {
   expect(files).toContain('Dosewren/AppDelegate.swift');
   expect(files.filter(file => !ios.has(file))).toEqual([]);
 
-  const copied = project
-    .pbxResourcesBuildPhaseObj()
-    .files.map(
-      ({value}) => project.pbxBuildFileSection()[value].fileRef_comment,
-    );
+  const copied = listFileNames(project.pbxResourcesBuildPhaseObj());
   expect(copied.sort()).toEqual([
     'Images.xcassets',
     'InfoPlist.strings',
     'LaunchScreen.storyboard',
     'PrivacyInfo.xcprivacy',
   ]);
+});
+
+test('the scene delegate named in Info.plist is compiled', () => {
+  const [configuration] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  expect(configuration.UISceneDelegateClassName).toBe(
+    '$(PRODUCT_MODULE_NAME).SceneDelegate',
+  );
+  expect(listFileNames(project.pbxSourcesBuildPhaseObj())).toContain(
+    'SceneDelegate.swift',
+  );
+});
+
+test('the storage directory is excluded from backup at launch', () => {
+  const delegate = ios.text('Dosewren/AppDelegate.swift');
+  expect(delegate).toMatch(/^ +excludeStorageFromBackup\(\)$/m);
+  expect(delegate).toContain('isExcludedFromBackup = true');
 });
 
 test('background fetch is declared and registered', () => {

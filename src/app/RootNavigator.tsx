@@ -5,16 +5,22 @@ import {useCallLogSync} from '../features/support/useSupportCall';
 import {StartScreen} from '../screens/auth/StartScreen';
 import {useTheme} from '../shared/theme/useTheme';
 import {SheetHost} from '../shared/ui/sheets/SheetHost';
+import {AccessEndedSheet} from '../widgets/care/AccessEndedSheet';
 import {PermissionPrompt} from '../widgets/reminderHealth/PermissionPrompt';
 import {AppNavigator} from './AppNavigator';
 import {EntryNavigator} from './EntryNavigator';
 import {useNotificationRouting} from './useNotificationRouting';
 
-/** What belongs to no one screen. It needs navigation to be ready. */
-const SignedInDuties = (): ReactElement => {
+/** App-wide effects and sheets. Mount it only after navigation is ready. */
+const SignedInEffects = (): ReactElement => {
   useNotificationRouting();
   useCallLogSync();
-  return <PermissionPrompt />;
+  return (
+    <>
+      <PermissionPrompt />
+      <AccessEndedSheet />
+    </>
+  );
 };
 
 type NavigationProps = {isSignedIn: boolean};
@@ -45,7 +51,7 @@ const Navigation = ({isSignedIn}: NavigationProps): ReactElement => {
     >
       <SheetHost>
         {isSignedIn ? <AppNavigator /> : <EntryNavigator />}
-        {isSignedIn && isReady && <SignedInDuties />}
+        {isSignedIn && isReady && <SignedInEffects />}
       </SheetHost>
     </NavigationContainer>
   );

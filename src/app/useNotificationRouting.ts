@@ -1,27 +1,29 @@
 import {useBottomSheetModal} from '@gorhom/bottom-sheet';
+import {useCanViewPatient} from '../features/care/useCanViewPatient';
+import {useOpenHome} from '../features/care/useOpenHome';
 import {useOpenedNotification} from '../features/reminders/useOpenedNotification';
-import {useRuntime} from '../features/runtime/RuntimeProvider';
 import {useAccountId} from '../features/session/useSession';
 import {useAppNavigation} from '../shared/navigation/routes';
 
-/** Shows what an opened notification is about. */
+/** Navigates to the target of an opened notification. */
 export const useNotificationRouting = (): void => {
   const navigation = useAppNavigation();
-  const {selectPatient} = useRuntime();
   const accountId = useAccountId();
   const sheets = useBottomSheetModal();
+  const openHome = useOpenHome();
+  const canViewPatient = useCanViewPatient();
 
   useOpenedNotification(target => {
     sheets.dismissAll();
     if (target.kind === 'reminder') {
       navigation.navigate('Reminder', {doseIds: target.doseIds});
-      return;
+    } else if (target.kind === 'home') {
+      openHome(accountId);
+    } else if (target.patientId !== null && canViewPatient(target.patientId)) {
+      openHome(target.patientId);
+    } else {
+      // The alert is about a link, or the patient's link has ended since delivery.
+      navigation.navigate('Alerts', undefined, {pop: true});
     }
-    if (target.kind === 'alert' && target.patientId === null) {
-      navigation.navigate('Alerts');
-      return;
-    }
-    selectPatient((target.kind === 'alert' && target.patientId) || accountId);
-    navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
   });
 };

@@ -1,4 +1,22 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAlerts} from '../../features/care/useAlerts';
+import {useConnection} from '../../features/sync/useSync';
+import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
+import {AlertList} from '../../widgets/care/AlertList';
 
-export const AlertsScreen = (): ReactElement => <Screen title="Alerts" />;
+export const AlertsScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const query = useAlerts();
+  const isOnline = useConnection() === 'online';
+  return (
+    <Screen
+      title={t('alerts.title')}
+      actions={!isOnline && <OfflineLabel />}
+      scrolls={false}
+    >
+      <AlertList query={query} />
+    </Screen>
+  );
+};

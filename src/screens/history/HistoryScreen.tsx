@@ -7,6 +7,7 @@ import {usePatientView} from '../../features/view/usePatientView';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
 import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
+import {SelectedPatientBar} from '../../widgets/care/SelectedPatientBar';
 import {NotLoaded} from '../../widgets/common/NotLoaded';
 import {DoseFlow} from '../../widgets/doses/DoseFlow';
 import {HistoryPage} from '../../widgets/history/HistoryPage';
@@ -20,15 +21,13 @@ const PatientHistory = (): ReactElement => {
   const isOnline = useConnection() === 'online';
   const medicines = useHistoryMedicines(patientId);
   const [medicineId, setMedicineId] = useState<string>();
-  const chosen = medicines.find(({id}) => id === medicineId);
-  const subtitle = [followed?.person.name, chosen && format.medicine(chosen)]
-    .filter(Boolean)
-    .join(' | ');
+  const selectedMedicine = medicines.find(({id}) => id === medicineId);
 
   return (
     <Screen
       title={t('common.tabs.History')}
-      subtitle={subtitle || undefined}
+      subtitle={selectedMedicine && format.medicine(selectedMedicine)}
+      subheader={followed && <SelectedPatientBar patient={followed} />}
       actions={!isOnline && <OfflineLabel />}
       scrolls={!view}
     >
@@ -37,11 +36,11 @@ const PatientHistory = (): ReactElement => {
           <HistoryPage
             view={view}
             medicines={medicines}
-            medicineId={chosen?.id}
+            medicineId={selectedMedicine?.id}
             filter={
               <MedicineFilter
                 medicines={medicines}
-                chosen={chosen}
+                chosen={selectedMedicine}
                 onChoose={setMedicineId}
               />
             }
@@ -54,7 +53,7 @@ const PatientHistory = (): ReactElement => {
   );
 };
 
-/** One patient's day and filter mean nothing for the next. */
+/** Keyed by patient, so the selected day and filter reset on a switch. */
 export const HistoryScreen = (): ReactElement => (
   <PatientHistory key={useSelectedPatient().patientId} />
 );

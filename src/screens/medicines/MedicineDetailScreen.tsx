@@ -1,9 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCareCircle} from '../../features/cache/useServerData';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useRuntime} from '../../features/runtime/RuntimeProvider';
+import {useAccountId} from '../../features/session/useSession';
 import {useConnection} from '../../features/sync/useSync';
 import {usePatientView} from '../../features/view/usePatientView';
 import type {AppScreenProps} from '../../shared/navigation/routes';
@@ -11,6 +14,7 @@ import {Card} from '../../shared/ui/Card';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Screen} from '../../shared/ui/Screen';
+import {SelectedPatientBar} from '../../widgets/care/SelectedPatientBar';
 import {MedicineDetail} from '../../widgets/medicines/MedicineDetail';
 import {NotLoaded} from '../../widgets/common/NotLoaded';
 
@@ -24,18 +28,31 @@ export const MedicineDetailScreen = ({
   const {view, error} = usePatientView(patientId);
   const connection = useConnection();
   const medicine = view?.medicines.find(({id}) => id === medicineId);
-  const isOwner = view?.access === 'owner';
-  const notes = [
-    view &&
-      !isOwner &&
-      t('medicines.readOnly', {name: view.patient.displayName}),
-    connection !== 'online' && t('common.offline'),
-  ].filter(Boolean);
+  const isOwner = patientId === useAccountId();
+  const followedPatient = useCareCircle().data?.patients.find(
+    ({person}) => person.id === patientId,
+  );
+
+  const hasAccess = isOwner || followedPatient !== undefined;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && !hasAccess) {
+      navigation.goBack();
+    }
+  }, [isFocused, hasAccess, navigation]);
 
   return (
     <Screen
       title={medicine ? format.medicine(medicine) : t('medicines.detail.title')}
-      subtitle={notes.join(' · ') || undefined}
+      subtitle={connection === 'online' ? undefined : t('common.offline')}
+      subheader={
+        followedPatient && (
+          <SelectedPatientBar
+            patient={followedPatient}
+            onSwitchBack={navigation.goBack}
+          />
+        )
+      }
       onRefresh={useRuntime().refresh}
       actions={
         medicine &&

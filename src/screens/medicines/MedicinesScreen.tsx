@@ -5,6 +5,7 @@ import {usePatientView} from '../../features/view/usePatientView';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
 import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
+import {SelectedPatientBar} from '../../widgets/care/SelectedPatientBar';
 import {MedicineList} from '../../widgets/medicines/MedicineList';
 import {NotLoaded} from '../../widgets/common/NotLoaded';
 
@@ -15,11 +16,7 @@ export const MedicinesScreen = (): ReactElement => {
   return (
     <Screen
       title={t('common.tabs.Medicines')}
-      subtitle={
-        followed
-          ? t('medicines.readOnly', {name: followed.person.name})
-          : undefined
-      }
+      subheader={followed && <SelectedPatientBar patient={followed} />}
       actions={useConnection() !== 'online' && <OfflineLabel />}
       scrolls={!view}
     >

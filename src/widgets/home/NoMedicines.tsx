@@ -5,13 +5,14 @@ import type {PatientView} from '../../features/view/patientView';
 import {useAppNavigation} from '../../shared/navigation/routes';
 import {Card} from '../../shared/ui/Card';
 import {EmptyState} from '../../shared/ui/EmptyState';
+import {CaretakerEntryCard} from '../care/CaretakerEntryCard';
 
 type NoMedicinesProps = {view: PatientView};
 
 export const NoMedicines = ({view}: NoMedicinesProps): ReactElement => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const invitation =
+  const emptyStateProps =
     view.access === 'owner'
       ? {
           message: t('medicines.empty.own'),
@@ -26,12 +27,15 @@ export const NoMedicines = ({view}: NoMedicinesProps): ReactElement => {
           }),
         };
   return (
-    <Card>
-      <EmptyState
-        icon={Pill}
-        title={t('medicines.empty.title')}
-        {...invitation}
-      />
-    </Card>
+    <>
+      <Card>
+        <EmptyState
+          icon={Pill}
+          title={t('medicines.empty.title')}
+          {...emptyStateProps}
+        />
+      </Card>
+      {view.access === 'owner' && <CaretakerEntryCard />}
+    </>
   );
 };

@@ -1,0 +1,32 @@
+import type {FollowedPatient} from '@dosewren/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../shared/ui/AppText';
+import {Card} from '../../shared/ui/Card';
+import {PatientRow} from './PatientRow';
+import {RedeemInviteForm} from './RedeemInviteForm';
+
+type PatientsCardProps = {
+  patients: FollowedPatient[];
+  /** Whether `patients` is cached data that could not be refreshed. */
+  isStale: boolean;
+};
+
+export const PatientsCard = ({
+  patients,
+  isStale,
+}: PatientsCardProps): ReactElement => {
+  const {t} = useTranslation();
+  const title = t('care.patients.title');
+  return (
+    <Card role="group" aria-label={title} title={title}>
+      {patients.length === 0 && (
+        <AppText color="muted">{t('care.patients.empty')}</AppText>
+      )}
+      {patients.map(patient => (
+        <PatientRow key={patient.id} patient={patient} isStale={isStale} />
+      ))}
+      <RedeemInviteForm />
+    </Card>
+  );
+};

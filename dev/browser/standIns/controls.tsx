@@ -1,5 +1,17 @@
-import {useEffect, useState, type ReactElement} from 'react';
-import {TextInput, View, type ViewStyle} from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {
+  TextInput,
+  View,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import type {
   Controls,
   DateTimePickerProps,
@@ -50,9 +62,30 @@ const DateTimePicker = ({
   );
 };
 
+type SheetInputProps = TextInputProps & {ref?: Ref<TextInput | null>};
+
+/** The browser's own `autoFocus` scrolls a sheet that is still off screen. */
+const SheetInput = ({
+  autoFocus,
+  ref,
+  ...props
+}: SheetInputProps): ReactElement => {
+  const input = useRef<TextInput & HTMLElement>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(
+    ref,
+    () => input.current,
+  );
+  useEffect(() => {
+    if (autoFocus) {
+      input.current?.focus({preventScroll: true});
+    }
+  }, [autoFocus]);
+  return <TextInput {...props} ref={input} />;
+};
+
 export const controls: Controls = {
   Gradient,
-  SheetInput: TextInput,
+  SheetInput,
   DateTimePicker,
   pickerPresentation: 'inline',
 };

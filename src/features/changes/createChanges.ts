@@ -14,8 +14,11 @@ export type Changes = {
   /**
    * Makes the save of one editor, which adds or edits and resolves to the
    * medicine's id. However often it is tried after a failure, it counts once.
+   * `firstClientId` becomes the id of the first medicine that it adds.
    */
-  medicineSaver(): (draft: MedicineDraft) => Promise<string>;
+  medicineSaver(
+    firstClientId?: string,
+  ): (draft: MedicineDraft) => Promise<string>;
   setMedicineStatus(change: StatusChange): Promise<void>;
   deleteMedicine(medicineId: string): Promise<void>;
   pauseMedicines(change: PauseChange): Promise<void>;
@@ -62,7 +65,8 @@ export const createChanges = (api: Api, accounts: Accounts): Changes => {
   };
 
   return {
-    medicineSaver: () => createMedicineSaver(saveDraft, savedMedicine),
+    medicineSaver: firstClientId =>
+      createMedicineSaver(saveDraft, savedMedicine, firstClientId),
     setMedicineStatus: ({medicineId, status}) =>
       change(patientId =>
         api.call('setMedicineStatus', {

@@ -19,8 +19,9 @@ export type MedicineDraft =
 export const createMedicineSaver = (
   send: (clientId: string, draft: MedicineDraft) => Promise<void>,
   savedMedicine: (medicineId: string) => Medicine | undefined,
+  firstClientId = nanoid(),
 ): ((draft: MedicineDraft) => Promise<string>) => {
-  let clientId = nanoid();
+  let clientId = firstClientId;
   let unanswered: MedicineDraft[] = [];
 
   const save = async (draft: MedicineDraft): Promise<string> => {

@@ -11,8 +11,11 @@ import type {MedicineDraft} from './createMedicineSaver';
 type Change<Input, Result = void> = UseMutationResult<Result, AppError, Input>;
 
 /** Adds a medicine, or edits the one that the draft `opened`. Gives its id. */
-export const useSaveMedicine = (): Change<MedicineDraft, string> => {
-  const [save] = useState(useRuntime().changes.medicineSaver);
+export const useSaveMedicine = (
+  firstClientId?: string,
+): Change<MedicineDraft, string> => {
+  const {changes} = useRuntime();
+  const [save] = useState(() => changes.medicineSaver(firstClientId));
   return useMutation({mutationFn: save});
 };
 

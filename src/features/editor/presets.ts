@@ -27,15 +27,32 @@ type Pattern = Pick<ScheduleValues, 'kind' | 'times'>;
 const hoursAfter = (time: TimeOfDay, hours: number): TimeOfDay =>
   timeOfDayAt(minutesOf(time) + hours * 60);
 
-/** The preset that these times amount to, whatever their hours. */
-export const presetOf = ({kind, times}: Pattern): Preset | undefined =>
-  presets.find(preset =>
-    preset === 'weekly'
-      ? kind === 'weekdays' &&
-        times.length === 1 &&
-        times[0]?.weekdays.length === 1
-      : kind === 'daily' && times.length === dailyTimes[preset].length,
+/** The hours between `times`, if they are evenly spaced over the day. */
+export const findHourlyInterval = (
+  times: readonly TimeValues[],
+): number | undefined =>
+  hourlyFills.find(
+    hours =>
+      times.length === HOURS_IN_DAY / hours &&
+      everyFewHours(hours, times).every(
+        ({timeOfDay}, index) => timeOfDay === times[index]?.timeOfDay,
+      ),
   );
+
+/** The preset with this number of times, at any clock times. */
+export const findPreset = ({kind, times}: Pattern): Preset | undefined => {
+  if (kind === 'weekdays') {
+    const dayCount = times.length === 1 ? times[0]?.weekdays.length : 0;
+    return dayCount === 1 ? 'weekly' : undefined;
+  }
+  // "Every 8 hours" has a night dose, so it is not "3 times a day".
+  if (kind !== 'daily' || findHourlyInterval(times) === 8) {
+    return undefined;
+  }
+  return presets.find(
+    preset => preset !== 'weekly' && dailyTimes[preset].length === times.length,
+  );
+};
 
 /** Keeps the amount already typed. A weekly dose falls on `firstDay`'s weekday. */
 export const patternFor = (

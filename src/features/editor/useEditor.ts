@@ -1,5 +1,6 @@
-import type {ChangePreview, Medicine} from '@dosewren/domain';
+import type {Medicine} from '@dosewren/domain';
 import {zodResolver} from '@hookform/resolvers/zod';
+import {nanoid} from 'nanoid';
 import {useEffect, useState} from 'react';
 import {useForm, useFormContext, type UseFormReturn} from 'react-hook-form';
 import {hasCode, type AppError} from '../api/appError';
@@ -13,32 +14,28 @@ import {
   valuesOf,
   type EditorValues,
 } from './editorValues';
-import {namesakeOf} from './namesake';
-import {previewDraft} from './previewDraft';
 import {editorSchema, type EditorResult} from './readValues';
+import {getSaveWarnings, type SaveWarnings} from './saveWarnings';
 
 type EditorForm = UseFormReturn<EditorValues, unknown, EditorResult>;
 
 export const useEditorForm = (): EditorForm => useFormContext();
 
-/** Why a valid form is not saved at once. */
-export type SaveQuestion = {
-  result: EditorResult;
-  namesake: Medicine | undefined;
-  change: ChangePreview | null;
-};
+/** A valid form that waits for the user's confirmation. */
+export type SaveQuestion = SaveWarnings & {result: EditorResult};
 
 type Editor = {
   form: EditorForm;
   /** The medicine that the form started from. */
   opened: Medicine | undefined;
+  initialValues: EditorValues;
   /** Saves, unless there is a `question` to ask first. */
   submit(result: EditorResult): Promise<void>;
   save(result: EditorResult): Promise<void>;
   question: SaveQuestion | null;
-  /** What another phone saved meanwhile. The form has taken it in. */
+  /** The version that another phone saved, already merged into the form. */
   conflict: Medicine | null;
-  /** Puts away the question or the conflict. */
+  /** Clears `question` and `conflict`. */
   dismiss(): void;
   isSaving: boolean;
   error: AppError | null;
@@ -49,18 +46,23 @@ type Editor = {
 export const useEditor = (view: PatientView, medicine?: Medicine): Editor => {
   const {services, sync, views} = useRuntime();
   const {quantity: print} = useFormat();
-  const saving = useSaveMedicine();
+  // For a new medicine, this is also its id.
+  const [clientId] = useState(() => nanoid());
+  const saving = useSaveMedicine(clientId);
   const [opened, setOpened] = useState(medicine);
   const [question, setQuestion] = useState<SaveQuestion | null>(null);
   const [conflict, setConflict] = useState<Medicine | null>(null);
+  const initialValues = opened
+    ? valuesOf(opened, print)
+    : blankValues(view.today);
   const form = useForm({
     resolver: zodResolver(editorSchema),
-    defaultValues: opened ? valuesOf(opened, print) : blankValues(view.today),
-    // It would pass over the pickers and chips, so the screen scrolls instead.
+    defaultValues: initialValues,
+    // Pickers and chips take no focus, so the screen scrolls to the first error.
     shouldFocusError: false,
   });
 
-  // One field can mend another's problem, as with two equal times.
+  // Validates every field, because an edit to one can clear another's error.
   const {
     subscribe,
     trigger,
@@ -74,7 +76,7 @@ export const useEditor = (view: PatientView, medicine?: Medicine): Editor => {
     [isSubmitted, subscribe, trigger],
   );
 
-  const takeInLatest = async (stale: Medicine): Promise<void> => {
+  const mergeLatestVersion = async (stale: Medicine): Promise<void> => {
     await sync();
     const latest = views
       .of(view.patient.id)
@@ -107,27 +109,21 @@ export const useEditor = (view: PatientView, medicine?: Medicine): Editor => {
       );
     } catch (error) {
       if (opened && hasCode(error, 'edit_conflict')) {
-        await takeInLatest(opened);
+        await mergeLatestVersion(opened);
       }
     }
   };
 
   const submit = async (result: EditorResult): Promise<void> => {
-    const {details} = result;
-    const namesake = namesakeOf(view.medicines, details, opened);
-    const {change} = previewDraft(
-      view,
-      {id: opened?.id, details},
-      services.clock.now(),
-    );
-    return namesake || change
-      ? setQuestion({result, namesake, change})
-      : save(result);
+    const draft = {id: opened?.id ?? clientId, details: result.details, opened};
+    const warnings = getSaveWarnings(view, draft, services.clock.now());
+    return warnings ? setQuestion({...warnings, result}) : save(result);
   };
 
   return {
     form,
     opened,
+    initialValues,
     submit,
     save,
     question,

@@ -2,18 +2,18 @@ import {hasEnded, type Medicine} from '@dosewren/domain';
 import {foldForSearch} from '../localisation/foldForSearch';
 import type {PatientView} from '../view/patientView';
 
-export const shelves = ['active', 'archived'] as const;
-export type Shelf = (typeof shelves)[number];
+export const statusFilters = ['active', 'archived'] as const;
+export type StatusFilter = (typeof statusFilters)[number];
 
 /** Those that hold every word searched for, by name, with ended ones last. */
 export const listMedicines = (
   {medicines, today}: Pick<PatientView, 'medicines' | 'today'>,
-  shelf: Shelf,
+  statusFilter: StatusFilter,
   search: string,
 ): Medicine[] => {
   const words = foldForSearch(search).split(/\s+/);
   return medicines
-    .filter(({status}) => status === shelf)
+    .filter(({status}) => status === statusFilter)
     .map(medicine => ({
       medicine,
       ended: Number(hasEnded(medicine, today)),

@@ -3,22 +3,29 @@ import {
   isPaused,
   type LocalDate,
   type Medicine,
+  type Pause,
 } from '@dosewren/domain';
 
-export type SharedPause = {resumesOn: LocalDate | null; medicines: Medicine[]};
+export type PauseGroup = Pause & {medicines: Medicine[]};
 
-/** The paused medicines, gathered by the day that they resume. */
-export const pausesOf = (
+/**
+ * Groups paused medicines by both dates of their pause, so that resuming after
+ * a hospital stay does not restart a medicine that was paused before it.
+ */
+export const groupByPause = (
   medicines: readonly Medicine[],
   today: LocalDate,
-): SharedPause[] => {
-  const paused = medicines.filter(medicine => isPaused(medicine, today));
-  const endOf = ({pause}: Medicine): LocalDate | null =>
-    pause?.resumesOn ?? null;
-  return [...new Set(paused.map(endOf))].map(resumesOn => ({
-    resumesOn,
-    medicines: paused.filter(medicine => endOf(medicine) === resumesOn),
-  }));
+): PauseGroup[] => {
+  const groups = new Map<string, PauseGroup>();
+  for (const medicine of medicines) {
+    if (medicine.pause && isPaused(medicine, today)) {
+      const key = `${medicine.pause.from}/${medicine.pause.resumesOn}`;
+      const group = groups.get(key) ?? {...medicine.pause, medicines: []};
+      group.medicines.push(medicine);
+      groups.set(key, group);
+    }
+  }
+  return [...groups.values()];
 };
 
 export const canPause = (medicine: Medicine, today: LocalDate): boolean =>

@@ -1,3 +1,4 @@
+import {parseQuantity} from '@dosewren/domain';
 import type {ReactElement} from 'react';
 import {
   useController,
@@ -5,7 +6,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {useFormat} from '../../features/localisation/useFormat';
+import {useLocalisation} from '../../features/localisation/useFormat';
 import {TextField, type TextFieldProps} from '../../shared/ui/fields/TextField';
 
 type FormTextFieldProps<Values extends FieldValues, Parsed> = Omit<
@@ -18,7 +19,7 @@ type FormTextFieldProps<Values extends FieldValues, Parsed> = Omit<
   bounds?: {min?: number; max: number};
 };
 
-/** A text field of a react-hook-form form, which words its schema's problem. */
+/** A react-hook-form text field that shows its validation error, localised. */
 export const FormTextField = <Values extends FieldValues, Parsed>({
   control,
   name,
@@ -26,6 +27,22 @@ export const FormTextField = <Values extends FieldValues, Parsed>({
   ...props
 }: FormTextFieldProps<Values, Parsed>): ReactElement => {
   const {field, fieldState} = useController({control, name});
+  const {t, format} = useLocalisation();
+
+  const getErrorMessage = (): string | undefined => {
+    const problem = fieldState.error?.message;
+    const parsed =
+      problem === 'ambiguousSeparator' ? parseQuantity(field.value) : null;
+    if (parsed?.problem && parsed.readings) {
+      const [thousands, decimal] = parsed.readings;
+      return t('editor.ambiguousNumber', {
+        thousands: format.quantity(thousands),
+        decimal: format.quantity(decimal),
+      });
+    }
+    return format.problem(problem, bounds);
+  };
+
   return (
     <TextField
       {...props}
@@ -33,7 +50,7 @@ export const FormTextField = <Values extends FieldValues, Parsed>({
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={useFormat().problem(fieldState.error?.message, bounds)}
+      error={getErrorMessage()}
     />
   );
 };

@@ -1,7 +1,14 @@
-import {limits, medicineForms, unitsByForm} from '@dosewren/domain';
+import {
+  limits,
+  medicineForms,
+  unitsByForm,
+  type Medicine,
+} from '@dosewren/domain';
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {getUnitForForm} from '../../features/editor/dependentValues';
+import {unitOf} from '../../features/editor/editorValues';
 import {useEditorForm} from '../../features/editor/useEditor';
 import {useFormat} from '../../features/localisation/useFormat';
 import {Banner} from '../../shared/ui/Banner';
@@ -10,17 +17,21 @@ import {SelectField} from '../../shared/ui/fields/SelectField';
 import {EditorText, SEVERAL} from './EditorText';
 import {FieldPair} from './FieldPair';
 
-type AboutCardProps = {isNew: boolean};
+type AboutCardProps = {
+  /** The medicine before the edit. Undefined for a new one. */
+  medicine?: Medicine;
+};
 
-export const AboutCard = ({isNew}: AboutCardProps): ReactElement => {
+export const AboutCard = ({medicine}: AboutCardProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {control, setFocus} = useEditorForm();
+  const {control, getValues, setFocus} = useEditorForm();
   const {field: form} = useController({control, name: 'form'});
-  const {field: unit, fieldState} = useController({
-    control,
-    name: 'unitChoice',
-  });
+  const {field: unit} = useController({control, name: 'unitChoice'});
+  const customUnit = useWatch({control, name: 'unit'});
+  const isUnitChanged =
+    medicine !== undefined &&
+    medicine.unit !== unitOf({unitChoice: unit.value, unit: customUnit});
   const units = new Set([...unitsByForm[form.value], unit.value, 'own']);
 
   return (
@@ -29,7 +40,7 @@ export const AboutCard = ({isNew}: AboutCardProps): ReactElement => {
         name="name"
         label={t('editor.name')}
         bounds={{max: limits.nameLength}}
-        autoFocus={isNew}
+        autoFocus={!medicine}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="next"
@@ -54,10 +65,8 @@ export const AboutCard = ({isNew}: AboutCardProps): ReactElement => {
           }))}
           value={form.value}
           onChange={value => {
+            unit.onChange(getUnitForForm(value, getValues()));
             form.onChange(value);
-            if (unit.value !== 'own') {
-              unit.onChange(unitsByForm[value][0]);
-            }
           }}
         />
         <SelectField
@@ -79,9 +88,11 @@ export const AboutCard = ({isNew}: AboutCardProps): ReactElement => {
           label={t('editor.ownUnit')}
           bounds={{max: limits.unitLength}}
           autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="done"
         />
       )}
-      {!isNew && fieldState.isDirty && (
+      {isUnitChanged && (
         <Banner tone="warning" message={t('editor.unitChanged')} />
       )}
     </Card>

@@ -29,12 +29,23 @@ export const EditorText = (field: EditorTextProps): ReactElement => (
   </FieldAnchor>
 );
 
+// The iOS number pads have no return key unless `enterKeyHint` is set.
 export const QuantityField = (field: EditorTextProps): ReactElement => (
-  <EditorText inputMode="decimal" selectTextOnFocus {...field} />
+  <EditorText
+    inputMode="decimal"
+    enterKeyHint="done"
+    selectTextOnFocus
+    {...field}
+  />
 );
 
 export const CountField = (field: EditorTextProps): ReactElement => (
-  <EditorText inputMode="numeric" selectTextOnFocus {...field} />
+  <EditorText
+    inputMode="numeric"
+    enterKeyHint="done"
+    selectTextOnFocus
+    {...field}
+  />
 );
 
 export const AmountField = ({

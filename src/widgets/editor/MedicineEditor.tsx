@@ -46,11 +46,11 @@ export const MedicineEditor = ({
     medicine,
   );
   const patientId = view.patient.id;
-  const isFull =
+  const isAtMedicineLimit =
     view.medicines.filter(({status}) => status === 'active').length >=
     limits.activeMedicines;
 
-  // After the render that takes the guard away, or it would ask about what is now saved.
+  // Runs after `LeaveGuard` has unmounted, so that it cannot block this navigation.
   useEffect(() => {
     if (savedId) {
       navigation.popTo('MedicineDetail', {patientId, medicineId: savedId});
@@ -83,7 +83,7 @@ export const MedicineEditor = ({
       >
         <AnchorsContext value={anchors}>
           <View ref={content} collapsable={false} style={styles.cards}>
-            {isFull && !opened && (
+            {isAtMedicineLimit && !opened && (
               <Gutter>
                 <Banner
                   tone="warning"
@@ -91,8 +91,11 @@ export const MedicineEditor = ({
                 />
               </Gutter>
             )}
-            <AboutCard isNew={!opened} />
-            <ScheduleCard today={view.today} />
+            <AboutCard medicine={opened} />
+            <ScheduleCard
+              initialValues={editor.initialValues}
+              today={view.today}
+            />
             <NextDosesCard view={view} medicine={opened} />
             <SupplyCard isNew={!opened} />
             <Card>

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useZoneLabel} from '../../features/doses/useDoseWording';
 import {detailsSoFar, previewDraft} from '../../features/editor/previewDraft';
 import {useEditorForm} from '../../features/editor/useEditor';
 import {useFormat} from '../../features/localisation/useFormat';
@@ -22,6 +23,7 @@ export const NextDosesCard = ({
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const zoneLabel = useZoneLabel(view.patient.timeZone);
   const [schedule, startDate, endDate, unitChoice, unit] = useWatch({
     control: useEditorForm().control,
     name: ['schedule', 'startDate', 'endDate', 'unitChoice', 'unit'],
@@ -41,6 +43,7 @@ export const NextDosesCard = ({
       role="group"
       aria-label={t('editor.next.title')}
       title={t('editor.next.title')}
+      details={zoneLabel ? [zoneLabel] : []}
     >
       {preview?.next.map(dose => (
         <Gutter key={dose.id} accessible style={styles.dose}>

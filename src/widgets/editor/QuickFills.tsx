@@ -4,36 +4,38 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   everyFewHours,
+  findHourlyInterval,
+  findPreset,
   hourlyFills,
   patternFor,
-  presetOf,
   presets,
   type Preset,
 } from '../../features/editor/presets';
 import {useEditorForm} from '../../features/editor/useEditor';
-import {ChoiceChip, ChoiceGroup} from '../../shared/ui/ChoiceChip';
+import {ChoiceChip} from '../../shared/ui/ChoiceChip';
 import {Field} from '../../shared/ui/fields/Field';
 import {Columns} from '../../shared/ui/layout';
+import {ChipGrid} from './ChipGrid';
 
-const AS_TYPED = {shouldDirty: true};
+const MARK_DIRTY = {shouldDirty: true};
 
 type PresetChipsProps = {today: LocalDate};
 
 export const PresetChips = ({today}: PresetChipsProps): ReactElement => {
   const {t} = useTranslation();
   const {control, getValues, setValue} = useEditorForm();
-  const current = presetOf(useWatch({control, name: 'schedule'}));
+  const selectedPreset = findPreset(useWatch({control, name: 'schedule'}));
 
-  const choose = (preset: Preset): void => {
-    if (preset !== current) {
+  const selectPreset = (preset: Preset): void => {
+    if (preset !== selectedPreset) {
       const {schedule, startDate} = getValues();
       const {kind, times} = patternFor(
         preset,
         schedule.times,
         laterDate(startDate, today),
       );
-      setValue('schedule.kind', kind, AS_TYPED);
-      setValue('schedule.times', times, AS_TYPED);
+      setValue('schedule.kind', kind, MARK_DIRTY);
+      setValue('schedule.times', times, MARK_DIRTY);
     }
   };
 
@@ -43,8 +45,8 @@ export const PresetChips = ({today}: PresetChipsProps): ReactElement => {
         <ChoiceChip
           key={preset}
           label={t(`editor.presets.${preset}`)}
-          selected={preset === current}
-          onPress={() => choose(preset)}
+          selected={preset === selectedPreset}
+          onPress={() => selectPreset(preset)}
         />
       ))}
     </Columns>
@@ -53,27 +55,30 @@ export const PresetChips = ({today}: PresetChipsProps): ReactElement => {
 
 export const HourlyChips = (): ReactElement => {
   const {t} = useTranslation();
-  const {getValues, setValue} = useEditorForm();
+  const {control, setValue} = useEditorForm();
+  const times = useWatch({control, name: 'schedule.times'});
+  const selectedHours = findHourlyInterval(times);
   const label = t('editor.hours.label');
+
+  const selectHours = (hours: number): void => {
+    if (hours !== selectedHours) {
+      setValue('schedule.times', everyFewHours(hours, times), MARK_DIRTY);
+    }
+  };
+
   return (
     <Field label={label}>
-      <ChoiceGroup role="group" label={label}>
+      <ChipGrid label={label} columnCount={hourlyFills.length}>
         {hourlyFills.map(hours => (
           <ChoiceChip
             key={hours}
-            role="button"
             label={t('editor.hours.every', {hours})}
             title={t('editor.hours.short', {hours})}
-            onPress={() =>
-              setValue(
-                'schedule.times',
-                everyFewHours(hours, getValues('schedule.times')),
-                AS_TYPED,
-              )
-            }
+            selected={hours === selectedHours}
+            onPress={() => selectHours(hours)}
           />
         ))}
-      </ChoiceGroup>
+      </ChipGrid>
     </Field>
   );
 };

@@ -1,29 +1,15 @@
-import {describeSchedule, type Medicine} from '@dosewren/domain';
-import Pill from 'lucide-react-native/icons/pill';
+import type {Medicine} from '@dosewren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SaveQuestion} from '../../features/editor/useEditor';
 import {useFormat} from '../../features/localisation/useFormat';
-import {useScheduleWording} from '../../features/medicines/useScheduleWording';
 import {AppText} from '../../shared/ui/AppText';
 import {Banner} from '../../shared/ui/Banner';
 import {Button} from '../../shared/ui/Button';
 import {ConfirmSheet} from '../../shared/ui/sheets/ConfirmSheet';
 import {Sheet} from '../../shared/ui/sheets/Sheet';
 import {ChangeSummary} from '../common/ChangeSummary';
-
-type SavedMedicineProps = {medicine: Medicine};
-
-const SavedMedicine = ({medicine}: SavedMedicineProps): ReactElement => (
-  <Banner
-    tone="neutral"
-    icon={Pill}
-    title={useFormat().medicine(medicine)}
-    message={describeSchedule(medicine, useScheduleWording())
-      .concat(medicine.instructions ?? [])
-      .join('\n')}
-  />
-);
+import {MedicineSummary} from '../medicines/MedicineSummary';
 
 type QuestionSheetProps = {
   question: SaveQuestion;
@@ -32,38 +18,55 @@ type QuestionSheetProps = {
 };
 
 export const QuestionSheet = ({
-  question: {namesake, change},
+  question: {duplicate, change, pastEndDate},
   ...actions
 }: QuestionSheetProps): ReactElement => {
   const {t} = useTranslation();
+  const format = useFormat();
   const hasShortGap = Boolean(change?.shortGaps.length);
-  const texts = namesake
-    ? {
-        title: t('editor.ask.sameName', {name: namesake.name}),
+
+  const getTexts = (): {title: string; message?: string} => {
+    if (duplicate) {
+      return {
+        title: t('editor.ask.sameName', {name: duplicate.name}),
         message: t(
-          namesake.status === 'active'
+          duplicate.status === 'active'
             ? 'editor.ask.sameNameActive'
             : 'editor.ask.sameNameArchived',
         ),
-      }
-    : {title: t(hasShortGap ? 'editor.ask.shortGap' : 'editor.ask.today')};
+      };
+    }
+    if (pastEndDate) {
+      return {title: t('editor.ask.ended')};
+    }
+    return {title: t(hasShortGap ? 'editor.ask.shortGap' : 'editor.ask.today')};
+  };
+
   return (
     <ConfirmSheet
       visible
-      {...texts}
+      {...getTexts()}
       {...actions}
       confirmLabel={t(
-        namesake || hasShortGap ? 'editor.ask.anyway' : 'editor.ask.confirm',
+        duplicate || hasShortGap || pastEndDate
+          ? 'editor.ask.anyway'
+          : 'editor.ask.confirm',
       )}
       cancelLabel={t('editor.ask.keepEditing')}
     >
-      {namesake && <SavedMedicine medicine={namesake} />}
+      {duplicate && <MedicineSummary medicine={duplicate} />}
+      {pastEndDate && (
+        <Banner
+          tone="warning"
+          message={t('editor.ask.endedOn', {date: format.date(pastEndDate)})}
+        />
+      )}
       {change && <ChangeSummary preview={change} />}
     </ConfirmSheet>
   );
 };
 
-type ConflictSheetProps = SavedMedicineProps & {onClose: () => void};
+type ConflictSheetProps = {medicine: Medicine; onClose: () => void};
 
 export const ConflictSheet = ({
   medicine,
@@ -72,7 +75,7 @@ export const ConflictSheet = ({
   const {t} = useTranslation();
   return (
     <Sheet visible title={t('editor.conflict.title')} onClose={onClose}>
-      <SavedMedicine medicine={medicine} />
+      <MedicineSummary medicine={medicine} />
       <AppText color="muted" centered>
         {t('editor.conflict.message')}
       </AppText>

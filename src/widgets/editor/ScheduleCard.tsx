@@ -1,8 +1,13 @@
 import type {LocalDate} from '@dosewren/domain';
-import type {ComponentType, ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {editorKinds, type EditorKind} from '../../features/editor/editorValues';
+import {getStartDateForKind} from '../../features/editor/dependentValues';
+import {
+  editorKinds,
+  type EditorKind,
+  type EditorValues,
+} from '../../features/editor/editorValues';
 import {useEditorForm} from '../../features/editor/useEditor';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
@@ -19,24 +24,32 @@ import {HourlyChips, PresetChips} from './QuickFills';
 import {TaperFields} from './TaperFields';
 import {TimeList} from './TimeList';
 
-type ScheduleCardProps = {today: LocalDate};
+type ScheduleCardProps = {initialValues: EditorValues; today: LocalDate};
 
-const fieldsOfKind: Record<EditorKind, ComponentType<ScheduleCardProps>> = {
-  daily: PresetChips,
-  weekdays: PresetChips,
-  interval: IntervalFields,
-  cycle: CycleFields,
-  monthly: MonthlyFields,
-  taper: TaperFields,
-  asNeeded: AsNeededFields,
-};
-
-export const ScheduleCard = ({today}: ScheduleCardProps): ReactElement => {
+export const ScheduleCard = ({
+  initialValues,
+  today,
+}: ScheduleCardProps): ReactElement => {
   const {t} = useTranslation();
-  const {
-    field: {value: kind, onChange},
-  } = useController({control: useEditorForm().control, name: 'schedule.kind'});
-  const KindFields = fieldsOfKind[kind];
+  const {control, getValues, setValue} = useEditorForm();
+  const {field} = useController({control, name: 'schedule.kind'});
+  const kind = field.value;
+  // Under a weekday schedule, "Twice a day" would read as twice on those days
+  // but make it daily. It stays visible only after the "Once a week" preset.
+  const [showsPresets, setShowsPresets] = useState(kind === 'daily');
+
+  const selectKind = (nextKind: EditorKind): void => {
+    const isStartDateEdited =
+      getValues('startDate') !==
+      getStartDateForKind(kind, initialValues, today);
+    if (!isStartDateEdited) {
+      const startDate = getStartDateForKind(nextKind, initialValues, today);
+      setValue('startDate', startDate, {shouldDirty: true});
+    }
+    field.onChange(nextKind);
+    setShowsPresets(nextKind === 'daily');
+  };
+
   return (
     <Card title={t('editor.schedule')}>
       <SelectField
@@ -46,11 +59,15 @@ export const ScheduleCard = ({today}: ScheduleCardProps): ReactElement => {
           label: t(`editor.kinds.${value}`),
         }))}
         value={kind}
-        onChange={onChange}
+        onChange={selectKind}
       />
-      <KindFields today={today} />
-      {kind !== 'asNeeded' && <TimeList kind={kind} />}
+      {showsPresets && <PresetChips today={today} />}
       {kind === 'daily' && <HourlyChips />}
+      {kind === 'interval' && <IntervalFields />}
+      {kind === 'cycle' && <CycleFields />}
+      {kind === 'monthly' && <MonthlyFields />}
+      {kind === 'taper' && <TaperFields />}
+      {kind === 'asNeeded' ? <AsNeededFields /> : <TimeList kind={kind} />}
       {kind === 'taper' && (
         <AppText variant="caption" color="muted">
           {t('editor.taper.eachTime')}

@@ -1,6 +1,8 @@
 import {limits} from '@dosewren/domain';
 import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useEditorForm} from '../../features/editor/useEditor';
 import {Card} from '../../shared/ui/Card';
 import {CountField, QuantityField, useUnitLabel} from './EditorText';
 
@@ -8,6 +10,8 @@ type SupplyCardProps = {isNew: boolean};
 
 export const SupplyCard = ({isNew}: SupplyCardProps): ReactElement => {
   const {t} = useTranslation();
+  const {control} = useEditorForm();
+  const kind = useWatch({control, name: 'schedule.kind'});
   return (
     <Card title={t('editor.stock.title')}>
       <QuantityField
@@ -19,7 +23,11 @@ export const SupplyCard = ({isNew}: SupplyCardProps): ReactElement => {
       <CountField
         name="refillThresholdDays"
         label={t('editor.stock.threshold')}
-        hint={t('editor.stock.thresholdHint')}
+        hint={t(
+          kind === 'asNeeded'
+            ? 'editor.stock.thresholdHintAsNeeded'
+            : 'editor.stock.thresholdHint',
+        )}
         bounds={limits.refillThresholdDays}
       />
     </Card>

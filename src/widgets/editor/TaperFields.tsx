@@ -1,7 +1,12 @@
 import {describeSpan, limits} from '@dosewren/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
-import {useController, useFieldArray, useWatch} from 'react-hook-form';
+import {
+  useController,
+  useFieldArray,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   isOpenEnded,
@@ -35,6 +40,7 @@ export const TaperFields = (): ReactElement => {
     control,
     name: ['schedule', 'startDate'],
   });
+  const {errors} = useFormState({control, name: 'endDate'});
   const spans = stepSpans(schedule, startDate);
   const lastDay = spans[fields.length - 1]?.to;
 
@@ -74,6 +80,11 @@ export const TaperFields = (): ReactElement => {
       )}
       <Field
         label={t('editor.taper.after')}
+        error={
+          ending.value === 'stop'
+            ? format.problem(errors.endDate?.message)
+            : undefined
+        }
         hint={
           lastDay
             ? t('editor.taper.stopHintDated', {date: format.date(lastDay)})

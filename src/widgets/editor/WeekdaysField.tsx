@@ -4,8 +4,9 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useEditorForm} from '../../features/editor/useEditor';
 import {useLocalisation} from '../../features/localisation/useFormat';
-import {ChoiceChip, ChoiceGroup} from '../../shared/ui/ChoiceChip';
+import {ChoiceChip} from '../../shared/ui/ChoiceChip';
 import {Field} from '../../shared/ui/fields/Field';
+import {ChipGrid} from './ChipGrid';
 import {FieldAnchor} from './FieldAnchor';
 
 type WeekdaysFieldProps = {name: `schedule.times.${number}.weekdays`};
@@ -17,29 +18,30 @@ export const WeekdaysField = ({name}: WeekdaysFieldProps): ReactElement => {
     control: useEditorForm().control,
     name,
   });
-  const chosen = new Set(field.value);
+  const selectedDays = new Set(field.value);
   const label = t('editor.times.weekdays');
-  const advice = chosen.size === 0 ? t('editor.times.noWeekday') : undefined;
-  const toggle = (day: number): void =>
+  const hint =
+    selectedDays.size === 0 ? t('editor.times.noWeekday') : undefined;
+  const toggleDay = (day: number): void =>
     field.onChange(
-      allWeekdays.filter(each => chosen.has(each) !== (each === day)),
+      allWeekdays.filter(each => selectedDays.has(each) !== (each === day)),
     );
 
   return (
     <FieldAnchor name={name}>
-      <Field label={label} hint={advice} error={fieldState.error && advice}>
-        <ChoiceGroup role="group" label={label}>
+      <Field label={label} hint={hint} error={fieldState.error && hint}>
+        <ChipGrid role="group" label={label} columnCount={4}>
           {weekFrom(settings.firstWeekday).map(day => (
             <ChoiceChip
               key={day}
               role="checkbox"
               label={format.weekday(day, 'long')}
               title={format.weekday(day)}
-              selected={chosen.has(day)}
-              onPress={() => toggle(day)}
+              selected={selectedDays.has(day)}
+              onPress={() => toggleDay(day)}
             />
           ))}
-        </ChoiceGroup>
+        </ChipGrid>
       </Field>
     </FieldAnchor>
   );

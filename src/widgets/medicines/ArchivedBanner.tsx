@@ -1,25 +1,35 @@
 import Archive from 'lucide-react-native/icons/archive';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSetMedicineStatus} from '../../features/changes/useChanges';
 import {useFormat} from '../../features/localisation/useFormat';
+import {findDuplicateByName} from '../../features/medicines/duplicateName';
 import {useIsOnline} from '../../features/sync/useSync';
 import {Banner} from '../../shared/ui/Banner';
 import {Gutter} from '../../shared/ui/layout';
+import {ConfirmSheet} from '../../shared/ui/sheets/ConfirmSheet';
 import {showToast} from '../../shared/ui/toasts/showToast';
 import type {MedicineProps} from './medicineProps';
+import {MedicineSummary} from './MedicineSummary';
 
 export const ArchivedBanner = ({
   view,
-  medicine: {id, name},
+  medicine,
 }: MedicineProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
   const restoring = useSetMedicineStatus();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const {id, name} = medicine;
   const isOwner = view.access === 'owner';
+  const activeMedicines = view.medicines.filter(
+    ({status}) => status === 'active',
+  );
+  const duplicate = findDuplicateByName(activeMedicines, medicine);
 
-  const restore = (): void => {
+  const restoreMedicine = (): void => {
+    setIsConfirming(false);
     restoring.mutateAsync({medicineId: id, status: 'active'}).then(
       () => showToast({message: t('medicines.archive.restored', {name})}),
       error => showToast({message: format.error(error), tone: 'danger'}),
@@ -41,13 +51,27 @@ export const ArchivedBanner = ({
           isOwner
             ? {
                 label: t('medicines.archive.restore'),
-                onPress: restore,
+                onPress: duplicate
+                  ? () => setIsConfirming(true)
+                  : restoreMedicine,
                 busy: restoring.isPending,
                 disabled: !isOnline,
               }
             : undefined
         }
       />
+      {duplicate && (
+        <ConfirmSheet
+          visible={isConfirming}
+          title={t('editor.ask.sameName', {name: duplicate.name})}
+          message={t('editor.ask.sameNameActive')}
+          confirmLabel={t('medicines.archive.restoreAnyway')}
+          onConfirm={restoreMedicine}
+          onClose={() => setIsConfirming(false)}
+        >
+          <MedicineSummary medicine={duplicate} />
+        </ConfirmSheet>
+      )}
     </Gutter>
   );
 };

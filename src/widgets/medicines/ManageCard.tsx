@@ -1,4 +1,4 @@
-import type {Medicine} from '@dosewren/domain';
+import {isCurrent, isPaused, type Medicine} from '@dosewren/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,7 +8,6 @@ import {
   useDeleteMedicine,
   useSetMedicineStatus,
 } from '../../features/changes/useChanges';
-import {canPause} from '../../features/medicines/pauses';
 import {useIsOnline} from '../../features/sync/useSync';
 import {useAppNavigation} from '../../shared/navigation/routes';
 import {Card} from '../../shared/ui/Card';
@@ -84,20 +83,25 @@ export const ManageCard = ({
 }: MedicineProps): ReactElement => {
   const {t} = useTranslation();
   const isOffline = !useIsOnline();
-  const [asking, setAsking] = useState<'pause' | 'archive' | 'delete' | null>(
-    null,
-  );
-  const close = (): void => setAsking(null);
+  const [openSheet, setOpenSheet] = useState<
+    'pause' | 'archive' | 'delete' | null
+  >(null);
+  const activePause = isPaused(medicine, today) ? medicine.pause : null;
+  const closeSheet = (): void => setOpenSheet(null);
   return (
     <Card>
       <NeedsInternet message={t('medicines.detail.needsInternet')} />
-      {canPause(medicine, today) && (
+      {isCurrent(medicine, today) && (
         <Row
           icon={CirclePause}
-          label={t('medicines.pause.action')}
-          hint={t('medicines.pause.hint')}
+          label={t(
+            activePause ? 'medicines.pause.change' : 'medicines.pause.action',
+          )}
+          hint={t(
+            activePause ? 'medicines.pause.changeHint' : 'medicines.pause.hint',
+          )}
           disabled={isOffline}
-          onPress={() => setAsking('pause')}
+          onPress={() => setOpenSheet('pause')}
         />
       )}
       {medicine.status === 'active' && (
@@ -106,7 +110,7 @@ export const ManageCard = ({
           label={t('medicines.archive.action')}
           hint={t('medicines.archive.hint')}
           disabled={isOffline}
-          onPress={() => setAsking('archive')}
+          onPress={() => setOpenSheet('archive')}
         />
       )}
       <Row
@@ -114,21 +118,22 @@ export const ManageCard = ({
         tone="danger"
         label={t('medicines.delete.action')}
         disabled={isOffline}
-        onPress={() => setAsking('delete')}
+        onPress={() => setOpenSheet('delete')}
       />
-      {asking === 'pause' && (
+      {openSheet === 'pause' && (
         <PauseSheet
           title={t('medicines.pause.title', {name: medicine.name})}
           medicines={[medicine]}
           today={today}
-          onClose={close}
+          initialResumesOn={activePause?.resumesOn}
+          onClose={closeSheet}
         />
       )}
-      {asking === 'archive' && (
-        <ArchiveSheet medicine={medicine} onClose={close} />
+      {openSheet === 'archive' && (
+        <ArchiveSheet medicine={medicine} onClose={closeSheet} />
       )}
-      {asking === 'delete' && (
-        <DeleteSheet medicine={medicine} onClose={close} />
+      {openSheet === 'delete' && (
+        <DeleteSheet medicine={medicine} onClose={closeSheet} />
       )}
     </Card>
   );

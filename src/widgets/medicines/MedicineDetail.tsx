@@ -12,30 +12,34 @@ import {RecentDoses} from './RecentDoses';
 import {RefillSheet} from './RefillSheet';
 import {StockCard} from './StockCard';
 
-export const MedicineDetail = (shown: MedicineProps): ReactElement => {
+export const MedicineDetail = (props: MedicineProps): ReactElement => {
   const {t} = useTranslation();
   const [isRefilling, setIsRefilling] = useState(false);
-  const {view, medicine} = shown;
+  const {view, medicine} = props;
   const isOwner = view.access === 'owner';
   const isArchived = medicine.status === 'archived';
   return (
     <>
-      {isArchived && <ArchivedBanner {...shown} />}
-      <PauseBanner {...shown} />
+      {isArchived && <ArchivedBanner {...props} />}
+      <PauseBanner {...props} />
       {supplyOf(view, medicine).level === 'out' && (
         <Gutter>
-          <Banner tone="danger" title={t('medicines.stock.out')} />
+          <Banner
+            tone="danger"
+            title={t('medicines.stock.out')}
+            message={isOwner ? t('medicines.stock.outAdvice') : undefined}
+          />
         </Gutter>
       )}
       <StockCard
-        {...shown}
+        {...props}
         onRefill={
           isOwner && !isArchived ? () => setIsRefilling(true) : undefined
         }
       />
-      <PrescriptionCard {...shown} />
-      <RecentDoses {...shown} />
-      {isOwner && <ManageCard {...shown} />}
+      <PrescriptionCard {...props} />
+      <RecentDoses {...props} />
+      {isOwner && <ManageCard {...props} />}
       <RefillSheet
         medicineId={isRefilling ? medicine.id : null}
         onClose={() => setIsRefilling(false)}

@@ -1,13 +1,11 @@
-import type {Medicine} from '@dosewren/domain';
-import {useFocusEffect} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   listMedicines,
-  shelves,
-  type Shelf,
+  statusFilters,
+  type StatusFilter,
 } from '../../features/medicines/listMedicines';
 import {useRuntime} from '../../features/runtime/RuntimeProvider';
 import type {PatientView} from '../../features/view/patientView';
@@ -24,43 +22,24 @@ import {NoMedicines} from './NoMedicines';
 import {PauseAllCard} from './PauseAllCard';
 import {PauseBanner} from './PauseBanner';
 
-const SPARE_ROWS = 6;
-
 type MedicineListProps = {view: PatientView};
 
 export const MedicineList = ({view}: MedicineListProps): ReactElement => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const refreshControl = useRefreshControl(useRuntime().refresh);
-  const [shelf, setShelf] = useState<Shelf>('active');
+  const [statusFilter, setStatusFilter] = useState<StatusFilter>('active');
   const [search, setSearch] = useState('');
   const medicines = useMemo(
-    () => listMedicines(view, shelf, search),
-    [view, shelf, search],
+    () => listMedicines(view, statusFilter, search),
+    [view, statusFilter, search],
   );
 
-  // Hidden rows measure nothing, so a covered list would draw all of them to fill itself.
-  const list = useRef<FlashListRef<Medicine>>(null);
-  const [rowLimit, setRowLimit] = useState(Infinity);
-  useFocusEffect(
-    useCallback(() => {
-      setRowLimit(Infinity);
-      return () =>
-        setRowLimit(
-          (list.current?.computeVisibleIndices().endIndex ?? 0) + SPARE_ROWS,
-        );
-    }, []),
-  );
-  const rows = useMemo(
-    () => medicines.slice(0, rowLimit),
-    [medicines, rowLimit],
-  );
-
-  const hasAny = view.medicines.length > 0;
+  const hasMedicines = view.medicines.length > 0;
   const isOwner = view.access === 'owner';
-  const showsAllActive = shelf === 'active' && search === '';
-  const add = (): void => {
-    setShelf('active');
+  const showsAllActive = statusFilter === 'active' && search === '';
+  const openEditor = (): void => {
+    setStatusFilter('active');
     setSearch('');
     navigation.navigate('MedicineEditor', {});
   };
@@ -68,8 +47,7 @@ export const MedicineList = ({view}: MedicineListProps): ReactElement => {
   return (
     <>
       <FlashList
-        ref={list}
-        data={rows}
+        data={medicines}
         keyExtractor={({id}) => id}
         renderItem={({item, index}) => (
           <MedicineRow
@@ -80,7 +58,7 @@ export const MedicineList = ({view}: MedicineListProps): ReactElement => {
           />
         )}
         ListHeaderComponent={
-          hasAny ? (
+          hasMedicines ? (
             <View style={styles.header}>
               <Gutter>
                 <SearchField
@@ -90,12 +68,12 @@ export const MedicineList = ({view}: MedicineListProps): ReactElement => {
                 />
                 <Segmented
                   label={t('medicines.filter.label')}
-                  options={shelves.map(value => ({
+                  options={statusFilters.map(value => ({
                     value,
                     label: t(`medicines.filter.${value}`),
                   }))}
-                  value={shelf}
-                  onChange={setShelf}
+                  value={statusFilter}
+                  onChange={setStatusFilter}
                 />
               </Gutter>
               {showsAllActive && <PauseBanner view={view} />}
@@ -106,10 +84,10 @@ export const MedicineList = ({view}: MedicineListProps): ReactElement => {
           <Card>
             <NoMedicines
               view={view}
-              shelf={shelf}
+              statusFilter={statusFilter}
               search={search}
-              onShelf={setShelf}
-              onAdd={isOwner && !hasAny ? add : undefined}
+              onFilterChange={setStatusFilter}
+              onAdd={isOwner && !hasMedicines ? openEditor : undefined}
             />
           </Card>
         }
@@ -122,8 +100,8 @@ export const MedicineList = ({view}: MedicineListProps): ReactElement => {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
-      {isOwner && hasAny && (
-        <AddButton label={t('medicines.add')} onPress={add} />
+      {isOwner && hasMedicines && (
+        <AddButton label={t('medicines.add')} onPress={openEditor} />
       )}
     </>
   );

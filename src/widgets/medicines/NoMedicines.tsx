@@ -5,16 +5,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   listMedicines,
-  type Shelf,
+  type StatusFilter,
 } from '../../features/medicines/listMedicines';
 import type {PatientView} from '../../features/view/patientView';
 import {EmptyState} from '../../shared/ui/EmptyState';
 
 type NoMedicinesProps = {
   view: PatientView;
-  shelf: Shelf;
+  statusFilter: StatusFilter;
   search: string;
-  onShelf: (shelf: Shelf) => void;
+  onFilterChange: (statusFilter: StatusFilter) => void;
   /** Given while there is no other add button. */
   onAdd?: () => void;
 };
@@ -22,21 +22,21 @@ type NoMedicinesProps = {
 /** Why the list is empty, and what to do next. */
 export const NoMedicines = ({
   view,
-  shelf,
+  statusFilter,
   search,
-  onShelf,
+  onFilterChange,
   onAdd,
 }: NoMedicinesProps): ReactElement => {
   const {t} = useTranslation();
 
   if (search.trim() !== '' && view.medicines.length > 0) {
-    const other = shelf === 'active' ? 'archived' : 'active';
+    const other = statusFilter === 'active' ? 'archived' : 'active';
     const advice =
       listMedicines(view, other, search).length > 0
         ? {
             action: {
               label: t(`medicines.empty.lookIn.${other}`),
-              onPress: () => onShelf(other),
+              onPress: () => onFilterChange(other),
             },
           }
         : {message: t('medicines.empty.noMatch')};
@@ -49,7 +49,7 @@ export const NoMedicines = ({
       />
     );
   }
-  if (shelf === 'archived' && view.medicines.length > 0) {
+  if (statusFilter === 'archived' && view.medicines.length > 0) {
     return (
       <EmptyState
         icon={Archive}

@@ -4,20 +4,20 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePauseMedicines} from '../../features/changes/useChanges';
 import {useFormat} from '../../features/localisation/useFormat';
-import {pausesOf, type SharedPause} from '../../features/medicines/pauses';
+import {groupByPause, type PauseGroup} from '../../features/medicines/pauses';
 import {useIsOnline} from '../../features/sync/useSync';
 import type {PatientView} from '../../features/view/patientView';
 import {Banner} from '../../shared/ui/Banner';
 import {Gutter} from '../../shared/ui/layout';
 import {showToast} from '../../shared/ui/toasts/showToast';
 
-type OnePauseProps = SharedPause & {view: PatientView};
+type PauseGroupBannerProps = PauseGroup & {view: PatientView};
 
-const OnePause = ({
+const PauseGroupBanner = ({
   view,
   medicines,
   resumesOn,
-}: OnePauseProps): ReactElement => {
+}: PauseGroupBannerProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
@@ -35,7 +35,7 @@ const OnePause = ({
       })
     : t('medicines.pause.bannerOpen');
 
-  const resume = (): Promise<void> =>
+  const resumeMedicines = (): Promise<void> =>
     pausing
       .mutateAsync({medicineIds: medicines.map(({id}) => id), pause: null})
       .then(
@@ -64,7 +64,7 @@ const OnePause = ({
                 ? t('medicines.pause.resumeAll')
                 : t('medicines.pause.resumeNamed', {names}),
               title: t('medicines.pause.resume'),
-              onPress: resume,
+              onPress: resumeMedicines,
               busy: pausing.isPending,
               disabled: !isOnline,
             }
@@ -76,20 +76,27 @@ const OnePause = ({
 
 type PauseBannerProps = {
   view: PatientView;
-  /** Speaks of this medicine alone. */
+  /** Limits the banner to this medicine. */
   medicine?: Medicine;
 };
 
-/** What is paused and until when, in its own gutter. Nothing while no medicine is. */
+/** One banner for each pause, in a gutter. Renders nothing without a pause. */
 export const PauseBanner = ({
   view,
   medicine,
 }: PauseBannerProps): ReactElement | null => {
-  const pauses = pausesOf(medicine ? [medicine] : view.medicines, view.today);
+  const pauses = groupByPause(
+    medicine ? [medicine] : view.medicines,
+    view.today,
+  );
   return pauses.length === 0 ? null : (
     <Gutter>
       {pauses.map(pause => (
-        <OnePause key={String(pause.resumesOn)} view={view} {...pause} />
+        <PauseGroupBanner
+          key={`${pause.from}/${pause.resumesOn}`}
+          view={view}
+          {...pause}
+        />
       ))}
     </Gutter>
   );

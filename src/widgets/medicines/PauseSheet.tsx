@@ -7,17 +7,21 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePauseMedicines} from '../../features/changes/useChanges';
+import {Banner} from '../../shared/ui/Banner';
 import {Segmented} from '../../shared/ui/Segmented';
 import {DateField} from '../common/DateField';
 import {ChangeSheet} from './ChangeSheet';
 
 const lengths = ['untilResumed', 'untilDate'] as const;
-const USUAL_PAUSE_DAYS = 7;
+const DEFAULT_PAUSE_DAYS = 7;
 
 type PauseSheetProps = {
   title: string;
   medicines: readonly Medicine[];
   today: LocalDate;
+  /** The end of the pause that is being changed. */
+  initialResumesOn?: LocalDate | null;
+  note?: string;
   onClose: () => void;
 };
 
@@ -25,18 +29,21 @@ export const PauseSheet = ({
   title,
   medicines,
   today,
+  initialResumesOn,
+  note,
   onClose,
 }: PauseSheetProps): ReactElement => {
   const {t} = useTranslation();
   const pausing = usePauseMedicines();
-  const [length, setLength] =
-    useState<(typeof lengths)[number]>('untilResumed');
-  const [chosenDate, setChosenDate] = useState(
-    addDays(today, USUAL_PAUSE_DAYS),
+  const [length, setLength] = useState<(typeof lengths)[number]>(
+    initialResumesOn ? 'untilDate' : 'untilResumed',
+  );
+  const [selectedDate, setSelectedDate] = useState(
+    initialResumesOn ?? addDays(today, DEFAULT_PAUSE_DAYS),
   );
   const tomorrow = addDays(today, 1);
   const resumesOn =
-    length === 'untilDate' ? laterDate(chosenDate, tomorrow) : null;
+    length === 'untilDate' ? laterDate(selectedDate, tomorrow) : null;
 
   return (
     <ChangeSheet
@@ -52,6 +59,7 @@ export const PauseSheet = ({
       }
       onClose={onClose}
     >
+      {note !== undefined && <Banner tone="neutral" message={note} />}
       <Segmented
         label={t('medicines.pause.length')}
         options={lengths.map(value => ({
@@ -66,7 +74,7 @@ export const PauseSheet = ({
           label={t('medicines.pause.resumesOn')}
           value={resumesOn}
           minimumDate={tomorrow}
-          onChange={setChosenDate}
+          onChange={setSelectedDate}
         />
       )}
     </ChangeSheet>

@@ -1,4 +1,6 @@
-import {isCurrent, runsOutOn} from '@dosewren/domain';
+import {isCurrent, isPaused, runsOutOn} from '@dosewren/domain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../features/localisation/useFormat';
@@ -9,24 +11,32 @@ import {MedicineMarks} from './MedicineMarks';
 import type {MedicineProps} from './medicineProps';
 import {SupplyMeters} from './SupplyMeters';
 
-const Outlook = ({
+const RunOutRow = ({
   view: {doses, today},
   medicine,
 }: MedicineProps): ReactElement | null => {
   const {t} = useTranslation();
   const format = useFormat();
-  const date =
-    isCurrent(medicine, today) &&
-    medicine.stockQty > 0 &&
-    runsOutOn(medicine, doses, today);
-  return date ? (
-    <Row
-      label={t('medicines.stock.runsOut')}
-      value={format.relativeDay(date, today)}
-      hint={t('medicines.stock.threshold', {
-        count: medicine.refillThresholdDays,
-      })}
-    />
+  if (!isCurrent(medicine, today) || medicine.stockQty === 0) {
+    return null;
+  }
+  const runOutDate = runsOutOn(medicine, doses, today);
+  if (runOutDate) {
+    return (
+      <Row
+        icon={CalendarX}
+        label={t('medicines.stock.runsOut')}
+        value={format.relativeDay(runOutDate, today)}
+        hint={t('medicines.stock.threshold', {
+          count: medicine.refillThresholdDays,
+        })}
+      />
+    );
+  }
+  const hasPlannedDoses =
+    medicine.schedule.kind !== 'asNeeded' && !isPaused(medicine, today);
+  return medicine.endDate && hasPlannedDoses ? (
+    <Row icon={CalendarCheck} label={t('medicines.stock.coversCourse')} />
   ) : null;
 };
 
@@ -34,14 +44,14 @@ type StockCardProps = MedicineProps & {onRefill?: () => void};
 
 export const StockCard = ({
   onRefill,
-  ...shown
+  ...props
 }: StockCardProps): ReactElement => {
   const {t} = useTranslation();
   return (
     <Card>
-      <MedicineMarks {...shown} underBanners />
-      <SupplyMeters {...shown} />
-      <Outlook {...shown} />
+      <MedicineMarks {...props} underBanners />
+      <SupplyMeters {...props} />
+      <RunOutRow {...props} />
       {onRefill && (
         <Button label={t('medicines.refill.action')} onPress={onRefill} />
       )}

@@ -1,6 +1,9 @@
+import {localDateOf, localTimeOf} from '@dosewren/domain';
 import {expect, type Locator, type Page} from '@playwright/test';
 import {button, tap} from './controls';
 import {openTab} from './doses';
+import {HOME_ZONE} from './homeZone';
+import type {Phone} from './phone';
 
 export const getTextField = (within: Page | Locator, label: string) =>
   within.getByRole('textbox', {name: label});
@@ -65,3 +68,37 @@ export const addMedicineInEditor = async (
   await saveMedicine(page);
   await tap(page, /^Back$/);
 };
+
+/** Opens the editor of a saved medicine from any tab. */
+export const openMedicineEditor = async (page: Page, name?: string) => {
+  await openMedicine(page, name);
+  await tap(page, /^Edit$/);
+};
+
+export const toggleWeekdays = async (
+  within: Page | Locator,
+  ...weekdays: string[]
+) => {
+  for (const name of weekdays) {
+    await within.getByRole('checkbox', {name}).click();
+  }
+};
+
+/** Each expected dose is its day and time, then its amount. */
+export const expectNextDoses = (page: Page, expected: [string, string][]) =>
+  expect(getGroup(page, 'Next doses')).toHaveText(
+    `Next doses${expected.flat().join('')}`,
+  );
+
+/** Ignores the screens that stay mounted under the current one. */
+export const getVisibleText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({visible: true});
+
+/** Scheduled dose reminders as `YYYY-MM-DD HH:mm`, without repeats or notices. */
+export const listReminderTimes = async (phone: Phone) =>
+  (await phone.pending())
+    .filter(({title}) => /^\d+ doses? due$/.test(title))
+    .map(
+      ({at}) => `${localDateOf(at, HOME_ZONE)} ${localTimeOf(at, HOME_ZONE)}`,
+    )
+    .sort();

@@ -4,6 +4,7 @@ import {pino} from 'pino';
 import {z} from 'zod';
 import {buildApi} from '../../server/src/api/buildApi';
 import type {Dependencies, ServerSettings} from '../../server/src/dependencies';
+import {deliverAlerts} from '../../server/src/jobs/deliverAlerts';
 import {runJobs} from '../../server/src/jobs/runJobs';
 import {createPostgresStore} from '../../server/src/store/postgres/createPostgresStore';
 import {createSerialQueue} from '../../src/features/storage/serialQueue';
@@ -52,14 +53,19 @@ export const createDevServer = (
 
   let lastJobMinute = 0;
   const currentMinute = (): number => Math.floor(clock.now() / MINUTE);
-  const runDueJobs = (): Promise<unknown> => {
+  const runDueJobs = (): Promise<void> => {
     lastJobMinute = currentMinute();
-    return inTurn(() => runJobs(dependencies, clock.now()));
+    return inTurn(async () => {
+      await runJobs(dependencies, clock.now());
+      await deliverAlerts(dependencies);
+    });
   };
   const ticker = setInterval(() => {
-    if (currentMinute() !== lastJobMinute) {
-      runDueJobs().catch(err => logger.error({err}, 'The jobs failed'));
-    }
+    const work =
+      currentMinute() === lastJobMinute
+        ? inTurn(() => deliverAlerts(dependencies))
+        : runDueJobs();
+    work.catch(err => logger.error({err}, 'The jobs failed'));
   }, 1000);
 
   const advanceTo: DevServer['advanceTo'] = async instant => {

@@ -1,4 +1,5 @@
 export * from './alerts/alertWording';
+export * from './alerts/dailyNotices';
 export * from './alerts/describeAlert';
 export * from './changes/badges';
 export * from './changes/change';
@@ -43,6 +44,7 @@ export * from './time/dates';
 export * from './time/months';
 export * from './time/zones';
 export * from './wording/describeSchedule';
+export * from './wording/interpolation';
 export * from './wording/labels';
 export * from './wording/scheduleParts';
 export * from './wording/wording';

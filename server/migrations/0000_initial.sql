@@ -43,6 +43,20 @@ CREATE TABLE "support_calls" (
 	CONSTRAINT "support_calls_account_id_client_id_pk" PRIMARY KEY("account_id","client_id")
 );
 --> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"recipient_id" text NOT NULL,
+	"person_id" text,
+	"content" jsonb NOT NULL,
+	"created_at" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"is_read" boolean NOT NULL,
+	"queued_at" bigint NOT NULL,
+	"next_attempt_at" bigint,
+	"attempt_count" integer NOT NULL,
+	"was_sent" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "care_links" (
 	"id" text PRIMARY KEY NOT NULL,
 	"patient_id" text NOT NULL,
@@ -50,7 +64,16 @@ CREATE TABLE "care_links" (
 	"can_record" boolean NOT NULL,
 	"status" text NOT NULL,
 	"created_at" bigint NOT NULL,
+	"revoked_at" bigint,
 	CONSTRAINT "care_links_two_people" CHECK ("care_links"."patient_id" <> "care_links"."caretaker_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"patient_id" text NOT NULL,
+	"created_at" bigint NOT NULL,
+	"expires_at" bigint NOT NULL,
+	"used_by" text
 );
 --> statement-breakpoint
 CREATE TABLE "doses" (
@@ -137,6 +160,7 @@ CREATE TABLE "patients" (
 	"created_at" bigint NOT NULL,
 	"generated_through" date NOT NULL,
 	"generate_at" bigint NOT NULL,
+	"notice_at" bigint NOT NULL,
 	"revision" integer NOT NULL,
 	"synced_at" bigint NOT NULL,
 	"synced_revision" integer NOT NULL
@@ -144,8 +168,12 @@ CREATE TABLE "patients" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_calls" ADD CONSTRAINT "support_calls_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_recipient_id_patients_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_person_id_patients_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_links" ADD CONSTRAINT "care_links_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_links" ADD CONSTRAINT "care_links_caretaker_id_patients_id_fk" FOREIGN KEY ("caretaker_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_used_by_patients_id_fk" FOREIGN KEY ("used_by") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doses" ADD CONSTRAINT "doses_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_patient_id_patients_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."patients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_caretaker_id_patients_id_fk" FOREIGN KEY ("caretaker_id") REFERENCES "public"."patients"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -160,13 +188,22 @@ CREATE INDEX "sessions_by_account" ON "sessions" USING btree ("account_id");--> 
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_push_token" ON "sessions" USING hash ("push_token") WHERE "sessions"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "alerts_by_recipient" ON "alerts" USING btree ("recipient_id","updated_at");--> statement-breakpoint
+CREATE INDEX "alerts_unread" ON "alerts" USING btree ("recipient_id") WHERE not "alerts"."is_read";--> statement-breakpoint
+CREATE INDEX "alerts_by_person" ON "alerts" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "alerts_by_age" ON "alerts" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "alerts_queued" ON "alerts" USING btree ((content->>'kind' <> 'missedDoses'),"next_attempt_at") WHERE "alerts"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "care_links_one_active" ON "care_links" USING btree ("patient_id","caretaker_id") WHERE "care_links"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "care_links_by_patient" ON "care_links" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "care_links_by_caretaker" ON "care_links" USING btree ("caretaker_id");--> statement-breakpoint
+CREATE INDEX "invites_by_patient" ON "invites" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "invites_by_user" ON "invites" USING btree ("used_by");--> statement-breakpoint
+CREATE INDEX "invites_by_expiry" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "doses_by_date" ON "doses" USING btree ("patient_id","local_date");--> statement-breakpoint
 CREATE INDEX "doses_pending" ON "doses" USING btree ("missed_at","patient_id") WHERE "doses"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "doses_pending_by_patient" ON "doses" USING btree ("patient_id","missed_at") WHERE "doses"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "doses_last_events" ON "doses" USING btree ("patient_id",coalesce(recorded_at, missed_at)) WHERE "doses"."state" <> 'pending';--> statement-breakpoint
 CREATE INDEX "doses_last_taken" ON "doses" USING btree ("patient_id","medicine_id","taken_at") WHERE "doses"."state" = 'taken';--> statement-breakpoint
 CREATE INDEX "receipts_by_caretaker" ON "receipts" USING btree ("caretaker_id") WHERE "receipts"."caretaker_id" is not null;--> statement-breakpoint
-CREATE INDEX "patients_by_generation" ON "patients" USING btree ("generate_at");
+CREATE INDEX "patients_by_generation" ON "patients" USING btree ("generate_at");--> statement-breakpoint
+CREATE INDEX "patients_by_notice" ON "patients" USING btree ("notice_at");

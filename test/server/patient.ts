@@ -180,4 +180,5 @@ export const setLink = (
     canRecord: standing !== 'read',
     status: standing === 'revoked' ? 'revoked' : 'active',
     createdAt: clock.now(),
+    revokedAt: standing === 'revoked' ? clock.now() : null,
   });

@@ -6,6 +6,7 @@ import type {
   Mail,
   ServerSettings,
 } from '../../server/src/dependencies';
+import {deliverAlerts} from '../../server/src/jobs/deliverAlerts';
 import {runJobs} from '../../server/src/jobs/runJobs';
 import {createLogger} from '../../server/src/logger';
 import type {Store} from '../../server/src/store/store';
@@ -72,7 +73,11 @@ export const createTestServer = (
         .filter(({to}) => to === email)
         .flatMap(({subject}) => subject.match(/^\d{6}/) ?? [])
         .pop() ?? '',
-    runJobs: () => runJobs(dependencies, clock.now()),
+    /** Runs the jobs, then sends the alerts that are due. */
+    runJobs: async () => {
+      await runJobs(dependencies, clock.now());
+      await deliverAlerts(dependencies);
+    },
     /** Gives the address of a free port on loopback. */
     listen: () => api.listen({host: '127.0.0.1', port: 0}),
     close: () => api.close(),

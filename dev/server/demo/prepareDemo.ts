@@ -54,14 +54,8 @@ export const prepareDemo = async (
   for (let daysAgo = HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
     reach(morningOf(daysAgo));
     if (daysAgo === LINKED_DAYS_AGO) {
-      await present.store.careLinks.save({
-        id: user.id,
-        patientId: user.id,
-        caretakerId: caretaker.id,
-        canRecord: false,
-        status: 'active',
-        createdAt: clock.now(),
-      });
+      const {code} = await user.call('createInvite');
+      await caretaker.call('redeemInvite', {body: {code}});
     }
     await liveDay({patient, date: dateOf(daysAgo), daysAgo, reach, runDueJobs});
   }

@@ -1,4 +1,5 @@
 import type {Instant} from '@dosewren/domain';
+import {createMissedDoseAlerts} from '../alerts/missedDoseAlerts';
 import type {Context} from '../services/context';
 import type {StoredPatient} from '../store/patientStore';
 import type {Tables} from '../store/store';
@@ -6,18 +7,22 @@ import {inBatches} from './inBatches';
 
 const DOSES_PER_BATCH = 1_000;
 
-/** All that follows from a dose being missed is stored in this transaction. */
+/** Doses and alerts share a transaction, so no alert is lost or stored twice. */
 const markBatch = async (
   tx: Tables,
   patients: StoredPatient[],
   now: Instant,
 ): Promise<void> => {
-  const newlyMissed = await tx.doses.markMissed(
-    patients.map(({id}) => id),
-    now,
-  );
-  await tx.patients.raiseRevisions([
-    ...new Set(newlyMissed.map(({patientId}) => patientId)),
+  const patientIds = patients.map(({id}) => id);
+  const [markedDoses, links] = await Promise.all([
+    tx.doses.markMissed(patientIds, now),
+    tx.careLinks.listByPatients(patientIds),
+  ]);
+  await Promise.all([
+    tx.patients.raiseRevisions([
+      ...new Set(markedDoses.map(({patientId}) => patientId)),
+    ]),
+    tx.alerts.add(createMissedDoseAlerts(markedDoses, links, now)),
   ]);
 };
 

@@ -2,12 +2,14 @@ import type {Instant} from '@dosewren/domain';
 import type {Dependencies} from '../dependencies';
 import {catchUpAfterDowntime, keepDosesGenerated} from './keepDosesGenerated';
 import {markMissedDoses} from './markMissedDoses';
+import {storeDailyNotices} from './storeDailyNotices';
 import {sweepExpired} from './sweepExpired';
 
 /** In this order, so that next week's doses never hold up a missed one. */
-const jobs = {
+export const jobs = {
   catchUpAfterDowntime,
   markMissedDoses,
+  storeDailyNotices,
   keepDosesGenerated,
   sweepExpired,
 };
@@ -15,6 +17,7 @@ const jobs = {
 /**
  * Does all that is due by `now`. It is safe to run twice, late, or on several
  * workers at once. If a job fails, the rest still run before it rejects.
+ * It stores alerts but sends none: `deliverAlerts` does that.
  */
 export const runJobs = async (
   dependencies: Dependencies,

@@ -2,9 +2,11 @@ import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Logger, run, type Runner} from 'graphile-worker';
 import type {Dependencies} from '../dependencies';
+import {deliverAlerts} from './deliverAlerts';
 import {runJobs} from './runJobs';
 
 const RESTART_DELAY = 2_000;
+const DELIVERY_POLL_INTERVAL = 2_000;
 
 const startWorker = (
   dependencies: Dependencies,
@@ -35,7 +37,7 @@ const startWorker = (
  * copy takes part until `signal` aborts. graphile-worker stops for good when it
  * loses the database during a run, so it is then started again.
  */
-export const scheduleJobs = async (
+const runCronWorker = async (
   dependencies: Dependencies,
   databaseUrl: string,
   signal: AbortSignal,
@@ -53,4 +55,33 @@ export const scheduleJobs = async (
     }
     await sleep(RESTART_DELAY);
   }
+};
+
+const pollAlertQueue = async (
+  dependencies: Dependencies,
+  signal: AbortSignal,
+): Promise<void> => {
+  while (!signal.aborted) {
+    try {
+      await deliverAlerts(dependencies, signal);
+    } catch (err) {
+      dependencies.logger.error({err, job: 'deliverAlerts'}, 'A job failed');
+    }
+    await sleep(DELIVERY_POLL_INTERVAL);
+  }
+};
+
+/**
+ * Runs the jobs and sends alerts until `signal` aborts. Sending has its own
+ * loop, so a slow push or mail server cannot delay marking doses as missed.
+ */
+export const scheduleJobs = async (
+  dependencies: Dependencies,
+  databaseUrl: string,
+  signal: AbortSignal,
+): Promise<void> => {
+  await Promise.all([
+    runCronWorker(dependencies, databaseUrl, signal),
+    pollAlertQueue(dependencies, signal),
+  ]);
 };

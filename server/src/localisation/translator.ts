@@ -1,4 +1,9 @@
-import type {Language, TextKeyOf} from '@dosewren/domain';
+import {
+  maskSyntax,
+  unmaskSyntax,
+  type Language,
+  type TextKeyOf,
+} from '@dosewren/domain';
 import {createInstance} from 'i18next';
 import {en} from './en';
 import {es} from './es';
@@ -10,12 +15,12 @@ export type Translate = (
 ) => string;
 
 const i18n = createInstance();
-void i18n.init({
+void i18n.use(unmaskSyntax).init({
   resources: {en: {translation: en}, es: {translation: es}},
   fallbackLng: 'en',
   initAsync: false,
-  // Nothing that the server words is HTML.
-  interpolation: {escapeValue: false},
+  interpolation: {escape: maskSyntax},
+  postProcess: unmaskSyntax.name,
 });
 
 export const translatorFor = (language: Language): Translate =>

@@ -1,4 +1,5 @@
 import {Refusal, type Access} from '@dosewren/domain';
+import type {StoredCareLink} from '../store/careLinkStore';
 import type {StoredPatient} from '../store/patientStore';
 import type {Caller} from '../store/sessionStore';
 import type {Tables} from '../store/store';
@@ -32,6 +33,17 @@ export const authorise = <Patient extends {id: string}>(
   }
   return {access, patient};
 };
+
+/** The read check for jobs, which have no caller. */
+export const canReadPatient = (
+  accountId: string,
+  patientId: string,
+  activeLinks: readonly StoredCareLink[],
+): boolean =>
+  accountId === patientId ||
+  activeLinks.some(
+    link => link.patientId === patientId && link.caretakerId === accountId,
+  );
 
 /**
  * Runs a write in one transaction under the patient's lock. Links change under

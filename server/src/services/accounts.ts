@@ -3,13 +3,17 @@ import {
   limits,
   nextGenerationAt,
   type Dose,
+  type Instant,
   type NewProfile,
   type Person,
   type Snapshot,
 } from '@dosewren/domain';
+import {createAlert} from '../alerts/alertRecords';
+import {getNextNoticeTime} from '../alerts/noticeTime';
 import type {StoredPatient} from '../store/patientStore';
 import type {Tables} from '../store/store';
 import {withLockedPatient} from './access';
+import {describeLinkEnd} from './careLinks';
 import type {CallerContext} from './context';
 import {hashOf} from './secrets';
 import {readLockedSnapshot} from './snapshots';
@@ -30,6 +34,7 @@ export const createProfile = async (
     createdAt: now,
     generatedThrough,
     generateAt: nextGenerationAt({...profile, generatedThrough}),
+    noticeAt: getNextNoticeTime(profile.timeZone, now),
     revision: 1,
     syncedRevision: 1,
     syncedAt: now,
@@ -69,29 +74,49 @@ const forgetInOthersDoses = async (
   }
 };
 
-/** The person, and everyone whose doses name them or could be about to. */
-const lockEveryoneAffected = async (
+/** Locks the person, everyone linked to them, and everyone whose doses name them. */
+const lockAffectedPeople = async (
   tx: Tables,
   personId: string,
 ): Promise<void> => {
-  const related = await Promise.all([
+  const [links, recordedDoses] = await Promise.all([
     tx.careLinks.listActive(personId),
     tx.receipts.listDosesActedOn(personId),
   ]);
   await tx.patients.lock([
     personId,
-    ...related.flat().map(({patientId}) => patientId),
+    ...links.flatMap(link => [link.patientId, link.caretakerId]),
+    ...recordedDoses.map(({patientId}) => patientId),
   ]);
 };
 
-export const deleteAccount = ({store, caller}: CallerContext): Promise<void> =>
+/** The alerts have no `personId`, because no row may refer to a deleted person. */
+const notifyLinkedPeople = async (
+  tx: Tables,
+  personId: string,
+  now: Instant,
+): Promise<void> => {
+  const links = await tx.careLinks.listActive(personId);
+  await tx.alerts.add(
+    links.map(link =>
+      createAlert({...describeLinkEnd(link, personId), personId: null}, now),
+    ),
+  );
+};
+
+export const deleteAccount = ({
+  store,
+  caller,
+  now,
+}: CallerContext): Promise<void> =>
   store.transaction(async tx => {
-    await lockEveryoneAffected(tx, caller.accountId);
+    await lockAffectedPeople(tx, caller.accountId);
     const account = await tx.accounts.find(caller.accountId);
     if (!account) {
       return;
     }
     await forgetInOthersDoses(tx, account.id);
+    await notifyLinkedPeople(tx, account.id, now);
     await Promise.all([
       tx.signInCodes.remove(hashOf(account.email)),
       tx.rateLimits.remove([account.id, account.email].map(hashOf)),

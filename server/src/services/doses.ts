@@ -8,6 +8,7 @@ import {
   type RouteReply,
   type RouteRequest,
 } from '@dosewren/domain';
+import {updateMissedDoseAlerts} from '../alerts/missedDoseAlerts';
 import {withLockedPatient} from './access';
 import type {CallerContext} from './context';
 import {generateDoses} from './generation';
@@ -28,7 +29,12 @@ export const recordDose = (
         'dose.id',
       );
     }
-    const action = correctActionTimes(body.action, body.sentAt, now);
+    const action = correctActionTimes(
+      body.action,
+      body.sentAt,
+      now,
+      body.clockSample,
+    );
     const {clientId} = action;
     const caretakerId =
       caller.accountId === patientId ? undefined : caller.accountId;
@@ -76,5 +82,8 @@ export const recordDose = (
       }),
       tx.patients.save([patient]),
     ]);
+    if (target.alerted) {
+      await updateMissedDoseAlerts(tx, {patientId, doseId}, dose, now);
+    }
     return {revision: patient.revision, dose, stockQty: medicine.stockQty};
   });

@@ -66,7 +66,10 @@ export const editMedicineOnce = (
 
 export const refillOnce = (
   context: CallerContext,
-  {params: {patientId}, body: {refill, sentAt}}: RouteRequest<'refill'>,
+  {
+    params: {patientId},
+    body: {refill, sentAt, clockSample},
+  }: RouteRequest<'refill'>,
 ): Promise<RouteReply<'refill'>> =>
   withLockedPatient(context, patientId, 'owner', async (tx, locked) => {
     const {now} = context;
@@ -79,7 +82,7 @@ export const refillOnce = (
       return {revision: locked.revision, medicine: before};
     }
 
-    const at = correctTapTime(refill.at, sentAt, now);
+    const at = correctTapTime(refill.at, sentAt, now, clockSample);
     const {medicine, stockChange} = applyRefill(before, {...refill, at});
     const patient = revised(locked, context);
     await Promise.all([

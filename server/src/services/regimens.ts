@@ -4,6 +4,7 @@ import {
   type RegimenChange,
   type Snapshot,
 } from '@dosewren/domain';
+import {convertNoticeTime} from '../alerts/noticeTime';
 import type {Tables} from '../store/store';
 import {withLockedPatient} from './access';
 import type {CallerContext} from './context';
@@ -39,6 +40,7 @@ export const changeRegimen = (
       ...revisedAndSynced(before, context),
       ...change.patient,
       generateAt: nextGenerationAt(change.patient),
+      noticeAt: convertNoticeTime(before, change.patient.timeZone),
     };
     await tx.medicines.save(patientId, change.medicines);
     await Promise.all([

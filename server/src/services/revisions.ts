@@ -25,6 +25,19 @@ export const revised = (
     ? revisedAndSynced(patient, context)
     : {...patient, revision: patient.revision + 1};
 
+/**
+ * A caretaker's snapshot includes their `access`. The patient's own snapshot is
+ * unchanged, so a phone that was in sync still is.
+ */
+export const reviseForAccessChange = (
+  patient: StoredPatient,
+): StoredPatient => {
+  const revision = patient.revision + 1;
+  return patient.syncedRevision === patient.revision
+    ? {...patient, revision, syncedRevision: revision}
+    : {...patient, revision};
+};
+
 /** Lets caretakers tell a silent phone from a missed dose. Most reads write nothing. */
 export const noteOwnRead = async (
   {store, caller, now}: CallerContext,

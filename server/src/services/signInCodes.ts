@@ -1,4 +1,4 @@
-import {randomInt, scrypt} from 'node:crypto';
+import {randomInt} from 'node:crypto';
 import {
   DAY,
   HOUR,
@@ -11,7 +11,7 @@ import {
 import {translatorFor} from '../localisation/translator';
 import type {RequestContext} from './context';
 import {countAttempt} from './rateLimits';
-import {hashOf, newSecret} from './secrets';
+import {hashOf, hashShortCode, newSecret} from './secrets';
 import {openSession} from './sessions';
 
 const CODE_MINUTES = 10;
@@ -26,14 +26,6 @@ const newCode = (): string =>
   String(randomInt(10 ** limits.signInCodeLength)).padStart(
     limits.signInCodeLength,
     '0',
-  );
-
-/** There are only a million codes, so a quick hash would hide nothing. */
-const slowHashOf = (code: string, salt: string): Promise<string> =>
-  new Promise((resolve, reject) =>
-    scrypt(code, salt, 32, {cost: 4096}, (error, key) =>
-      error ? reject(error) : resolve(key.toString('base64url')),
-    ),
   );
 
 const codeExpired = (): Refusal =>
@@ -58,7 +50,7 @@ export const mailSignInCode = async (
   await store.signInCodes.save({
     emailHash: hashOf(email),
     salt,
-    codeHash: await slowHashOf(code, salt),
+    codeHash: await hashShortCode(code, salt),
     tries: 0,
     expiresAt: now + CODE_MINUTES * MINUTE,
   });
@@ -93,7 +85,7 @@ export const signInWithCode = async (
     throw codeExpired();
   }
   await countAttempt(context, TRIES_AT_MAILBOX, email);
-  if ((await slowHashOf(code, mailed.salt)) !== mailed.codeHash) {
+  if ((await hashShortCode(code, mailed.salt)) !== mailed.codeHash) {
     throw new Refusal('wrong_code', 'That is not the code we mailed.', 'code');
   }
   if (!(await store.signInCodes.remove(mailed.emailHash))) {

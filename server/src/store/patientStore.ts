@@ -13,14 +13,19 @@ export type StoredPatient = Patient &
   SyncState & {
     /** The next local midnight, when another day of doses is due. */
     generateAt: Instant;
+    /** The next local 09:00, when this person's daily notices are due. */
+    noticeAt: Instant;
   };
 
 export type PatientStore = {
   find(id: string): Promise<StoredPatient | undefined>;
+  findAll(ids: string[]): Promise<StoredPatient[]>;
   /** Locks in one fixed order, until the transaction ends. */
   lock(ids: string[]): Promise<StoredPatient[]>;
   /** The first `limit` patients whose `generateAt` has come. */
   listDueForGeneration(now: Instant, limit: number): Promise<string[]>;
+  /** The first `limit` people whose `noticeAt` has come. */
+  listDueForNotices(now: Instant, limit: number): Promise<string[]>;
   /** Leaves a patient who is already stored as they are. */
   addNew(patient: StoredPatient): Promise<void>;
   /** Replaces locked patients. */

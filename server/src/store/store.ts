@@ -1,6 +1,9 @@
 import type {AccountStore} from './accountStore';
+import type {AlertStore} from './alertStore';
 import type {CareLinkStore} from './careLinkStore';
 import type {DoseStore} from './doseStore';
+import type {ExportStore} from './exportStore';
+import type {InviteStore} from './inviteStore';
 import type {MedicineStore} from './medicineStore';
 import type {PatientStore} from './patientStore';
 import type {RateLimitStore} from './rateLimitStore';
@@ -13,8 +16,11 @@ import type {SupportCallStore} from './supportCallStore';
 /** One narrow interface for each subject. */
 export type Tables = {
   accounts: AccountStore;
+  alerts: AlertStore;
   careLinks: CareLinkStore;
   doses: DoseStore;
+  exports: ExportStore;
+  invites: InviteStore;
   medicines: MedicineStore;
   patients: PatientStore;
   rateLimits: RateLimitStore;

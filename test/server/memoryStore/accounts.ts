@@ -13,6 +13,14 @@ export const accountsIn = (rows: Rows): AccountStore => ({
     rows.accounts.set(stored.id, stored);
     return stored;
   },
+  listContacts: async ids =>
+    where(rows.accounts, ({id}) => ids.includes(id)).map(({id, email}) => ({
+      id,
+      email,
+      pushTokens: where(rows.sessions, row => row.accountId === id).flatMap(
+        ({pushToken}) => pushToken ?? [],
+      ),
+    })),
   // What PostgreSQL's foreign keys do.
   remove: async id => {
     rows.accounts.delete(id);
@@ -20,6 +28,10 @@ export const accountsIn = (rows: Rows): AccountStore => ({
     rows.owned.delete(id);
     removeWhere(rows.sessions, ({accountId}) => accountId === id);
     removeWhere(rows.careLinks, link => involves(link, id));
+    removeWhere(rows.alerts, row =>
+      [row.recipientId, row.personId].includes(id),
+    );
+    removeWhere(rows.invites, row => [row.patientId, row.usedBy].includes(id));
     rows.owned.forEach(({receipts}) =>
       where(receipts, ({caretakerId}) => caretakerId === id).forEach(
         ({clientId}) =>

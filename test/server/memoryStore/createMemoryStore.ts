@@ -1,7 +1,10 @@
 import type {Store, Tables} from '../../../server/src/store/store';
 import {accountsIn, supportCallsIn} from './accounts';
+import {createAlertStore} from './alerts';
 import {careLinksIn} from './careLinks';
 import {dosesIn, receiptsIn} from './doses';
+import {createExportStore} from './exports';
+import {createInviteStore} from './invites';
 import {medicinesIn, stockChangesIn} from './medicines';
 import {patientsIn} from './patients';
 import {createRows} from './rows';
@@ -15,8 +18,11 @@ export const createMemoryStore = (): Store => {
   const rows = createRows();
   const tables: Tables = {
     accounts: accountsIn(rows),
+    alerts: createAlertStore(rows),
     careLinks: careLinksIn(rows),
     doses: dosesIn(rows),
+    exports: createExportStore(rows),
+    invites: createInviteStore(rows),
     medicines: medicinesIn(rows),
     patients: patientsIn(rows),
     rateLimits: rateLimitsIn(rows),

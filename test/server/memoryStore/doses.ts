@@ -1,4 +1,9 @@
-import {recentActivity, stateAt, type Dose} from '@dosewren/domain';
+import {
+  alertsWhenMissed,
+  recentActivity,
+  stateAt,
+  type Dose,
+} from '@dosewren/domain';
 import type {DoseStore} from '../../../server/src/store/doseStore';
 import type {ReceiptStore} from '../../../server/src/store/receiptStore';
 import {where, type Rows} from './rows';
@@ -43,6 +48,13 @@ export const dosesIn = (rows: Rows): DoseStore => {
         ]),
       );
     },
+    listSummaries: async days =>
+      days.flatMap(({patientId, localDate}) =>
+        where(
+          rows.of(patientId).doses,
+          dose => dose.localDate === localDate,
+        ).map(dose => ({...dose, patientId})),
+      ),
     addNew: async added =>
       added.forEach(({patientId, ...dose}) =>
         save(patientId, [rows.of(patientId).doses.get(dose.id) ?? dose]),
@@ -55,14 +67,14 @@ export const dosesIn = (rows: Rows): DoseStore => {
         .filter(id => overdue(id, now).length > 0)
         .slice(0, limit),
     markMissed: async (patientIds, now) =>
-      patientIds.flatMap(patientId => {
-        const missed = overdue(patientId, now).map((dose): Dose => ({
-          ...dose,
-          state: 'missed',
-        }));
-        save(patientId, missed);
-        return missed.map(dose => ({...dose, patientId}));
-      }),
+      patientIds.flatMap(patientId =>
+        overdue(patientId, now).map(dose => {
+          const isNewlyAlerted = alertsWhenMissed(dose);
+          const alerted = dose.alerted || isNewlyAlerted;
+          save(patientId, [{...dose, state: 'missed', alerted}]);
+          return {...dose, patientId, isNewlyAlerted};
+        }),
+      ),
   };
 };
 

@@ -3,9 +3,14 @@ import {update, where, type Rows} from './rows';
 
 export const patientsIn = ({patients}: Rows): PatientStore => ({
   find: async id => patients.get(id),
+  findAll: async ids => where(patients, ({id}) => ids.includes(id)),
   lock: async ids => where(patients, ({id}) => ids.includes(id)),
   listDueForGeneration: async (now, limit) =>
     where(patients, ({generateAt}) => generateAt <= now)
+      .slice(0, limit)
+      .map(({id}) => id),
+  listDueForNotices: async (now, limit) =>
+    where(patients, ({noticeAt}) => noticeAt <= now)
       .slice(0, limit)
       .map(({id}) => id),
   addNew: async patient => {

@@ -1,6 +1,8 @@
 import type {Dose, Medicine, StockChange, SupportCall} from '@dosewren/domain';
 import type {StoredAccount} from '../../../server/src/store/accountStore';
+import type {StoredAlert} from '../../../server/src/store/alertStore';
 import type {StoredCareLink} from '../../../server/src/store/careLinkStore';
+import type {StoredInvite} from '../../../server/src/store/inviteStore';
 import type {StoredPatient} from '../../../server/src/store/patientStore';
 import type {RateWindow} from '../../../server/src/store/rateLimitStore';
 import type {Receipt} from '../../../server/src/store/receiptStore';
@@ -20,7 +22,9 @@ export const createRows = () => {
   const owned = new Map<string, ReturnType<typeof createOwnedRows>>();
   return {
     accounts: new Map<string, StoredAccount>(),
+    alerts: new Map<string, StoredAlert>(),
     careLinks: new Map<string, StoredCareLink>(),
+    invites: new Map<string, StoredInvite>(),
     patients: new Map<string, StoredPatient>(),
     rateLimits: new Map<string, RateWindow & {count: number}>(),
     sessions: new Map<string, Session>(),

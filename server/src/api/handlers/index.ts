@@ -1,7 +1,10 @@
 import type {routes} from '@dosewren/domain';
 import type {Handlers} from '../handler';
 import {accountHandlers} from './account';
+import {alertHandlers} from './alerts';
+import {careHandlers} from './care';
 import {doseHandlers} from './doses';
+import {exportHandlers} from './exports';
 import {homeHandlers} from './home';
 import {medicineHandlers} from './medicines';
 import {supportHandlers} from './support';
@@ -11,5 +14,8 @@ export const handlers: Partial<Handlers<typeof routes>> = {
   ...homeHandlers,
   ...medicineHandlers,
   ...doseHandlers,
+  ...careHandlers,
+  ...alertHandlers,
   ...supportHandlers,
+  ...exportHandlers,
 };

@@ -1,13 +1,10 @@
-import {
-  pauseMedicines,
-  setMedicineStatus,
-  type medicineRoutes,
-} from '@dosewren/domain';
+import {setMedicineStatus, type medicineRoutes} from '@dosewren/domain';
 import {
   addMedicineOnce,
   editMedicineOnce,
   refillOnce,
 } from '../../services/medicines';
+import {setPause} from '../../services/pauses';
 import {changeRegimen} from '../../services/regimens';
 import type {Handlers} from '../handler';
 
@@ -25,9 +22,6 @@ export const medicineHandlers: Handlers<typeof medicineRoutes> = {
     changeRegimen(context, patientId, regimen =>
       setMedicineStatus(regimen, {id, status: 'deleted'}, context.now),
     ),
-  pauseMedicines: (context, {params, body}) =>
-    changeRegimen(context, params.patientId, regimen =>
-      pauseMedicines(regimen, body, context.now),
-    ),
+  pauseMedicines: setPause,
   refill: refillOnce,
 };

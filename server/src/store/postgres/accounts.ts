@@ -1,7 +1,17 @@
-import {eq} from 'drizzle-orm';
-import type {AccountStore} from '../accountStore';
+import {eq, sql} from 'drizzle-orm';
+import type {AccountStore, Contact} from '../accountStore';
 import type {Database} from './connection';
 import {accounts} from './schema/accounts';
+import {param, prepare} from './statements';
+
+const listContacts = prepare<Contact>(
+  'list_contacts',
+  sql`select id, email, array(
+        select push_token from sessions
+        where account_id = accounts.id and push_token is not null
+      ) as "pushTokens"
+      from accounts where id = any(${param('ids')})`,
+);
 
 export const accountsIn = (db: Database): AccountStore => ({
   find: async id =>
@@ -14,6 +24,7 @@ export const accountsIn = (db: Database): AccountStore => ({
       .returning();
     return stored;
   },
+  listContacts: ids => listContacts(db, {ids}),
   remove: async id => {
     await db.delete(accounts).where(eq(accounts.id, id));
   },

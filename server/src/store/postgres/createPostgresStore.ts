@@ -2,6 +2,7 @@ import type {PoolClient} from 'pg';
 import type {Logger} from '../../dependencies';
 import type {Store, Tables} from '../store';
 import {accountsIn} from './accounts';
+import {createAlertStore} from './alerts';
 import {careLinksIn} from './careLinks';
 import {
   createPool,
@@ -10,6 +11,8 @@ import {
   type Database,
 } from './connection';
 import {dosesIn} from './doses';
+import {createExportStore} from './exports';
+import {createInviteStore} from './invites';
 import {medicinesIn} from './medicines';
 import {patientsIn} from './patients';
 import {rateLimitsIn} from './rateLimits';
@@ -21,8 +24,11 @@ import {supportCallsIn} from './supportCalls';
 
 const tablesIn = (db: Database): Tables => ({
   accounts: accountsIn(db),
+  alerts: createAlertStore(db),
   careLinks: careLinksIn(db),
   doses: dosesIn(db),
+  exports: createExportStore(db),
+  invites: createInviteStore(db),
   medicines: medicinesIn(db),
   patients: patientsIn(db),
   rateLimits: rateLimitsIn(db),

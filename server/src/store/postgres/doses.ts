@@ -1,6 +1,6 @@
 import {ACTIVITY_LENGTH, type Dose} from '@dosewren/domain';
 import {sql} from 'drizzle-orm';
-import type {DoseStore} from '../doseStore';
+import type {DoseStore, DoseSummary, MarkedDose} from '../doseStore';
 import type {Database} from './connection';
 import {doses} from './schema/doses';
 import {fieldsOf, orReplace, param, prepare, prepareInsert} from './statements';
@@ -46,6 +46,15 @@ const listCurrent = prepare<Dose>(
       where "localDate" < ${param('from')}`,
 );
 
+const listSummaries = prepare<DoseSummary>(
+  'list_dose_summaries',
+  sql`select patient_id as "patientId", medicine_id as "medicineId", kind,
+        local_date as "localDate", amount, state, missed_at as "missedAt"
+      from unnest(${param('patientIds')}::text[], ${param('localDates')}::date[])
+        as given(patient_id, local_date)
+      join doses using (patient_id, local_date)`,
+);
+
 const addNew = prepareInsert('add', doses, sql`on conflict do nothing`);
 
 const save = prepareInsert(
@@ -70,11 +79,24 @@ const listOverduePatients = prepare<{id: string}>(
       ) overdue`,
 );
 
-const markMissed = prepare<typeof doses.$inferSelect>(
+const isInBatch = sql`patient_id = any(${param('patientIds')}) and ${isOverdue}`;
+const alertsWhenMissed = sql`(kind = 'scheduled' and not alerted)`;
+const markedFields = sql`patient_id as "patientId", id, name, strength,
+  scheduled_at as "scheduledAt", time_zone as "timeZone"`;
+
+// Two updates, because `returning` cannot read the previous value of `alerted`.
+const markMissed = prepare<MarkedDose>(
   'mark_doses_missed',
-  sql`update doses set state = 'missed'
-      where patient_id = any(${param('patientIds')}) and ${isOverdue}
-      returning ${fieldsOf(doses)}`,
+  sql`with alerting as (
+        update doses set state = 'missed', alerted = true
+        where ${isInBatch} and ${alertsWhenMissed}
+        returning ${markedFields}, true as "isNewlyAlerted"
+      ), silent as (
+        update doses set state = 'missed'
+        where ${isInBatch} and not ${alertsWhenMissed}
+        returning ${markedFields}, false as "isNewlyAlerted"
+      )
+      select * from alerting union all select * from silent`,
 );
 
 export const dosesIn = (db: Database): DoseStore => ({
@@ -83,6 +105,11 @@ export const dosesIn = (db: Database): DoseStore => ({
   list: (patientId, {from, to, medicineId}) =>
     list(db, {patientId, from, to, medicineId}),
   listCurrent: (patientId, from) => listCurrent(db, {patientId, from}),
+  listSummaries: days =>
+    listSummaries(db, {
+      patientIds: days.map(({patientId}) => patientId),
+      localDates: days.map(({localDate}) => localDate),
+    }),
   addNew: added => addNew(db, added),
   save: (patientId, saved) =>
     save(

@@ -11,6 +11,11 @@ const find = prepare<Row>(
   sql`select ${fieldsOf(patients)} from patients where id = ${param('id')}`,
 );
 
+const findAll = prepare<Row>(
+  'find_patients',
+  sql`select ${fieldsOf(patients)} from patients where id = any(${param('ids')})`,
+);
+
 // "No key" lets other transactions go on adding rows that refer to the patient.
 const lock = prepare<Row>(
   'lock_patients',
@@ -22,6 +27,12 @@ const listDueForGeneration = prepare<{id: string}>(
   'list_patients_due_for_generation',
   sql`select id from patients where generate_at <= ${param('now')}
       order by generate_at limit ${param('limit')}`,
+);
+
+const listDueForNotices = prepare<{id: string}>(
+  'list_patients_due_for_notices',
+  sql`select id from patients where notice_at <= ${param('now')}
+      order by notice_at limit ${param('limit')}`,
 );
 
 const save = prepareInsert(
@@ -45,9 +56,12 @@ const noteSynced = prepare(
 
 export const patientsIn = (db: Database): PatientStore => ({
   find: async id => (await find(db, {id}))[0],
+  findAll: async ids => (ids.length > 0 ? findAll(db, {ids}) : []),
   lock: ids => lock(db, {ids}),
   listDueForGeneration: async (now, limit) =>
     (await listDueForGeneration(db, {now, limit})).map(({id}) => id),
+  listDueForNotices: async (now, limit) =>
+    (await listDueForNotices(db, {now, limit})).map(({id}) => id),
   addNew: async patient => {
     await db.insert(patients).values(patient).onConflictDoNothing();
   },

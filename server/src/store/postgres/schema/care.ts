@@ -21,6 +21,7 @@ export const careLinks = pgTable(
     canRecord: boolean().notNull(),
     status: text({enum: ['active', 'revoked']}).notNull(),
     createdAt: instant().notNull(),
+    revokedAt: instant(),
   },
   table => [
     uniqueIndex('care_links_one_active')
@@ -32,5 +33,21 @@ export const careLinks = pgTable(
       'care_links_two_people',
       sql`${table.patientId} <> ${table.caretakerId}`,
     ),
+  ],
+);
+
+export const invites = pgTable(
+  'invites',
+  {
+    codeHash: text().primaryKey(),
+    ...ownedByPatient,
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+    usedBy: text().references(() => patients.id, {onDelete: 'cascade'}),
+  },
+  table => [
+    index('invites_by_patient').on(table.patientId),
+    index('invites_by_user').on(table.usedBy),
+    index('invites_by_expiry').on(table.expiresAt),
   ],
 );

@@ -27,11 +27,15 @@ export const patients = pgTable(
     createdAt: instant().notNull(),
     generatedThrough: date().notNull(),
     generateAt: instant().notNull(),
+    noticeAt: instant().notNull(),
     revision: integer().notNull(),
     syncedAt: instant().notNull(),
     syncedRevision: integer().notNull(),
   },
-  table => [index('patients_by_generation').on(table.generateAt)],
+  table => [
+    index('patients_by_generation').on(table.generateAt),
+    index('patients_by_notice').on(table.noticeAt),
+  ],
 );
 
 /** Spread into a table whose rows go when their patient's account does. */

@@ -1,0 +1,51 @@
+import type {Dependencies} from '../dependencies';
+import type {Envelope} from './deliveries';
+
+export const SEND_TIMEOUTS = {push: 10_000, mail: 20_000};
+
+/** Returns false, after logging the cause, if `send` fails or times out. */
+const trySend = async (
+  {logger}: Dependencies,
+  {channel, alertId}: {channel: keyof typeof SEND_TIMEOUTS; alertId: string},
+  send: () => Promise<void>,
+): Promise<boolean> => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<'timeout'>(resolve => {
+    timer = setTimeout(() => resolve('timeout'), SEND_TIMEOUTS[channel]);
+  });
+  try {
+    if ((await Promise.race([send(), timeout])) !== 'timeout') {
+      return true;
+    }
+    logger.warn({channel, alertId}, 'Sending an alert timed out');
+  } catch (err) {
+    logger.warn({err, channel, alertId}, 'Sending an alert failed');
+  } finally {
+    clearTimeout(timer);
+  }
+  return false;
+};
+
+/** Returns true if the message was accepted for at least one push token. */
+export const trySendPush = async (
+  dependencies: Required<Dependencies>,
+  {contact, push}: Envelope,
+): Promise<boolean> => {
+  const {pushSender} = dependencies;
+  const results = await Promise.all(
+    contact.pushTokens.map(pushToken =>
+      trySend(dependencies, {channel: 'push', alertId: push.alertId}, () =>
+        pushSender.send(pushToken, push),
+      ),
+    ),
+  );
+  return results.includes(true);
+};
+
+export const trySendMail = (
+  dependencies: Dependencies,
+  {contact, push, mail}: Envelope,
+): Promise<boolean> =>
+  trySend(dependencies, {channel: 'mail', alertId: push.alertId}, () =>
+    dependencies.mailer.send({...mail, to: contact.email}),
+  );

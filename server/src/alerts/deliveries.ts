@@ -1,0 +1,80 @@
+import {groupBy, indexById} from '../collections';
+import {canReadPatient} from '../services/access';
+import type {Contact} from '../store/accountStore';
+import type {StoredAlert} from '../store/alertStore';
+import type {Tables} from '../store/store';
+import {getPatientId} from './alertRecords';
+import {composeMessages, type AlertMessages} from './messages';
+
+export type Envelope = AlertMessages & {contact: Contact};
+
+/** One message to one recipient. */
+export type Delivery = {
+  /** The claimed alerts that the message covers. */
+  claimed: StoredAlert[];
+  /** Those alerts merged into one. */
+  alert: StoredAlert;
+  /** Null if nothing is to be sent. */
+  envelope: Envelope | null;
+};
+
+const hasRecordedDose = ({content}: StoredAlert): boolean =>
+  content.kind === 'missedDoses' &&
+  content.doses.some(({state}) => state !== 'missed');
+
+/** True if the dose that queued an update was undone before it was sent. */
+const isUpdateObsolete = (alert: StoredAlert): boolean =>
+  alert.wasSent && !hasRecordedDose(alert);
+
+/**
+ * A recipient's missed-dose alerts about one patient share a message, so that a
+ * mail outage, or a phone that syncs after days offline, sends one summary.
+ */
+const getGroupKey = (alert: StoredAlert): string =>
+  alert.content.kind === 'missedDoses' && !isUpdateObsolete(alert)
+    ? `${alert.recipientId} ${alert.personId} ${hasRecordedDose(alert)}`
+    : alert.id;
+
+const mergeAlerts = (a: StoredAlert, b: StoredAlert): StoredAlert => {
+  if (a.content.kind !== 'missedDoses' || b.content.kind !== 'missedDoses') {
+    throw new TypeError('Only alerts of kind missedDoses can be merged.');
+  }
+  return {
+    ...(a.createdAt > b.createdAt ? a : b),
+    content: {...a.content, doses: [...a.content.doses, ...b.content.doses]},
+    queuedAt: Math.min(a.queuedAt, b.queuedAt),
+  };
+};
+
+/** Reads the current access, settings and addresses in three statements. */
+export const prepareDeliveries = async (
+  tables: Tables,
+  claimedAlerts: StoredAlert[],
+): Promise<Delivery[]> => {
+  const recipientIds = claimedAlerts.map(({recipientId}) => recipientId);
+  const personIds = claimedAlerts.flatMap(({personId}) => personId ?? []);
+  const [profiles, contacts, links] = await Promise.all([
+    tables.patients.findAll([...recipientIds, ...personIds]).then(indexById),
+    tables.accounts.listContacts(recipientIds).then(indexById),
+    tables.careLinks.listByPatients(personIds),
+  ]);
+
+  const createEnvelope = (alert: StoredAlert): Envelope | null => {
+    const recipient = profiles.get(alert.recipientId);
+    const contact = contacts.get(alert.recipientId);
+    const patientId = getPatientId(alert);
+    const hasAccess =
+      patientId === null || canReadPatient(alert.recipientId, patientId, links);
+    return contact &&
+      recipient?.notificationsEnabled &&
+      hasAccess &&
+      !isUpdateObsolete(alert)
+      ? {...composeMessages(alert, recipient, profiles), contact}
+      : null;
+  };
+
+  return [...groupBy(claimedAlerts, getGroupKey).values()].map(claimed => {
+    const alert = claimed.reduce(mergeAlerts);
+    return {claimed, alert, envelope: createEnvelope(alert)};
+  });
+};

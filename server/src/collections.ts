@@ -1,0 +1,21 @@
+/** `Map.groupBy`, which Node 20 lacks. */
+export const groupBy = <Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> => {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+};
+
+export const indexById = <Item extends {id: string}>(
+  items: readonly Item[],
+): Map<string, Item> => new Map(items.map(item => [item.id, item]));

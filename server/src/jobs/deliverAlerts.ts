@@ -1,0 +1,100 @@
+import {MINUTE, type Instant} from '@dosewren/domain';
+import {trySendMail, trySendPush} from '../alerts/channels';
+import {
+  prepareDeliveries,
+  type Delivery,
+  type Envelope,
+} from '../alerts/deliveries';
+import type {Dependencies} from '../dependencies';
+import type {AttemptResult, StoredAlert} from '../store/alertStore';
+
+/** Also the maximum number of concurrent sends from one copy of the server. */
+export const ALERTS_PER_BATCH = 50;
+/** Must exceed the sum of `SEND_TIMEOUTS`. */
+export const LEASE_DURATION = MINUTE;
+
+const MAIL_FALLBACK_DELAY = 5 * MINUTE;
+const FIRST_RETRY_DELAY = MINUTE / 2;
+const MAX_RETRY_DELAY = 15 * MINUTE;
+/** About 24 hours of retries. */
+const MAX_ATTEMPTS = 100;
+
+const sendAlert = async (
+  dependencies: Dependencies,
+  alert: StoredAlert,
+  envelope: Envelope,
+): Promise<boolean> => {
+  const {clock, pushSender} = dependencies;
+  const hasPushToken = envelope.contact.pushTokens.length > 0;
+  if (!hasPushToken && alert.personId === alert.recipientId) {
+    // A phone without push shows its owner's notices as local notifications.
+    return true;
+  }
+  if (!hasPushToken || !pushSender) {
+    return trySendMail(dependencies, envelope);
+  }
+  if (await trySendPush({...dependencies, pushSender}, envelope)) {
+    return true;
+  }
+  const isMailDue = clock.now() >= alert.queuedAt + MAIL_FALLBACK_DELAY;
+  return isMailDue && trySendMail(dependencies, envelope);
+};
+
+/** Exponential back-off, with one attempt at the time the mail fallback opens. */
+const getRetryTime = (
+  {attemptCount, queuedAt}: StoredAlert,
+  now: Instant,
+): Instant => {
+  const delay = FIRST_RETRY_DELAY * 2 ** (attemptCount - 1);
+  const retryAt = now + Math.min(delay, MAX_RETRY_DELAY);
+  const mailAt = queuedAt + MAIL_FALLBACK_DELAY;
+  return mailAt > now ? Math.min(retryAt, mailAt) : retryAt;
+};
+
+const attemptDelivery = async (
+  dependencies: Dependencies,
+  {alert, envelope}: Delivery,
+): Promise<AttemptResult> => {
+  const {clock, logger} = dependencies;
+  if (!envelope) {
+    return {wasSent: false, nextAttemptAt: null};
+  }
+  if (await sendAlert(dependencies, alert, envelope)) {
+    return {wasSent: true, nextAttemptAt: null};
+  }
+  if (alert.attemptCount >= MAX_ATTEMPTS) {
+    logger.error({alertId: alert.id}, 'An alert reached its retry limit');
+    return {wasSent: false, nextAttemptAt: null};
+  }
+  return {wasSent: false, nextAttemptAt: getRetryTime(alert, clock.now())};
+};
+
+/**
+ * Sends alerts until none is due or `signal` aborts. It holds no lock and no
+ * connection while sending: if this process dies, its leases expire and another
+ * worker claims those alerts. So an alert is sent at least once.
+ */
+export const deliverAlerts = async (
+  dependencies: Dependencies,
+  signal?: AbortSignal,
+): Promise<void> => {
+  const {store, clock} = dependencies;
+  while (!signal?.aborted) {
+    const now = clock.now();
+    const claimedAlerts = await store.alerts.claimDue(
+      now,
+      now + LEASE_DURATION,
+      ALERTS_PER_BATCH,
+    );
+    if (claimedAlerts.length === 0) {
+      return;
+    }
+    const deliveries = await prepareDeliveries(store, claimedAlerts);
+    await Promise.all(
+      deliveries.map(async delivery => {
+        const result = await attemptDelivery(dependencies, delivery);
+        await store.alerts.finishAttempt(delivery.claimed, result, clock.now());
+      }),
+    );
+  }
+};

@@ -1,0 +1,56 @@
+import type {
+  Dose,
+  Instant,
+  LocalDate,
+  Period,
+  StockChange,
+} from '@dosewren/domain';
+import type {StoredCareLink} from './careLinkStore';
+
+/** `state` is the state at `now`, so an overdue pending dose is `missed`. */
+export type DoseCount = Pick<Dose, 'kind' | 'state'> & {doseCount: number};
+export type DateDoseCount = DoseCount & {localDate: LocalDate};
+export type MedicineDoseCount = DoseCount & {
+  medicineId: string;
+  lateCount: number;
+};
+
+/** The taken as-needed doses of one medicine in one unit. */
+export type AsNeededUse = Pick<Dose, 'medicineId' | 'unit'> & {
+  doseCount: number;
+  dayCount: number;
+  totalAmount: number;
+  maxDailyAmount: number;
+  lastDate: LocalDate;
+};
+
+export type ExportStore = {
+  /** Ordered by date. */
+  countDosesByDate(
+    patientId: string,
+    period: Period,
+    now: Instant,
+  ): Promise<DateDoseCount[]>;
+  countDosesByMedicine(
+    patientId: string,
+    period: Period,
+    now: Instant,
+  ): Promise<MedicineDoseCount[]>;
+  listAsNeededUse(patientId: string, period: Period): Promise<AsNeededUse[]>;
+  /** Ordered by date, due time and id, all descending. */
+  listLatestMissedDoses(
+    patientId: string,
+    period: Period,
+    now: Instant,
+    limit: number,
+  ): Promise<Dose[]>;
+  /** Active and revoked links with this person on either side, oldest first. */
+  listCareLinks(personId: string): Promise<StoredCareLink[]>;
+  /** Keyset pagination. Ids are positive and ascend in insertion order. */
+  listStockChanges(
+    patientId: string,
+    medicineId: string,
+    afterId: number,
+    limit: number,
+  ): Promise<(StockChange & {id: number})[]>;
+};

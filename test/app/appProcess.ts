@@ -11,6 +11,8 @@ export const createAppProcess = (onStep: (name: string) => void) => {
   const underWay = new Set<Promise<unknown>>();
   const cleanUps = new Set<() => void>();
   let isAlive = true;
+  let isSuspended = false;
+  const overdueTimers = new Set<() => void>();
 
   const step = async <Result>(name: string, work: () => Promise<Result>) => {
     if (isAlive) {
@@ -62,11 +64,36 @@ export const createAppProcess = (onStep: (name: string) => void) => {
       ),
     }),
 
-    clockOf: (clock: Clock, errorMs: () => number): Clock => ({
-      now: () => clock.now() + errorMs(),
-      after: (delayMs, callback) =>
-        isAlive ? own(clock.after(delayMs, callback)) : () => {},
+    /** Timers count elapsed time on `baseClock`, whatever `getTime` reads. */
+    createClock: (baseClock: Clock, getTime: () => number): Clock => ({
+      now: getTime,
+      after: (delayMs, callback) => {
+        if (!isAlive) {
+          return () => {};
+        }
+        const fire = () => {
+          cancel();
+          callback();
+        };
+        const cancelBaseTimer = baseClock.after(delayMs, () =>
+          isSuspended ? overdueTimers.add(fire) : fire(),
+        );
+        const cancel = own(() => {
+          cancelBaseTimer();
+          overdueTimers.delete(fire);
+        });
+        return cancel;
+      },
     }),
+
+    /** No timer fires until `resume`, as in a background app. */
+    suspend: () => {
+      isSuspended = true;
+    },
+    resume: () => {
+      isSuspended = false;
+      overdueTimers.forEach(fire => fire());
+    },
 
     /** Resolves once the app waits for nothing but the clock. */
     settled: async () => {

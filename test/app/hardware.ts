@@ -1,7 +1,11 @@
+import type {Clock} from '../../src/shared/ports/clock';
 import type {
   KeyValueStorage,
   SecretStore,
 } from '../../src/shared/ports/storage';
+
+/** Android cannot read back a longer value. */
+const MAX_READABLE_LENGTH = 2_000_000;
 
 export const createDisk = () => {
   const disk = {
@@ -17,7 +21,11 @@ export const createDisk = () => {
   const port: KeyValueStorage = {
     get: async key => {
       check('read', key);
-      return disk.values.get(key) ?? null;
+      const value = disk.values.get(key) ?? null;
+      if (value !== null && value.length > MAX_READABLE_LENGTH) {
+        throw new Error(`The value of ${key} is too long: ${value.length}`);
+      }
+      return value;
     },
     set: async (key, value) => {
       check('write', key);
@@ -63,6 +71,40 @@ export const createSwitch = (initial: boolean) => {
     onChange: (listener: (isOn: boolean) => void) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+  };
+};
+
+/** The phone's settable clock. Its alarms follow its reading, as the system's do. */
+export const createWallClock = (baseClock: Clock) => {
+  type Alarm = {at: number; callback: () => void; cancel?: () => void};
+  const alarms = new Set<Alarm>();
+  let errorMs = 0;
+
+  const now = () => baseClock.now() + errorMs;
+  const armAlarm = (alarm: Alarm) => {
+    alarm.cancel?.();
+    alarm.cancel = baseClock.after(alarm.at - now(), () => {
+      alarms.delete(alarm);
+      alarm.callback();
+    });
+  };
+
+  return {
+    now,
+    after: (delayMs: number, callback: () => void) => {
+      const alarm: Alarm = {at: now() + delayMs, callback};
+      alarms.add(alarm);
+      armAlarm(alarm);
+      return () => {
+        alarms.delete(alarm);
+        alarm.cancel?.();
+      };
+    },
+    /** Sets how far this clock is ahead of `baseClock`. */
+    setError: (nextErrorMs: number) => {
+      errorMs = nextErrorMs;
+      alarms.forEach(armAlarm);
     },
   };
 };

@@ -101,10 +101,10 @@ test('history shows what is cached offline, fills in on reconnecting, and is the
 
 test('screens learn of a lost connection, a failing server and a wrong clock', async () => {
   const result = resultOf(() => [useConnection(), useClockError()]);
-  phone.clockErrorMs = 5 * MINUTE;
+  phone.clock.setError(5 * MINUTE);
   await act(phone.sync);
   expect(result.current).toEqual(['online', null]);
-  phone.clockErrorMs = -6 * MINUTE;
+  phone.clock.setError(-6 * MINUTE);
   await act(phone.sync);
   await act(() => phone.setOnline(false));
   expect(result.current).toEqual(['offline', -6]);

@@ -152,7 +152,7 @@ test('the undo limit is judged by the tap, not by its arrival', async () => {
 test.each([20, -20])(
   'a clock %i minutes out is reported, and its taps corrected',
   async minutes => {
-    phone.clockErrorMs = minutes * MINUTE;
+    phone.clock.setError(minutes * MINUTE);
     await phone.take('08:00');
     expect((await ann.dose('08:00')).takenAt).toBe(server.clock.now());
     expect(phone.runtime.store.getState().sync.clockErrorMinutes).toBe(minutes);

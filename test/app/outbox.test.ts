@@ -14,7 +14,7 @@ test('a tap shows before the disk answers, and is on disk before it is sent', as
   const steps = [];
   phone.onStep = name =>
     name === 'http.recordDose' &&
-    steps.push(phone.disk.values.get(`account/${ann.id}/outbox`));
+    steps.push(phone.disk.values.get(`account/${ann.id}/outbox/0`));
   const taking = phone.take('08:00');
   expect(phone.dose('08:00').state).toBe('taken');
   await taking;
@@ -25,7 +25,7 @@ test('a tap shows before the disk answers, and is on disk before it is sent', as
 
 test('a tap that the disk refuses is taken back, reported and never sent', async () => {
   phone.disk.fails = (operation, key) =>
-    operation === 'write' && key.endsWith('outbox');
+    operation === 'write' && key.includes('/outbox/');
   await expect(phone.take('08:00')).rejects.toMatchObject({code: 'storage'});
   await phone.sync();
   expect([phone.dose('08:00').state, phone.stock()]).toEqual(['pending', 30]);
@@ -189,7 +189,7 @@ test.each([
 });
 
 test('a damaged outbox is reported, not passed over', async () => {
-  phone.disk.values.set(`account/${ann.id}/outbox`, '{"version":1,"da');
+  phone.disk.values.set(`account/${ann.id}/outbox/0`, '{"version":1,"da');
   await phone.launch();
   expect(phone.notices()).toMatchObject([
     {title: 'Some records may be missing'},

@@ -8,7 +8,12 @@ import type {LocaleSettings} from '../../src/shared/ports/device';
 import type {Services} from '../../src/shared/ports/services';
 import type {TestServer} from '../server/testServer';
 import {createAppProcess, type AppProcess} from './appProcess';
-import {createDisk, createKeychain, createSwitch} from './hardware';
+import {
+  createDisk,
+  createKeychain,
+  createSwitch,
+  createWallClock,
+} from './hardware';
 import {createWire} from './wire';
 
 export type PhoneOptions = {
@@ -27,6 +32,7 @@ export const createPhone = (
   server: TestServer,
   {platform, hasPush, locale, services}: PhoneOptions = {},
 ) => {
+  const clock = createWallClock(server.clock);
   const disk = createDisk();
   const keychain = createKeychain();
   const online = createSwitch(true);
@@ -35,7 +41,7 @@ export const createPhone = (
   const wire = createWire(server, () => isConnected);
   const push = createLocalPushChannel(disk.port);
   const notifier = createLocalNotifier({
-    clock: server.clock,
+    clock,
     platform,
     isForeground: foreground.get,
   });
@@ -44,10 +50,10 @@ export const createPhone = (
   let app: AppProcess | undefined;
   let backgroundTask = async () => {};
 
-  const servicesOf = ({stepping, clockOf}: AppProcess) =>
+  const createServices = ({stepping, createClock}: AppProcess) =>
     ({
       apiUrl: 'https://api.dosewren.test',
-      clock: clockOf(server.clock, () => phone.clockErrorMs),
+      clock: createClock(server.clock, clock.now),
       storage: stepping('disk', disk.port),
       secrets: stepping('keychain', keychain.port),
       network: {isOnline: online.get, onChange: online.onChange},
@@ -67,6 +73,7 @@ export const createPhone = (
     }) as Services;
 
   const phone = {
+    clock,
     disk,
     keychain,
     wire,
@@ -81,13 +88,13 @@ export const createPhone = (
       firstWeekday: 0,
       ...locale,
     },
-    /** How far the app's clock is ahead of the server's. */
-    clockErrorMs: 0,
     /** Runs before each step. Killing the app here keeps that step from happening. */
     onStep: (_name: string) => {},
 
     isRunning: () => app?.isAlive() ?? false,
     settled: async () => app?.settled(),
+    suspend: () => app?.suspend(),
+    resume: () => app?.resume(),
 
     kill: () => {
       app?.kill();
@@ -99,7 +106,7 @@ export const createPhone = (
       phone.kill();
       foreground.set(isForeground);
       const started = (app = createAppProcess(name => phone.onStep(name)));
-      phone.runtime = createRuntime(servicesOf(started), {
+      phone.runtime = createRuntime(createServices(started), {
         adapter: wire.adapterFor(started),
       });
       const stop = started.own(phone.runtime.stop);

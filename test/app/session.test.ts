@@ -101,7 +101,7 @@ test('tokens that outlive an uninstall are cleared', async () => {
   expect([phone.status(), phone.keychain.secret]).toEqual(['signedOut', null]);
 });
 
-test.each(['session', 'outbox', 'home'])(
+test.each(['session', 'outbox/0', 'home'])(
   'an unreadable %s is never taken for an empty one',
   async name => {
     expectWarnings();
@@ -148,7 +148,7 @@ test('another account never sees or sends what waits, and it still arrives in th
   expect(phone.wire.sent).not.toContain('recordDose');
   expect(phone.notifier.state().pending).toEqual([]);
   expect(storedKeys().filter(key => key.includes(ann.id))).toEqual([
-    `account/${ann.id}/outbox`,
+    `account/${ann.id}/outbox/0`,
   ]);
 
   await phone.runtime.session.signOut();

@@ -15,6 +15,15 @@ export type Fate =
   | number
   | {replyAfter: Promise<unknown>};
 
+/** A request that reached the server, whether or not its reply reached the phone. */
+export type Exchange = {
+  name: RouteName;
+  path: string;
+  requestBody: string;
+  status: number;
+  replyBody: string;
+};
+
 const patterns = Object.entries(routes).map(([name, {method, path}]) => ({
   name: name as RouteName,
   pattern: new RegExp(`^${method} ${path.replace(/:\w+/g, '[^/]+')}$`, 'i'),
@@ -36,6 +45,7 @@ export const createWire = (
     /** Every request that the phone has tried, in order. */
     sent: [] as RouteName[],
     fateOf: (_name: RouteName): Fate => 'delivered',
+    onExchange: (_exchange: Exchange): void | Promise<void> => {},
     /** Decides the fate of the next request to one route. */
     once: (name: RouteName, fate: Fate) => planned.push({name, fate}),
 
@@ -62,6 +72,13 @@ export const createWire = (
             url: axios.getUri({...config, baseURL: ''}),
             headers: config.headers.toJSON() as Record<string, string>,
             payload: config.data,
+          });
+          await wire.onExchange({
+            name,
+            path: config.url!,
+            requestBody: config.data,
+            status: reply.statusCode,
+            replyBody: reply.body,
           });
           return {
             status: reply.statusCode,

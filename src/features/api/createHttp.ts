@@ -2,6 +2,7 @@ import {
   errorReplySchema,
   routes,
   SERVER_TIME_HEADER,
+  type ClockSample,
   type Route,
   type RouteInput,
   type RouteName,
@@ -40,8 +41,7 @@ type HttpOptions = {
     'apiUrl' | 'clock' | 'lifecycle' | 'network' | 'sharing'
   >;
   adapter: AxiosAdapter | undefined;
-  /** Told how far the phone's clock is ahead of the server's, at the least. */
-  onClockError: (errorMs: number) => void;
+  onClockSample: (sample: ClockSample) => void;
 };
 
 type Parts = {params?: Record<string, string>; query?: unknown; body?: unknown};
@@ -76,7 +76,7 @@ const throwUnreachable = (cause: unknown): never => {
 export const createHttp = ({
   services: {apiUrl, clock, lifecycle, network, sharing},
   adapter,
-  onClockError,
+  onClockSample,
 }: HttpOptions): Http => {
   const client = axios.create({
     baseURL: apiUrl,
@@ -92,11 +92,14 @@ export const createHttp = ({
     }
   };
 
-  const checkClock = (serverTime: number, sentAt: number): void => {
-    if (serverTime > 0) {
-      // The server read its clock at some moment between sending and now.
-      const closest = Math.min(Math.max(serverTime, sentAt), clock.now());
-      onClockError(closest - serverTime);
+  const sampleClock = (serverTime: number, sentAt: number): void => {
+    const receivedAt = clock.now();
+    // Outside this range the app was suspended, or the clock set, in mid-request.
+    const isPrompt = receivedAt >= sentAt && receivedAt - sentAt <= TIMEOUT_MS;
+    if (serverTime > 0 && isPrompt) {
+      // The server read its clock between `sentAt` and `receivedAt`.
+      const phoneTime = Math.min(Math.max(serverTime, sentAt), receivedAt);
+      onClockSample({phoneTime, serverTime});
     }
   };
 
@@ -115,7 +118,7 @@ export const createHttp = ({
           },
         })
         .catch(throwUnreachable);
-      checkClock(Number(headers[SERVER_TIME_HEADER]), sentAt);
+      sampleClock(Number(headers[SERVER_TIME_HEADER]), sentAt);
 
       if (status === 204) {
         return undefined;

@@ -91,8 +91,11 @@ export const createCommands = (
       entries: OutboxEntry[],
       read: () => Shown,
     ): Promise<Shown> => {
-      const {outbox, sync} = accounts.require();
-      const saving = outbox.add(entries);
+      const {outbox, sync, clockSamples} = accounts.require();
+      const clockSample = clockSamples.getLatest();
+      const saving = outbox.add(
+        entries.map(entry => ({...entry, clockSample})),
+      );
       const shown = read();
       await saving;
       void sync.run();

@@ -1,42 +1,28 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../../shared/ports/storage';
-import {throwStorageError} from '../api/appError';
-import {accountKey} from '../storage/keys';
 import {createSerialQueue} from '../storage/serialQueue';
-import {storedFormat} from '../storage/storedFormat';
 import type {Store} from '../store/createStore';
+import {createOutboxDisk} from './createOutboxDisk';
 import type {Notice} from './notices';
-import type {OutboxEntry} from './outboxEntry';
+import {getOrderingKey, type OutboxEntry} from './outboxEntry';
 import {
   entriesAdded,
   entryRemoved,
   noticeDismissed,
   outboxRestored,
-  outboxSlice,
-  type OutboxState,
 } from './outboxSlice';
 
 /** One account's unconfirmed taps. Each change resolves once it is on disk. */
 export type Outbox = {
   restore(): Promise<void>;
-  /** Shows at once. If the disk refuses, it is taken back and this rejects. */
+  /** Updates the store at once. If the write fails, reverts it and rejects. */
   add(entries: OutboxEntry[]): Promise<void>;
-  /** The oldest entry, once it is on disk. */
-  next(): OutboxEntry | undefined;
+  /** The oldest entry on disk whose ordering key is not in `excludedKeys`. */
+  findNextEntry(excludedKeys?: ReadonlySet<string>): OutboxEntry | undefined;
   remove(entry: OutboxEntry, notice: Notice | null): Promise<void>;
   dismissNotice(id: string): Promise<void>;
   /** Resolves once nothing more will be written. */
   close(): Promise<void>;
-};
-
-export const outboxKey = (accountId: string): string =>
-  accountKey(accountId, 'outbox');
-
-const format = storedFormat<OutboxState>();
-
-const DAMAGED: OutboxState = {
-  entries: [],
-  notices: [{id: 'outboxDamaged', kind: 'outboxDamaged'}],
 };
 
 export const createOutbox = (
@@ -44,63 +30,60 @@ export const createOutbox = (
   store: Store,
   accountId: string,
 ): Outbox => {
-  const key = outboxKey(accountId);
-  const inTurn = createSerialQueue();
-  let onDisk = store.getState().outbox;
-  /** The store moves on to the next account, while our last writes may still be queued. */
-  let stateAtClose: OutboxState | undefined;
+  const disk = createOutboxDisk(storage, accountId);
+  const enqueueWrite = createSerialQueue();
+  let isClosed = false;
 
-  const write = async (): Promise<void> => {
-    const state = stateAtClose ?? store.getState().outbox;
-    if (state !== onDisk) {
-      await storage.set(key, format.encode(state)).catch(throwStorageError);
-      onDisk = state;
+  /** After `close` the store belongs to the next account. */
+  const dispatchIfOpen = (action: UnknownAction): void => {
+    if (!isClosed) {
+      store.dispatch(action);
     }
   };
 
-  const change = async (action: UnknownAction): Promise<void> => {
-    if (!stateAtClose) {
-      store.dispatch(action);
-      await inTurn(write);
+  const writeThenDispatch = async (
+    write: () => Promise<void>,
+    action: UnknownAction,
+  ): Promise<void> => {
+    if (!isClosed) {
+      await enqueueWrite(write);
+      dispatchIfOpen(action);
     }
   };
 
   return {
-    restore: async () => {
-      const text = await storage.get(key);
-      const stored =
-        text === null ? outboxSlice.getInitialState() : format.decode(text);
-      store.dispatch(outboxRestored(stored ?? DAMAGED));
-      onDisk = store.getState().outbox;
+    restore: async () => dispatchIfOpen(outboxRestored(await disk.readState())),
+
+    add: async entries => {
+      dispatchIfOpen(entriesAdded(entries));
+      try {
+        await enqueueWrite(() => disk.addEntries(entries));
+      } catch (error) {
+        entries.forEach(entry =>
+          dispatchIfOpen(entryRemoved({entry, notice: null})),
+        );
+        throw error;
+      }
     },
 
-    add: entries => {
-      store.dispatch(entriesAdded(entries));
-      return inTurn(async () => {
-        // An earlier tap's write may have carried these too.
-        if (!entries.every(entry => onDisk.entries.includes(entry))) {
-          await write().catch((error: unknown) => {
-            entries.forEach(entry =>
-              store.dispatch(entryRemoved({entry, notice: null})),
-            );
-            throw error;
-          });
-        }
-      });
-    },
+    findNextEntry: excludedKeys =>
+      (isClosed ? [] : store.getState().outbox.entries).find(
+        entry =>
+          disk.hasEntry(entry) && !excludedKeys?.has(getOrderingKey(entry)),
+      ),
 
-    next: () => {
-      const [oldest] = stateAtClose ? [] : store.getState().outbox.entries;
-      return oldest && onDisk.entries.includes(oldest) ? oldest : undefined;
-    },
+    remove: (entry, notice) =>
+      writeThenDispatch(
+        () => disk.replaceEntry(entry, notice),
+        entryRemoved({entry, notice}),
+      ),
 
-    remove: (entry, notice) => change(entryRemoved({entry, notice})),
-
-    dismissNotice: id => change(noticeDismissed(id)),
+    dismissNotice: id =>
+      writeThenDispatch(() => disk.removeNotice(id), noticeDismissed(id)),
 
     close: () => {
-      stateAtClose = store.getState().outbox;
-      return inTurn(async () => {});
+      isClosed = true;
+      return enqueueWrite(async () => {});
     },
   };
 };

@@ -1,9 +1,8 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {accountClosed} from '../session/sessionSlice';
 import type {Notice} from './notices';
 import type {OutboxEntry} from './outboxEntry';
 
-/** Stored as one value, so an entry and the notice that replaces it swap atomically. */
 export type OutboxState = {entries: OutboxEntry[]; notices: Notice[]};
 
 const initialState: OutboxState = {entries: [], notices: []};
@@ -20,15 +19,12 @@ export const outboxSlice = createSlice({
       state,
       {payload}: PayloadAction<{entry: OutboxEntry; notice: Notice | null}>,
     ) => {
-      const index = state.entries.findIndex(
-        ({action}) => action.clientId === payload.entry.action.clientId,
-      );
-      if (index >= 0) {
-        state.entries.splice(index, 1);
-        if (payload.notice) {
-          state.notices.push(payload.notice);
-        }
-      }
+      // Reading the draft would create a proxy for every entry.
+      const {entries, notices} = original(state) ?? state;
+      return {
+        entries: entries.filter(entry => entry !== payload.entry),
+        notices: payload.notice ? [...notices, payload.notice] : notices,
+      };
     },
     noticeDismissed: (state, {payload: id}: PayloadAction<string>) => {
       state.notices = state.notices.filter(notice => notice.id !== id);

@@ -5,10 +5,15 @@ import type {Api} from '../api/createApi';
 import {createCache, type Cache} from '../cache/createCache';
 import {watchQueryData} from '../cache/createQueryClient';
 import type {Localisation} from '../localisation/createLocalisation';
-import {createOutbox, outboxKey, type Outbox} from '../outbox/createOutbox';
+import {createOutbox, type Outbox} from '../outbox/createOutbox';
+import {getOutboxKeyPrefix} from '../outbox/createOutboxDisk';
 import {accountClosed} from '../session/sessionSlice';
 import {ownerOfKey} from '../storage/keys';
 import type {Store} from '../store/createStore';
+import {
+  createClockSamples,
+  type ClockSamples,
+} from '../sync/createClockSamples';
 import {createDeviceReport} from '../sync/createDeviceReport';
 import {createSync, type Sync} from '../sync/createSync';
 import {patientToShow} from '../view/patientToShow';
@@ -19,6 +24,7 @@ export type OpenAccount = {
   cache: Cache;
   outbox: Outbox;
   sync: Sync;
+  clockSamples: ClockSamples;
 };
 
 /** The data on this phone, of which one account's is open at a time. */
@@ -77,9 +83,14 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
       const outbox = createOutbox(storage, store, accountId);
       const device = createDeviceReport({...options, cache, accountId});
       const sync = createSync({...options, cache, outbox, device, accountId});
-      await Promise.all([outbox.restore(), device.restore()]);
+      const clockSamples = createClockSamples(storage, accountId);
+      await Promise.all([
+        outbox.restore(),
+        device.restore(),
+        clockSamples.restore(),
+      ]);
       await cache.restore();
-      current = {id: accountId, cache, outbox, sync};
+      current = {id: accountId, cache, outbox, sync, clockSamples};
       checkSelection();
     },
 
@@ -102,7 +113,7 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
           return (
             owner &&
             owner !== current?.id &&
-            (owner === discarding || key !== outboxKey(owner))
+            (owner === discarding || !key.startsWith(getOutboxKeyPrefix(owner)))
           );
         });
       if ((await leftovers()).length === 0) {

@@ -64,7 +64,10 @@ export const createRuntime = (
   const http = createHttp({
     services,
     adapter,
-    onClockError: errorMs => store.dispatch(clockChecked(errorMs)),
+    onClockSample: sample => {
+      store.dispatch(clockChecked(sample.phoneTime - sample.serverTime));
+      accounts.current()?.clockSamples.addSample(sample);
+    },
   });
   const api = createApi({
     http,

@@ -1,4 +1,3 @@
-import {MINUTE} from '@dosewren/domain';
 import type {QueryClient} from '@tanstack/react-query';
 import type {Unsubscribe} from '../../shared/ports/clock';
 import type {Services} from '../../shared/ports/services';
@@ -10,11 +9,11 @@ import type {Outbox} from '../outbox/createOutbox';
 import {coalesced} from '../storage/serialQueue';
 import type {Store} from '../store/createStore';
 import type {DeviceReport} from './createDeviceReport';
-import {sendEntry} from './sendEntry';
+import {createOutboxDrainer} from './createOutboxDrainer';
 import {homeChecked} from './syncSlice';
 
 export type Sync = {
-  /** Sends the outbox in order. Rejects at the first entry that must wait. */
+  /** Sends the outbox in order. Rejects if the server is unreachable or down. */
   drain(): Promise<void>;
   /** Drains, reads what has changed and plans the next run. Never rejects. */
   run(): Promise<void>;
@@ -35,8 +34,6 @@ type SyncOptions = {
 };
 
 const POLL_MS = 30_000;
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 5 * MINUTE;
 
 /** An `AppError` is an everyday failure, which the next run tries again. */
 export const warnIfUnexpected = (error: unknown): void => {
@@ -60,24 +57,22 @@ export const createSync = ({
   const homeReaders = new Map<string, () => Promise<void>>();
   /** Patients whose snapshots an action has left out of date. */
   const touched = new Set<string>();
-  let failedDrains = 0;
   let cancelNextRun: Unsubscribe | undefined;
   let isStopped = false;
 
   const isActive = (): boolean =>
     !isStopped && store.getState().session.status === 'signedIn';
 
-  const drain = coalesced(async () => {
-    for (let entry = outbox.next(); entry; entry = outbox.next()) {
-      failedDrains += 1;
-      const {patch, notice} = await sendEntry(api, clock, entry);
-      if (patch) {
-        await cache.applyPatch(entry.patientId, patch);
-      }
-      await outbox.remove(entry, notice);
-      touched.add(entry.patientId);
-      failedDrains = 0;
-    }
+  const {drain, getRetryDelay} = createOutboxDrainer({
+    api,
+    clock,
+    cache,
+    outbox,
+    probeServer: async () => {
+      await readHome(accountId);
+      return store.getState().sync.failures[accountId] === null;
+    },
+    onEntrySent: entry => touched.add(entry.patientId),
   });
 
   const fetchHome = async (patientId: string): Promise<void> => {
@@ -149,11 +144,8 @@ export const createSync = ({
 
   const planNextRun = (): void => {
     cancelNextRun?.();
-    const retryIn = outbox.next()
-      ? Math.min(FIRST_RETRY_MS * 2 ** (failedDrains - 1), LONGEST_RETRY_MS)
-      : Infinity;
     const delay = Math.min(
-      retryIn,
+      getRetryDelay(),
       lifecycle.isForeground() ? POLL_MS : Infinity,
     );
     // Offline, the reconnection starts the next run.

@@ -6,17 +6,20 @@ import type {Patch} from '../cache/cachedData';
 import {conflictNotice, type Notice} from '../outbox/notices';
 import type {OutboxEntry} from '../outbox/outboxEntry';
 
-type Verdict = {patch: Patch | null; notice: Notice | null};
+type SendResult = {patch: Patch | null; notice: Notice | null};
 
-/** Resolves to the server's last word on an entry. Rejects if it must be sent again. */
+/** Resolves once the server has accepted or refused `entry`. Rejects if it must be sent again. */
 export const sendEntry = async (
   api: Api,
   clock: Clock,
   entry: OutboxEntry,
-): Promise<Verdict> => {
-  const params = {patientId: entry.patientId};
-  // Read as each try is serialised: a slow token refresh must not count as clock error.
-  const stamped = <Body extends object>(body: Body): Body & {sentAt: number} =>
+): Promise<SendResult> => {
+  const {patientId, clockSample} = entry;
+  const params = {patientId};
+  // Read as each attempt is serialised: a slow token refresh must not count as clock error.
+  const addSentAt = <Body extends object>(
+    body: Body,
+  ): Body & {sentAt: number} =>
     Object.defineProperty({...body, sentAt: 0}, 'sentAt', {
       get: () => clock.now(),
     });
@@ -25,14 +28,14 @@ export const sendEntry = async (
     if (entry.kind === 'refill') {
       const patch = await api.call('refill', {
         params,
-        body: stamped({refill: entry.action}),
+        body: addSentAt({refill: entry.action, clockSample}),
       });
       return {patch, notice: null};
     }
     const shown = checked(shownDoseSchema, entry.dose);
     const {revision, dose, stockQty} = await api.call('recordDose', {
       params,
-      body: stamped({action: entry.action, dose: shown}),
+      body: addSentAt({action: entry.action, dose: shown, clockSample}),
     });
     return {
       patch: {

@@ -16,5 +16,10 @@ module.exports = {
   overrides: [
     settingsFor('index.js', {allowlist: ['API_URL'], allowUndefined: false}),
     settingsFor('dev/phone/index.js', {allowlist: ['DEV_API_URL', 'PORT']}),
+    // Jest runs this dependency of PDFKit as CommonJS, which has no import.meta.
+    {
+      test: file => file?.includes('unicode-properties'),
+      plugins: ['babel-plugin-transform-import-meta'],
+    },
   ],
 };

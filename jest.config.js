@@ -15,6 +15,12 @@ const esmPackages = [
   'lucide-react-native',
   'nanoid',
   'react-redux',
+  // PDFKit's dependencies
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'unicode-(properties|trie)',
 ];
 const transformIgnorePatterns = [
   `node_modules/(?!(${esmPackages.join('|')})/)`,

@@ -1,6 +1,27 @@
+import {z} from 'zod';
 import {limits} from '../limits';
 import {periodOfAtMost} from './doses';
 import {patientParams, type Routes} from './route';
+
+export const exportPeriodSchema = periodOfAtMost(limits.exportRangeDays);
+
+const doseLogQuerySchema = exportPeriodSchema.safeExtend({
+  /**
+   * The region subtag of the reader's locale, such as `GB` or `419`. It selects
+   * the date order, the decimal separator and the paper size.
+   */
+  region: z
+    .string()
+    .regex(/^([A-Z]{2}|\d{3})$/)
+    .optional(),
+});
+export type DoseLogQuery = z.infer<typeof doseLogQuerySchema>;
+
+const reportQuerySchema = doseLogQuerySchema.safeExtend({
+  /** The calendar's first column. 0 is Sunday, and the default is Monday. */
+  firstWeekday: z.coerce.number<number>().int().min(0).max(6).default(1),
+});
+export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
 export const exportRoutes = {
   exportReport: {
@@ -8,7 +29,7 @@ export const exportRoutes = {
     path: '/v1/patients/:patientId/report.pdf',
     summary: 'A report of a period, for the doctor',
     params: patientParams,
-    query: periodOfAtMost(limits.exportRangeDays),
+    query: reportQuerySchema,
     fileType: 'application/pdf',
   },
   exportDoseLog: {
@@ -16,7 +37,7 @@ export const exportRoutes = {
     path: '/v1/patients/:patientId/doses.csv',
     summary: 'The dose log of a period, for a spreadsheet',
     params: patientParams,
-    query: periodOfAtMost(limits.exportRangeDays),
+    query: doseLogQuerySchema,
     fileType: 'text/csv',
   },
   exportAccount: {

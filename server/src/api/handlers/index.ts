@@ -9,7 +9,7 @@ import {homeHandlers} from './home';
 import {medicineHandlers} from './medicines';
 import {supportHandlers} from './support';
 
-export const handlers: Partial<Handlers<typeof routes>> = {
+export const handlers: Handlers<typeof routes> = {
   ...accountHandlers,
   ...homeHandlers,
   ...medicineHandlers,

@@ -1,0 +1,125 @@
+import {readFileSync} from 'node:fs';
+import {create as parseFont, type Font} from 'fontkit';
+
+export type FontWeight = 400 | 600;
+
+/**
+ * Tried in this order after Noto Sans, which has Latin, Greek, Cyrillic and
+ * Devanagari. The variable builds are a tenth of the size of the static ones.
+ */
+const FALLBACK_FAMILIES = [
+  'noto-sans-arabic',
+  'noto-sans-hebrew',
+  'noto-sans-thai',
+  'noto-emoji',
+  'noto-sans-sc',
+  'noto-sans-kr',
+];
+/** PDFKit embeds only one instance of a variable font, so this serves both weights. */
+const FALLBACK_WEIGHT = 450;
+/** A pixel font with a glyph for almost every other script. */
+const LAST_RESORT_FILE =
+  '@fontsource/unifontex/files/unifontex-latin-400-normal.woff';
+
+export const IGNORABLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
+
+type CodePointRange = {first: number; last: number};
+
+/** Fontsource splits a family into files by Unicode range. */
+type Subset = {ranges: CodePointRange[]; getFile(weight: FontWeight): string};
+
+const parseRanges = (unicodeRange: string): CodePointRange[] =>
+  unicodeRange.split(',').map(range => {
+    const [first = '', last = first] = range.replace('U+', '').split('-');
+    return {first: parseInt(first, 16), last: parseInt(last, 16)};
+  });
+
+const listSubsets = (
+  family: string,
+  build: 'static' | 'variable',
+): Subset[] => {
+  const isVariable = build === 'variable';
+  const packageName = `${isVariable ? '@fontsource-variable' : '@fontsource'}/${family}`;
+  const unicodeRanges: Record<string, string> = JSON.parse(
+    readFileSync(require.resolve(`${packageName}/unicode.json`), 'utf8'),
+  );
+  // As in CSS, the last subset wins where ranges overlap.
+  return Object.entries(unicodeRanges)
+    .reverse()
+    .map(([key, unicodeRange]) => {
+      const prefix = `${packageName}/files/${family}-${key.replace(/[[\]]/g, '')}`;
+      return {
+        ranges: parseRanges(unicodeRange),
+        // fontkit embeds blank glyphs from a static WOFF2 file, so that is WOFF.
+        getFile: weight =>
+          isVariable
+            ? `${prefix}-wght-normal.woff2`
+            : `${prefix}-${weight}-normal.woff`,
+      };
+    });
+};
+
+const subsets = [
+  ...listSubsets('noto-sans', 'static'),
+  ...FALLBACK_FAMILIES.flatMap(family => listSubsets(family, 'variable')),
+];
+
+export const getCodePoints = (text: string): number[] =>
+  Array.from(text, character => character.codePointAt(0) ?? 0);
+
+const listCandidateFiles = (
+  codePoint: number,
+  weight: FontWeight,
+): string[] => [
+  ...subsets
+    .filter(({ranges}) =>
+      ranges.some(({first, last}) => first <= codePoint && codePoint <= last),
+    )
+    .map(subset => subset.getFile(weight)),
+  LAST_RESORT_FILE,
+];
+
+const openFont = (file: string): Font => {
+  const font = parseFont(readFileSync(require.resolve(file))) as Font;
+  return 'wght' in font.variationAxes
+    ? font.getVariation({wght: FALLBACK_WEIGHT})
+    : font;
+};
+
+/** Returns the first font that has every glyph of `grapheme`, if any does. */
+export type FontFinder = (
+  grapheme: string,
+  weight: FontWeight,
+) => Font | undefined;
+
+/** Opens files on demand. Create one per document, so they are freed with it. */
+export const createFontFinder = (): FontFinder => {
+  const fontsByFile = new Map<string, Font>();
+  const searchResults = new Map<string, Font | undefined>();
+
+  const getFont = (file: string): Font => {
+    const font = fontsByFile.get(file) ?? openFont(file);
+    fontsByFile.set(file, font);
+    return font;
+  };
+
+  const searchFonts: FontFinder = (grapheme, weight) => {
+    const codePoints = getCodePoints(
+      grapheme.replace(IGNORABLE_CHARACTERS, ''),
+    );
+    const match = listCandidateFiles(codePoints[0] ?? 0, weight).find(file =>
+      codePoints.every(codePoint =>
+        getFont(file).hasGlyphForCodePoint(codePoint),
+      ),
+    );
+    return match ? getFont(match) : undefined;
+  };
+
+  return (grapheme, weight) => {
+    const key = `${weight} ${grapheme}`;
+    if (!searchResults.has(key)) {
+      searchResults.set(key, searchFonts(grapheme, weight));
+    }
+    return searchResults.get(key);
+  };
+};

@@ -44,3 +44,15 @@ test('a server that cannot be reached is explained in two lines', async () => {
     expect.stringMatching(/PGHOST.*DATABASE_URL/),
   ]);
 });
+
+test('a malformed DATABASE_URL is explained in two lines without its password', async () => {
+  jest.replaceProperty(process, 'env', {
+    DATABASE_URL: 'postgresql://ann:se#cret@localhost/postgres',
+  });
+  const error = await createDatabase(name).catch(thrown => thrown);
+  expect(error).toBeInstanceOf(DatabaseUnreachable);
+  expect(error.message.split('\n')).toEqual([
+    'DATABASE_URL is not a valid PostgreSQL URL.',
+    expect.not.stringContaining('cret'),
+  ]);
+});

@@ -26,7 +26,15 @@ const bareAddress = (): string => {
   return `postgresql:///${PGDATABASE || 'postgres'}?${new URLSearchParams({host, user})}`;
 };
 
-const serverAddress = (): string => process.env.DATABASE_URL || bareAddress();
+const getServerUrl = (): string => {
+  const url = process.env.DATABASE_URL || bareAddress();
+  if (!URL.canParse(url) || !/^postgres(ql)?:\/\//.test(url)) {
+    throw new DatabaseUnreachable(
+      `DATABASE_URL is not a valid PostgreSQL URL.\nPercent-encode the password, and set ${SETTING}`,
+    );
+  }
+  return url;
+};
 
 const unreachable = (error: NodeJS.ErrnoException): DatabaseUnreachable =>
   new DatabaseUnreachable(
@@ -39,7 +47,7 @@ const onServer = async (
   work: (client: Client) => Promise<unknown>,
 ): Promise<void> => {
   const client = new Client({
-    connectionString: serverAddress(),
+    connectionString: getServerUrl(),
     connectionTimeoutMillis: 10_000,
   });
   try {
@@ -68,7 +76,7 @@ export const createDatabase = async (name: DatabaseName): Promise<string> => {
       );
     }
   });
-  const address = new URL(serverAddress());
+  const address = new URL(getServerUrl());
   address.pathname = `/${name}`;
   await migrate(address.href);
   return address.href;

@@ -1,13 +1,15 @@
 import {execFileSync, spawnSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
+import {HOUR, localDateOf, localTimeOf, MINUTE} from '@dosewren/domain';
+import {runMigrations} from 'graphile-worker';
 import {testLogins} from '../../dev/protocol';
 import {serverPath} from '../../server/src/paths';
-import {call, outcomeOf} from './client';
-import {newPatient} from './patient';
+import {call, outcomeOf, send, signUp} from './client';
+import {daily, newPatient} from './patient';
 import {withServerProcesses} from './serverProcess';
 
 const main = serverPath('dist', 'main.js');
-const {start} = withServerProcesses([main]);
+const {postgres, start} = withServerProcesses([main]);
 
 beforeAll(() => {
   execFileSync('npm', ['run', 'build'], {cwd: serverPath(), stdio: 'pipe'});
@@ -84,6 +86,44 @@ test('a patient signs in over SMTP, adds a medicine and takes a dose', async () 
   expect(await ann.take(doses[0])).toMatchObject({
     stockQty: 29,
     dose: {state: 'taken'},
+  });
+});
+
+test('the report is a complete PDF with embedded fonts', async () => {
+  const server = await start();
+  const ann = await newPatient(server);
+  const {doses} = await ann.add({name: 'Метформин', startDate: '2020-01-01'});
+  await ann.take(doses[0]);
+  const date = localDateOf(doses[0].scheduledAt, doses[0].timeZone);
+
+  const {body} = await send(
+    server,
+    'exportReport',
+    {params: ann.params, query: {from: date, to: date}},
+    ann.tokens.sessionToken,
+  );
+  expect(body).toMatch(/^%PDF-.*\/FontFile.*%%EOF\n$/s);
+});
+
+test("a missed dose is mailed to the patient's caretaker", async () => {
+  // The build uses the system clock, so a test server creates the data in the past.
+  const dueAt = Date.now() - 90 * MINUTE;
+  const pastServer = postgres.start({now: dueAt - HOUR});
+  const ann = await newPatient(pastServer, 'Ann', {timeZone: 'UTC'});
+  const ben = await signUp(pastServer, 'Ben');
+  await ben.call('redeemInvite', {body: await ann.call('createInvite')});
+  await ann.add({
+    startDate: '2020-01-01',
+    schedule: daily(localTimeOf(dueAt, 'UTC')),
+  });
+  // Enqueues the job now, as the cron would at the next full minute.
+  await runMigrations({connectionString: postgres.url()});
+  await postgres.query(`select graphile_worker.add_job('run_jobs')`);
+
+  const server = await start();
+  expect(await server.waitForMail(ben.email)).toMatchObject({
+    subject: expect.stringContaining('Ann'),
+    text: expect.stringContaining(localTimeOf(dueAt, 'UTC')),
   });
 });
 

@@ -1,8 +1,11 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface, type Interface} from 'node:readline';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {withPostgres} from './eachStore';
 import {startSmtpInbox} from './smtpInbox';
+
+const POLL_INTERVAL_MS = 50;
 
 /** Resolves to the first match of `pattern`, or rejects when the log ends. */
 const waitForLine = (log: Interface, pattern: RegExp) =>
@@ -17,6 +20,16 @@ const waitForLine = (log: Interface, pattern: RegExp) =>
       reject(new Error(`The server exited before logging ${pattern}`)),
     );
   });
+
+const findLastMail = (inbox, email: string) =>
+  inbox.mails.findLast(({to}) => to === email);
+
+const waitForMail = async (inbox, email: string) => {
+  while (!findLastMail(inbox, email)) {
+    await sleep(POLL_INTERVAL_MS, undefined, {ref: false});
+  }
+  return findLastMail(inbox, email);
+};
 
 /** Implements the part of Fastify's `inject` that the test client uses. */
 const createHttpApi = (origin: string) => ({
@@ -79,7 +92,8 @@ export const withServerProcesses = (nodeArguments: string[]) => {
       api: createHttpApi(origin),
       clock: Date,
       codeFor: (email: string) =>
-        inbox.mails.findLast(({to}) => to === email).subject.slice(0, 6),
+        findLastMail(inbox, email).subject.slice(0, 6),
+      waitForMail: (email: string) => waitForMail(inbox, email),
       waitForLog: (pattern: RegExp) => waitForLine(log, pattern),
     };
   };

@@ -75,6 +75,12 @@ export const newPatient = async (
   const medicine = async (id = 'metformin') =>
     (await home()).medicines.find(each => each.id === id)!;
 
+  const setPause = (pause: {resumesOn: string | null} | null) =>
+    user.call('pauseMedicines', {
+      params,
+      body: {medicineIds: ['metformin'], pause},
+    });
+
   const record =
     (kind: DoseAction['kind']) =>
     async (
@@ -139,6 +145,8 @@ export const newPatient = async (
         params: {...params, medicineId},
         body: {status},
       }),
+    pause: (resumesOn: string | null) => setPause({resumesOn}),
+    resume: () => setPause(null),
     remove: (medicineId = 'metformin') =>
       user.call('deleteMedicine', {params: {...params, medicineId}}),
     refill: (

@@ -102,3 +102,13 @@ export const listReminderTimes = async (phone: Phone) =>
       ({at}) => `${localDateOf(at, HOME_ZONE)} ${localTimeOf(at, HOME_ZONE)}`,
     )
     .sort();
+
+export const setDoseTime = async (
+  page: Page,
+  doseNumber: number,
+  time: string,
+) => {
+  await tap(getGroup(page, `Dose ${doseNumber}`), /^Time: /);
+  await page.getByRole('dialog').locator('input').fill(time);
+  await tap(page, 'Done');
+};

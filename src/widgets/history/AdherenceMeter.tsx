@@ -1,24 +1,25 @@
 import {adherencePercent, tallyOf} from '@dosewren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {CoveredHistory} from '../../features/history/useCoveredHistory';
 import {useFormat} from '../../features/localisation/useFormat';
-import type {HistoryResult} from '../../features/view/useHistory';
 import {Meter} from '../../shared/ui/Meter';
 
-type AdherenceMeterProps = {days: number; history: HistoryResult};
+type AdherenceMeterProps = {days: number; history: CoveredHistory};
 
 export const AdherenceMeter = ({
   days,
-  history: {doses, isLoading},
+  history: {doses, uncachedDates, error},
 }: AdherenceMeterProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const percent = isLoading ? null : adherencePercent(tallyOf(doses));
-  const blank = isLoading ? '…' : '—';
+  const isComplete = uncachedDates.length === 0;
+  const percent = isComplete ? adherencePercent(tallyOf(doses)) : null;
+  const placeholder = isComplete || error ? '—' : '…';
   return (
     <Meter
       label={t('history.lastDays', {days})}
-      value={percent === null ? blank : format.percent(percent)}
+      value={percent === null ? placeholder : format.percent(percent)}
       fraction={(percent ?? 0) / 100}
     />
   );

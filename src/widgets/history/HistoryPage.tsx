@@ -14,10 +14,10 @@ import {StyleSheet, View} from 'react-native';
 import {canRecord} from '../../features/doses/answering';
 import {useZoneLabel} from '../../features/doses/useDoseWording';
 import {lastDays} from '../../features/history/calendar';
+import {useCoveredHistory} from '../../features/history/useCoveredHistory';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useIsOnline, useRefresh} from '../../features/sync/useSync';
 import type {PatientView} from '../../features/view/patientView';
-import {useHistory} from '../../features/view/useHistory';
 import {sizes} from '../../shared/theme/theme';
 import {Banner} from '../../shared/ui/Banner';
 import {EmptyState} from '../../shared/ui/EmptyState';
@@ -65,20 +65,27 @@ export const HistoryPage = ({
   const {patient, today} = view;
   const zoneLabel = useZoneLabel(patient.timeZone);
   const getRowProps = useDoseRowProps(view, medicines);
-  const [chosenDay, setChosenDay] = useState<LocalDate | null>(null);
-  const day = earlierDate(chosenDay ?? today, today);
+  const [selectedDay, setSelectedDay] = useState<LocalDate | null>(null);
+  const day = earlierDate(selectedDay ?? today, today);
 
-  const last7 = useHistory(patient.id, {...lastDays(7, today), medicineId});
-  const last30 = useHistory(patient.id, {...lastDays(30, today), medicineId});
-  const month = useHistory(patient.id, {
+  const last7 = useCoveredHistory(patient.id, {
+    ...lastDays(7, today),
+    medicineId,
+  });
+  const last30 = useCoveredHistory(patient.id, {
+    ...lastDays(30, today),
+    medicineId,
+  });
+  const month = useCoveredHistory(patient.id, {
     from: startOfMonth(day),
     to: earlierDate(endOfMonth(day), today),
     medicineId,
   });
-  // The view holds a few stray earlier doses, which would colour their days wrongly.
-  const doses = month.isLoading
-    ? month.doses.filter(dose => dose.localDate === today)
-    : month.doses;
+  const calendarDoses = month.doses.filter(
+    dose => !month.uncachedDates.includes(dose.localDate),
+  );
+  const isDayCached = !month.uncachedDates.includes(day);
+  const isDayLoading = !isDayCached && !month.error;
 
   return (
     <DayList
@@ -92,11 +99,11 @@ export const HistoryPage = ({
             </Columns>
           </Gutter>
           <MonthCalendar
-            doses={doses}
+            doses={calendarDoses}
             day={day}
             firstDay={localDateOf(patient.createdAt, patient.timeZone)}
             today={today}
-            onChoose={setChosenDay}
+            onChoose={setSelectedDay}
           />
         </View>
       }
@@ -105,20 +112,22 @@ export const HistoryPage = ({
         details: zoneLabel ? [zoneLabel] : [],
         action: filter,
       }}
-      doses={doses.filter(dose => dose.localDate === day)}
+      doses={
+        isDayLoading ? [] : month.doses.filter(dose => dose.localDate === day)
+      }
       getRowProps={dose => ({
         ...getRowProps(dose),
         showsRecorder: true,
         hasButtons: canRecord(view) && dose.state === 'missed',
       })}
       empty={
-        month.isLoading ? (
+        isDayLoading ? (
           <Skeleton rows={2} />
         ) : (
           <EmptyState
             tone="neutral"
-            icon={month.error ? CloudOff : CalendarDays}
-            title={t(month.error ? 'history.notSaved' : 'history.noDoses')}
+            icon={isDayCached ? CalendarDays : CloudOff}
+            title={t(isDayCached ? 'history.noDoses' : 'history.notSaved')}
           />
         )
       }

@@ -4,7 +4,7 @@ import {
   type Dose,
   type LocalDate,
 } from '@dosewren/domain';
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {adherenceByDay, weeksOf} from '../../features/history/calendar';
 import {useLocalisation} from '../../features/localisation/useFormat';
@@ -29,7 +29,7 @@ export const MonthCalendar = ({
 }: MonthCalendarProps): ReactElement => {
   const {t, format, settings} = useLocalisation();
   const month = startOfMonth(choice.day);
-  const adherence = useMemo(() => adherenceByDay(doses), [doses]);
+  const adherence = adherenceByDay(doses);
 
   const renderCell = (date: LocalDate | null, column: number): ReactElement =>
     date === null ? (

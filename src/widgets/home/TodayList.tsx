@@ -38,6 +38,7 @@ export const TodayList = ({view, above}: TodayListProps): ReactElement => {
   const hiddenDoses = new Set(isExpanded ? [] : collapsedDoses);
   const count = todaysCount(view);
   const {today} = view;
+  const spansMidnight = doses.some(dose => dose.localDate !== today);
 
   return (
     <DayList
@@ -64,7 +65,7 @@ export const TodayList = ({view, above}: TodayListProps): ReactElement => {
       doses={doses.filter(dose => !hiddenDoses.has(dose))}
       getRowProps={dose => ({
         ...getRowProps(dose),
-        lead: dose.localDate === today ? 'time' : 'dayAndTime',
+        lead: spansMidnight ? 'dayAndTime' : 'time',
         // An answered row keeps its height until the visit ends.
         hasButtons:
           canRecord(view) &&

@@ -1,4 +1,4 @@
-import type {CareCircle, CareLink, Invite} from '@dosewren/domain';
+import type {CareLink, Invite} from '@dosewren/domain';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import type {AppError} from '../api/appError';
 import {useUnsyncedCount} from '../outbox/useOutbox';

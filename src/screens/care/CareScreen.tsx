@@ -8,7 +8,6 @@ import {useViewValue} from '../../features/view/usePatientView';
 import {FormScreen} from '../../shared/ui/FormScreen';
 import {Gutter} from '../../shared/ui/layout';
 import {OfflineLabel} from '../../shared/ui/OfflineLabel';
-import {AlertsButton} from '../../widgets/care/AlertsButton';
 import {CaretakersCard} from '../../widgets/care/CaretakersCard';
 import {PatientsCard} from '../../widgets/care/PatientsCard';
 import {NeedsInternet} from '../../widgets/common/NeedsInternet';
@@ -47,12 +46,7 @@ export const CareScreen = (): ReactElement => {
     <FormScreen
       title={t('common.tabs.Care')}
       onRefresh={refresh}
-      actions={
-        <>
-          {isStale && <OfflineLabel />}
-          <AlertsButton />
-        </>
-      }
+      actions={isStale && <OfflineLabel />}
     >
       {!isOnline && (
         <Gutter>

@@ -3,12 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCareCircle} from '../../features/cache/useServerData';
 import {useAppNavigation} from '../../shared/navigation/routes';
-import type {TextColor} from '../../shared/ui/AppText';
 import {IconButton} from '../../shared/ui/IconButton';
 
-type AlertsButtonProps = {color?: TextColor};
-
-export const AlertsButton = ({color}: AlertsButtonProps): ReactElement => {
+export const AlertsButton = (): ReactElement => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const unreadCount = useCareCircle().data?.unreadAlerts ?? 0;
@@ -17,7 +14,7 @@ export const AlertsButton = ({color}: AlertsButtonProps): ReactElement => {
     <IconButton
       label={hasUnread ? t('alerts.unread', {unreadCount}) : t('alerts.title')}
       icon={Bell}
-      color={color}
+      color="onGradient"
       marked={hasUnread}
       onPress={() => navigation.navigate('Alerts')}
     />

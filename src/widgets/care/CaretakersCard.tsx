@@ -1,5 +1,6 @@
 import {limits, type CareLink} from '@dosewren/domain';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCreateInvite} from '../../features/care/useCareMutations';
@@ -9,6 +10,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {Banner, ErrorBanner} from '../../shared/ui/Banner';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/IconDisc';
 import {CaretakerRow} from './CaretakerRow';
 import {InviteSheet} from './InviteSheet';
 
@@ -33,7 +35,12 @@ export const CaretakersCard = ({
   return (
     <Card role="group" aria-label={title} title={title}>
       {caretakers.length === 0 && (
-        <AppText color="muted">{t('care.caretakers.empty')}</AppText>
+        <>
+          <IconDisc icon={UsersRound} />
+          <AppText color="muted" centered>
+            {t('care.caretakers.empty')}
+          </AppText>
+        </>
       )}
       {caretakers.map(link => (
         <CaretakerRow key={link.id} link={link} />

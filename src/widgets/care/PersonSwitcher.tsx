@@ -1,144 +1,103 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import type {FollowedPatient} from '@dosewren/domain';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View, type ViewProps} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useCareCircle} from '../../features/cache/useServerData';
 import {useAccountId} from '../../features/session/useSession';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
+import {useAppNavigation} from '../../shared/navigation/routes';
 import {sizes} from '../../shared/theme/theme';
-import {themedStyles} from '../../shared/theme/useTheme';
-import {AppText} from '../../shared/ui/AppText';
-import {Icon} from '../../shared/ui/Icon';
-import {Touchable} from '../../shared/ui/Touchable';
+import {PersonChip} from './PersonChip';
 
-/** How much of the preceding chip stays visible after scrolling to the selection. */
-const SCROLL_MARGIN = 32;
+/** The row never scrolls, so the selected patient's name is always visible. */
+const MAX_PATIENT_CHIPS = 2;
 
-type PersonChipProps = Pick<ViewProps, 'onLayout'> & {
-  name: string;
-  isSelected: boolean;
-  hasMissedDose?: boolean;
-  onPress: () => void;
-};
+const hasMissedDose = (patient: FollowedPatient): boolean =>
+  patient.today.missed > 0;
 
-const PersonChip = ({
-  name,
-  isSelected,
-  hasMissedDose,
-  ...touchableProps
-}: PersonChipProps): ReactElement => {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  return (
-    <Touchable
-      {...touchableProps}
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={hasMissedDose ? t('care.switcher.missedDose', {name}) : name}
-      style={[styles.chip, isSelected && styles.selectedChip]}
-    >
-      {hasMissedDose && (
-        <Icon
-          icon={TriangleAlert}
-          color={isSelected ? 'danger' : 'onGradient'}
-          size={18}
-        />
-      )}
-      <AppText
-        variant="bodyStrong"
-        color={isSelected ? 'ink' : 'onGradient'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-      >
-        {name}
-      </AppText>
-    </Touchable>
-  );
-};
-
-/** "Me" stays fixed while the patients scroll. Renders nothing without patients. */
-export const PersonSwitcher = (): ReactElement | null => {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const accountId = useAccountId();
-  const {patientId, isSelf, select} = useSelectedPatient();
-  // Sorted by name, not urgency, so a chip keeps its position between syncs.
-  const patients = [...(useCareCircle().data?.patients ?? [])].sort((a, b) =>
+/** `patients` is ordered by urgency. Over the limit, one chip links to the full list. */
+const getVisiblePatients = (
+  patients: FollowedPatient[],
+  selectedPatient: FollowedPatient | null,
+): FollowedPatient[] => {
+  if (patients.length > MAX_PATIENT_CHIPS) {
+    return selectedPatient ? [selectedPatient] : patients.slice(0, 1);
+  }
+  // Sorted by name, so a sync cannot swap the chips just before a tap.
+  return [...patients].sort((a, b) =>
     a.person.name.localeCompare(b.person.name),
   );
-  const scrollRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = chipOffsets[patientId];
+};
 
-  useEffect(() => {
-    if (selectedOffset !== undefined) {
-      scrollRef.current?.scrollTo({
-        x: Math.max(0, selectedOffset - SCROLL_MARGIN),
-        animated: false,
-      });
-    }
-  }, [selectedOffset]);
-
+/** Selects whose data Home, Medicines and History display. */
+export const PersonSwitcher = (): ReactElement | null => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const accountId = useAccountId();
+  const {patientId, isSelf, followed, select} = useSelectedPatient();
+  const patients = useCareCircle().data?.patients ?? [];
   if (patients.length === 0) {
     return null;
   }
+  const visiblePatients = getVisiblePatients(patients, followed);
+  const hiddenPatients = patients.filter(
+    patient => !visiblePatients.includes(patient),
+  );
+  const accessLabel = t(
+    followed?.canRecord ? 'care.access.record' : 'care.access.read',
+  );
+
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('care.switcher.label')}
-      style={styles.switcher}
-    >
-      <PersonChip
-        name={t('care.switcher.self')}
-        isSelected={isSelf}
-        onPress={() => select(accountId)}
-      />
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.patients}
+    <View style={styles.switcher}>
+      <View
+        role="radiogroup"
+        aria-label={t('care.switcher.label')}
+        style={styles.options}
       >
-        {patients.map(({person, today}) => (
-          <PersonChip
-            key={person.id}
-            name={person.name}
-            isSelected={person.id === patientId}
-            hasMissedDose={today.missed > 0}
-            onPress={() => select(person.id)}
-            onLayout={({nativeEvent: {layout}}) =>
-              setChipOffsets(offsets => ({...offsets, [person.id]: layout.x}))
-            }
-          />
-        ))}
-      </ScrollView>
+        <PersonChip
+          label={t('care.switcher.self')}
+          isSelected={isSelf}
+          onPress={() => select(accountId)}
+        />
+        {visiblePatients.map(patient => {
+          const {id, name} = patient.person;
+          const isSelected = id === patientId;
+          return (
+            <PersonChip
+              key={id}
+              label={name}
+              caption={isSelected ? accessLabel : undefined}
+              isSelected={isSelected}
+              hasMissedDose={hasMissedDose(patient)}
+              onPress={() => select(id)}
+              style={
+                isSelected || isSelf ? styles.flexibleChip : styles.narrowChip
+              }
+            />
+          );
+        })}
+      </View>
+      {hiddenPatients.length > 0 && (
+        <PersonChip
+          role="button"
+          label={t('care.switcher.more', {hiddenCount: hiddenPatients.length})}
+          hasMissedDose={hiddenPatients.some(hasMissedDose)}
+          onPress={() => navigation.navigate('Tabs', {screen: 'Care'})}
+        />
+      )}
     </View>
   );
 };
 
-const useStyles = themedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   switcher: {
     flexDirection: 'row',
     gap: 8,
-    paddingLeft: sizes.gutter,
+    paddingHorizontal: sizes.gutter,
     paddingBottom: 10,
   },
-  scrollView: {
-    borderTopLeftRadius: sizes.radius,
-    borderBottomLeftRadius: sizes.radius,
-  },
-  patients: {gap: 8, paddingRight: sizes.gutter},
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    maxWidth: 200,
-    paddingHorizontal: 18,
-    borderRadius: sizes.radius,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    backgroundColor: colors.panel,
-  },
-  selectedChip: {borderColor: colors.onGradient, backgroundColor: colors.card},
-}));
+  options: {flexDirection: 'row', flexShrink: 1, gap: 8},
+  flexibleChip: {flexShrink: 1, minWidth: 88, maxWidth: 240},
+  // Leaves the remaining width to the selected patient's chip.
+  narrowChip: {maxWidth: 96},
+});

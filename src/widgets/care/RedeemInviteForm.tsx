@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {hasCode} from '../../features/api/appError';
+import {hasCode, isRefusal} from '../../features/api/appError';
 import {useRedeemInvite} from '../../features/care/useCareMutations';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useIsOnline} from '../../features/sync/useSync';
@@ -26,6 +26,7 @@ export const RedeemInviteForm = (): ReactElement => {
     reValidateMode: 'onSubmit',
   });
   const {field, fieldState} = useController({control, name: 'code'});
+  const isRejected = isRefusal(redeemInvite.error);
 
   const submitCode = handleSubmit(values => {
     if (redeemInvite.isPending) {
@@ -74,7 +75,14 @@ export const RedeemInviteForm = (): ReactElement => {
         onChangeText={handleChangeText}
         onSubmitEditing={() => submitCode()}
       />
-      {field.value !== '' && (
+      {isRejected && (
+        <Button
+          variant="plain"
+          label={t('care.redeem.clear')}
+          onPress={() => handleChangeText('')}
+        />
+      )}
+      {field.value !== '' && !isRejected && (
         <Button
           label={t('care.redeem.submit')}
           onPress={submitCode}

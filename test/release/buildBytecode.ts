@@ -8,8 +8,8 @@ export const phonePlatforms = ['android', 'ios'] as const;
 
 type Bytecode = {
   bytes: number;
-  /** Every file in the bundle, from the project's root. */
-  sources: string[];
+  /** Every source in the bundle. `file` is relative to the project root. */
+  sources: {file: string; code: string}[];
 };
 
 const root = path.resolve(__dirname, '../..');
@@ -32,8 +32,10 @@ const run = (program: string, args: string[]): Promise<unknown> =>
 export const buildBytecode = async (
   platform: (typeof phonePlatforms)[number],
 ): Promise<Bytecode> => {
-  const folder = await mkdtemp(path.join(tmpdir(), 'dosewren-bundle-'));
-  const bundle = path.join(folder, 'index');
+  const outputDirectory = await mkdtemp(
+    path.join(tmpdir(), 'dosewren-bundle-'),
+  );
+  const bundle = path.join(outputDirectory, 'index');
   try {
     await run(process.execPath, [
       path.join(root, 'node_modules/react-native/cli.js'),
@@ -53,12 +55,17 @@ export const buildBytecode = async (
       `-out=${bundle}.hbc`,
       `${bundle}.js`,
     ]);
-    const {sources} = JSON.parse(await readFile(`${bundle}.js.map`, 'utf8'));
+    const {sources, sourcesContent} = JSON.parse(
+      await readFile(`${bundle}.js.map`, 'utf8'),
+    );
     return {
       bytes: (await stat(`${bundle}.hbc`)).size,
-      sources: sources.map((source: string) => path.relative(root, source)),
+      sources: sources.map((source: string, index: number) => ({
+        file: path.relative(root, source),
+        code: sourcesContent[index],
+      })),
     };
   } finally {
-    await rm(folder, {recursive: true});
+    await rm(outputDirectory, {recursive: true});
   }
 };

@@ -1,155 +1,171 @@
-import {errorReplySchema, routes} from '@dosewren/domain';
-import fc from 'fast-check';
+import {DAY, errorReplySchema, routes} from '@dosewren/domain';
+import {
+  badValues,
+  httpMutations,
+  LAST_INSTANT,
+  listPaths,
+  replaceAtPath,
+} from './badInput/mutations';
+import {createRequestFixture, requestBuilders} from './badInput/validRequests';
 import {send} from './client';
 import {withPostgres} from './eachStore';
-import {metformin, newPatient, tapOn} from './patient';
+import {daily} from './patient';
+
+jest.setTimeout(180_000);
 
 const postgres = withPostgres();
+const routeNames = Object.keys(routes);
 
-const awkwardValues = [
-  ...[undefined, null, true, [], {}, [[]], {length: 1}],
-  ...[-1, 0, 0.25, 0.001, 2 ** 31, Date.UTC(2200, 0, 1), 2 ** 53, 1e308],
-  ...[
-    '',
-    ' ',
-    '\u0000',
-    '\ud800',
-    '__proto__',
-    'NULL',
-    `'";\\`,
-    '💊'.repeat(20),
-    'x'.repeat(5_000),
-  ],
-  ...[
-    '0000-00-00',
-    '1900-01-01',
-    '2027-02-30',
-    '2199-12-31',
-    '24:00',
-    'Pacific/Kiritimati',
-  ],
+const {times} = daily('08:00');
+const otherSchedules = [
+  {kind: 'interval', every: 2, period: 'weeks', times},
+  {kind: 'cycle', daysOn: 21, daysOff: 7, times},
+  {kind: 'monthly', dayOfMonth: 31, times},
+  {kind: 'taper', steps: [{from: '2027-01-01', amount: 2}], times},
+  {kind: 'asNeeded', amount: 1, leastGapHours: 4, dailyMaximum: 8},
 ];
 
-const pathsIn = (value, path = []) =>
-  Object.entries(typeof value === 'object' && value ? value : {}).flatMap(
-    ([key, child]) => [[...path, key], ...pathsIn(child, [...path, key])],
-  );
-
-const withValueAt = (original, [key, ...rest], value) =>
-  key === undefined
-    ? value
-    : Object.assign(Array.isArray(original) ? [] : {}, original, {
-        [key]: withValueAt(original[key], rest, value),
-      });
-
-/** Requests that succeed, so that one spoiled value gets as far as it can. */
-const goodInputs = {
-  requestSignInCode: () => ({body: {email: 'ben@example.com', language: 'es'}}),
-  refreshSession: ({ann}) => ({body: {refreshToken: ann.tokens.refreshToken}}),
-  setPushToken: () => ({body: {pushToken: 'token'}}),
-  createProfile: ({patient}) => ({body: patient}),
-  updateSettings: ({patient}) => ({body: patient}),
-  getHome: ({params}) => ({params, query: {revision: 1}}),
-  addMedicine: ({params, clientId}) => ({
-    params,
-    body: {clientId, details: metformin, stockQty: 1},
-  }),
-  editMedicine: ({params, clientId, medicine}) => ({
-    params,
-    body: {
-      clientId,
-      basedOn: medicine.updatedAt,
-      details: metformin,
-      stockQty: 1,
-    },
-  }),
-  setMedicineStatus: ({params}) => ({params, body: {status: 'archived'}}),
-  deleteMedicine: ({params}) => ({params}),
-  pauseMedicines: ({params}) => ({
-    params,
-    body: {medicineIds: ['metformin'], pause: {resumesOn: '2027-02-01'}},
-  }),
-  refill: ({params, clientId, now}) => ({
-    params,
-    body: {
-      refill: {clientId, medicineId: 'metformin', quantity: 1, at: now},
-      sentAt: now,
-    },
-  }),
-  recordDose: ({params, clientId, dose, now}) => ({
-    params,
-    body: {
-      action: tapOn(dose, 'taken', now),
-      dose: {...dose, id: `metformin:extra:${clientId}`, kind: 'asNeeded'},
-      sentAt: now,
-    },
-  }),
-  listDoses: ({params}) => ({
-    params,
-    query: {from: '2027-01-01', to: '2027-01-31', medicineId: 'metformin'},
-  }),
-  listMedicineLabels: ({params}) => ({params}),
-  recordSupportCall: ({clientId, now}) => ({
-    body: {clientId, startedAt: now, endedAt: now, result: 'failed'},
-  }),
-  signIn: async ({server, clientId}) => {
-    const email = `${clientId}@example.com`;
-    await send(server, 'requestSignInCode', {body: {email}});
-    return {body: {email, code: server.codeFor(email)}};
-  },
+const matchesContract = (name, reply) => {
+  if (reply.statusCode >= 500) {
+    return false;
+  }
+  const schema =
+    reply.statusCode >= 400 ? errorReplySchema : routes[name].response;
+  return !schema || !reply.body || schema.safeParse(reply.json()).success;
 };
 
-test.each(Object.keys(goodInputs))(
-  'no spoiled value makes %s fail',
-  async name => {
-    const server = postgres.start();
-    const ann = await newPatient(server);
-    const {patient, doses} = await ann.add();
-    let count = 0;
-    const goodInput = async () => {
-      const input = await goodInputs[name]({
-        server,
-        ann,
-        patient,
-        params: {...ann.params, medicineId: 'metformin'},
-        clientId: `id${count++}`,
-        medicine: await server.store.medicines.find(ann.id, 'metformin'),
-        dose: doses[0],
-        now: server.clock.now(),
-      });
-      return Object.fromEntries(
-        Object.entries(input).map(([part, value]) => [
-          part,
-          routes[name][part].parse(value),
-        ]),
-      );
-    };
-    const attempt = input => send(server, name, input, ann.tokens.sessionToken);
-    const paths = pathsIn(await goodInput()).filter(
-      path => path.length > 1 || path[0] === 'body',
-    );
-    const generated = fc.sample(
-      fc.jsonValue({maxDepth: 2, stringUnit: 'binary'}),
-      {seed: 1, numRuns: 10},
-    );
+/** Sends requests as one patient, and collects the replies that break the contract. */
+const createFuzzer = async () => {
+  const server = postgres.start({settings: {trustedProxies: ['loopback']}});
+  let fixture = await createRequestFixture(server);
+  const failures = [];
 
-    const failures = [];
+  const sendRequest = async (
+    name,
+    request,
+    label,
+    mutateHttp = options => options,
+  ) => {
+    // A rate limit would reject the request before the code under test runs.
+    await postgres.query('delete from rate_limits');
+    const api = {inject: options => server.api.inject(mutateHttp(options))};
+    const {sessionToken} = fixture.ann.tokens;
+    const reply = await send({api}, name, request, sessionToken);
+    if (!matchesContract(name, reply)) {
+      failures.push({name, label, status: reply.statusCode});
+    }
+    const hasEndedSession =
+      ['signOut', 'deleteAccount'].includes(name) && reply.statusCode < 400;
+    if (hasEndedSession) {
+      fixture = await createRequestFixture(server);
+    }
+    return reply;
+  };
+
+  /** Sends each of `badValues` at each of `paths` in a new request from `buildRequest`. */
+  const sendBadValues = async (name, paths, buildRequest) => {
     for (const path of paths) {
-      for (const value of [...awkwardValues, ...generated]) {
-        // A URL carries only well-formed text.
-        const sent = path[0] === 'body' ? value : String(value).toWellFormed();
-        const reply = await attempt(withValueAt(await goodInput(), path, sent));
-        const schema =
-          reply.statusCode < 400 ? routes[name].response : errorReplySchema;
-        if (
-          reply.statusCode >= 500 ||
-          (reply.body && !schema.safeParse(reply.json()).success)
-        ) {
-          failures.push({path, value, status: reply.statusCode});
-        }
+      for (const value of badValues) {
+        // A URL cannot encode a lone surrogate.
+        const sentValue =
+          path[0] === 'body' ? value : String(value).toWellFormed();
+        const request = replaceAtPath(
+          await buildRequest(name),
+          path,
+          sentValue,
+        );
+        await sendRequest(name, request, {path, value});
       }
     }
+  };
+
+  /** Runs the jobs and every GET route over the values that the server accepted. */
+  const readStoredData = async () => {
+    server.clock.moveTo(server.clock.now() + DAY);
+    await server.runJobs();
+    await fixture.ann.refresh();
+    for (const name of routeNames.filter(key => routes[key].method === 'GET')) {
+      await sendRequest(name, await fixture.buildRequest(name), 'stored data');
+    }
+  };
+
+  return {
+    buildRequest: name => fixture.buildRequest(name),
+    sendRequest,
+    sendBadValues,
+    readStoredData,
+    failures,
+  };
+};
+
+test('every route has a request builder', () => {
+  expect(Object.keys(requestBuilders).sort()).toEqual([...routeNames].sort());
+});
+
+describe.each(routeNames)('%s', name => {
+  test('accepts the request that the other tests mutate', async () => {
+    const {buildRequest, sendRequest} = await createFuzzer();
+    const reply = await sendRequest(name, await buildRequest(name));
+    expect(reply.statusCode).toBeLessThan(300);
+  });
+
+  test('survives malformed HTTP', async () => {
+    const {buildRequest, sendRequest, failures} = await createFuzzer();
+    for (const [label, mutateHttp] of Object.entries(httpMutations)) {
+      await sendRequest(name, await buildRequest(name), label, mutateHttp);
+    }
     expect(failures).toEqual([]);
-    expect((await attempt(await goodInput())).statusCode).toBeLessThan(300);
+  });
+});
+
+test.each(
+  routeNames.filter(
+    name => routes[name].params || routes[name].query || routes[name].body,
+  ),
+)('%s survives a bad value in each field', async name => {
+  const fuzzer = await createFuzzer();
+  // Only the body can be replaced as a whole.
+  const paths = listPaths(await fuzzer.buildRequest(name)).filter(
+    path => path.length > 1 || path[0] === 'body',
+  );
+  await fuzzer.sendBadValues(name, paths, fuzzer.buildRequest);
+  await fuzzer.readStoredData();
+  expect(fuzzer.failures).toEqual([]);
+});
+
+test.each(otherSchedules)(
+  'addMedicine survives a bad value in each field of the $kind schedule',
+  async schedule => {
+    const fuzzer = await createFuzzer();
+    const schedulePath = ['body', 'details', 'schedule'];
+    await fuzzer.sendBadValues(
+      'addMedicine',
+      listPaths(schedule, schedulePath),
+      async name =>
+        replaceAtPath(await fuzzer.buildRequest(name), schedulePath, schedule),
+    );
+    await fuzzer.readStoredData();
+    expect(fuzzer.failures).toEqual([]);
+  },
+);
+
+test.each([
+  ['1900-01-01', 0],
+  ['2199-12-31', LAST_INSTANT],
+])(
+  'every route survives all dates at %s and all instants at %d',
+  async (date, instant) => {
+    const fuzzer = await createFuzzer();
+    for (const name of routeNames) {
+      const validJson = JSON.stringify(await fuzzer.buildRequest(name));
+      const extremeJson = validJson
+        .replace(/"\d{4}-\d\d-\d\d"/g, `"${date}"`)
+        .replace(/:\d{13}\b/g, `:${instant}`);
+      if (extremeJson !== validJson) {
+        await fuzzer.sendRequest(name, JSON.parse(extremeJson), extremeJson);
+      }
+    }
+    await fuzzer.readStoredData();
+    expect(fuzzer.failures).toEqual([]);
   },
 );

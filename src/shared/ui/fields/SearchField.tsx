@@ -36,6 +36,7 @@ export const SearchField = ({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

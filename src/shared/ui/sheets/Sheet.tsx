@@ -12,6 +12,7 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
+import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes} from '../../theme/theme';
@@ -36,6 +37,7 @@ const Backdrop = ({
     accessible={false}
     accessibilityRole={null}
     accessibilityLabel={null}
+    accessibilityHint={useTranslation().t('common.close')}
     style={[style, useStyles().backdrop]}
   />
 );

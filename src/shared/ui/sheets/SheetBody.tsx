@@ -45,7 +45,11 @@ export const SheetBody = ({
         onAccessibilityEscape={onClose}
         style={[
           styles.body,
-          {paddingBottom: insets.bottom + sizes.cardGap},
+          {
+            marginLeft: insets.left,
+            marginRight: insets.right,
+            paddingBottom: insets.bottom + sizes.cardGap,
+          },
           isInert && styles.inert,
         ]}
       >
@@ -54,6 +58,7 @@ export const SheetBody = ({
             role="heading"
             variant="heading"
             centered
+            maxFontSizeMultiplier={1.6}
             style={styles.title}
           >
             {title}
@@ -80,5 +85,5 @@ const styles = StyleSheet.create({
     marginBottom: -4,
     paddingLeft: sizes.target,
   },
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 });

@@ -15,7 +15,7 @@ import {toneIcons} from '../toneIcons';
 import {hideToast, type ToastContent} from './showToast';
 
 /** Clears the tab bar, and a form's Save button. */
-const LIFT = 80;
+const BOTTOM_OFFSET = 80;
 
 const ToastCard = ({
   message,
@@ -24,10 +24,15 @@ const ToastCard = ({
 }: ToastContent): ReactElement => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {left, right} = useSafeAreaInsets();
+  const margins = {
+    marginLeft: left + sizes.gutter,
+    marginRight: right + sizes.gutter,
+  };
   return (
-    <View role="alert" style={styles.card}>
+    <View role="alert" style={[styles.card, margins]}>
       <Icon icon={toneIcons[tone]} color="card" />
-      <AppText color="card" style={styles.message}>
+      <AppText color="card" maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </AppText>
       {action ? (
@@ -61,7 +66,7 @@ export const ToastHost = (): ReactElement => (
     type="card"
     config={config}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + LIFT}
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
     animationConfig={{type: 'timing', duration: useReducedMotion() ? 0 : 180}}
   />
 );
@@ -74,11 +79,10 @@ const useStyles = themedStyles(({colors}) => ({
     justifyContent: 'flex-end',
     alignSelf: 'stretch',
     columnGap: 10,
-    marginHorizontal: sizes.gutter,
     padding: 4,
     paddingLeft: 16,
     borderRadius: sizes.cardRadius,
     backgroundColor: colors.ink,
   },
-  message: {flexGrow: 1, flexBasis: '45%', paddingVertical: 8},
+  message: {flexGrow: 1, flexBasis: '45%', minWidth: 0, paddingVertical: 8},
 }));

@@ -95,3 +95,14 @@ test('a double tap records one as-needed dose', async ({
   await phone.settle();
   await expect.poll(account.doses).toHaveLength(1);
 });
+
+test("the toast's Undo removes an as-needed dose", async ({
+  account,
+  openPhone,
+}) => {
+  await account.addMedicine({name: 'Paracetamol', schedule: asNeeded()});
+  const {page} = await openPhone({account});
+  await tap(page, TAKE_AS_NEEDED, 'Undo');
+  await expect(page.getByText('Not taken yet')).toBeVisible();
+  await expect.poll(account.doses).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import {button, tap} from './support/controls';
 import {doseRow, EVENING, MORNING, openTab, pick, toast} from './support/doses';
-import {getGroup} from './support/medicines';
+import {getGroup, selectRadio} from './support/medicines';
 import {expect, test} from './support/test';
 
 test.beforeEach(({account}) => account.addMedicine());
@@ -59,13 +59,10 @@ test("the row's Undo reopens a taken dose and returns its stock", async ({
   await expect.poll(account.medicine).toMatchObject({stockQty: 30});
 });
 
-test("the toast's Undo reopens a skipped dose", async ({
-  account,
-  openPhone,
-}) => {
+test("the row's Undo reopens a skipped dose", async ({account, openPhone}) => {
   const {page} = await openPhone({account});
   await tap(page, `Skip: ${MORNING}`);
-  await tap(toast(page), 'Undo');
+  await tap(page, `Undo: ${MORNING}`);
   await expect
     .poll(() => account.dose('08:00'))
     .toMatchObject({
@@ -131,12 +128,9 @@ test.describe('a missed dose', () => {
     openPhone,
   }) => {
     const {page} = await openPhone({account});
-    await tap(
-      page,
-      `Take late: ${MORNING}`,
-      'When it was due',
-      'Record as taken',
-    );
+    await tap(page, `Take late: ${MORNING}`);
+    await selectRadio(page, 'When it was due');
+    await tap(page, 'Record as taken');
     await expect(
       doseRow(page, `${MORNING}, Taken, 1 tablet, at 08:00`),
     ).toBeVisible();

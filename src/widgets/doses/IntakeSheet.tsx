@@ -3,6 +3,7 @@ import {
   limits,
   localDateOf,
   localTimeOf,
+  startOfMinute,
   type Dose,
   type Instant,
 } from '@dosewren/domain';
@@ -54,12 +55,15 @@ const IntakeForm = ({
     defaultValues: {takenAt, amount: format.quantity(amount)},
   });
   const {field, fieldState} = useController({control, name: 'takenAt'});
-  const problem = fieldState.error?.message;
-  const shortcut = (label: string, read: () => Instant): ReactElement => (
+  const errorCode = fieldState.error?.message;
+  const renderShortcut = (
+    label: string,
+    getTime: () => Instant,
+  ): ReactElement => (
     <ChoiceChip
-      role="button"
       label={label}
-      onPress={() => field.onChange(read())}
+      selected={startOfMinute(field.value) === startOfMinute(getTime())}
+      onPress={() => field.onChange(getTime())}
     />
   );
 
@@ -71,9 +75,9 @@ const IntakeForm = ({
           : wording.name(dose, today)}
       </AppText>
       {dose.kind !== 'asNeeded' && dose.scheduledAt <= now && (
-        <Columns>
-          {shortcut(t('doses.intake.whenDue'), () => dose.scheduledAt)}
-          {shortcut(t('doses.intake.now'), () => clock.now())}
+        <Columns role="radiogroup" aria-label={t('doses.intake.takeTitle')}>
+          {renderShortcut(t('doses.intake.whenDue'), () => dose.scheduledAt)}
+          {renderShortcut(t('doses.intake.now'), () => clock.now())}
         </Columns>
       )}
       <Columns>
@@ -83,7 +87,7 @@ const IntakeForm = ({
           minimumDate={earliest}
           maximumDate={today}
           error={
-            problem === 'tooEarly'
+            errorCode === 'tooEarly'
               ? t('doses.intake.tooEarly', {date: format.date(earliest)})
               : undefined
           }
@@ -96,7 +100,7 @@ const IntakeForm = ({
           value={localTimeOf(field.value, timeZone)}
           hint={useZoneLabel(timeZone)}
           error={
-            problem === 'inFuture' ? t('doses.intake.inFuture') : undefined
+            errorCode === 'inFuture' ? t('doses.intake.inFuture') : undefined
           }
           onChange={time =>
             field.onChange(withWallClock(field.value, timeZone, {time}))

@@ -10,17 +10,22 @@ type Outcome = 'taken' | 'skipped' | 'corrected' | 'undone';
 export const createRecorder = (
   {commandsFor, localisation, services, views}: Runtime,
   patientId: string,
-  raiseGuard: () => Promise<void>,
+  startTapGuard: () => Promise<void>,
 ): Recorder => {
   const commands = commandsFor(patientId);
 
-  const announce = (outcome: Outcome, doses: Dose[]): void => {
+  const showOutcome = (outcome: Outcome, doses: Dose[]): void => {
     const {t, format} = localisation;
     const view = views.of(patientId);
     const result = t(`doses.toast.${outcome}`, {
       count: doses.length,
       medicine: format.list(doses.map(format.medicine)),
     });
+    // A scheduled dose's row has its own Undo. One in the toast could cover the
+    // next row's Taken button and receive that tap.
+    const offersUndo =
+      (outcome === 'taken' || outcome === 'skipped') &&
+      (doses.length > 1 || doses[0]?.kind === 'asNeeded');
     showToast({
       message:
         view?.access === 'record'
@@ -29,26 +34,25 @@ export const createRecorder = (
               name: view.patient.displayName,
             })
           : result,
-      action:
-        outcome === 'taken' || outcome === 'skipped'
-          ? {label: t('common.undo'), onPress: () => undo(doses)}
-          : undefined,
+      action: offersUndo
+        ? {label: t('common.undo'), onPress: () => undo(doses)}
+        : undefined,
     });
   };
 
-  const run = async (
+  const runCommand = async (
     outcome: Outcome,
     command: () => Promise<(Dose | null)[]>,
   ): Promise<void> => {
     hideToast();
-    const guarded = raiseGuard();
+    const tapGuard = startTapGuard();
     try {
       const doses = (await command()).filter(dose => dose !== null);
       if (doses.length > 0) {
         services.haptics.play(outcome === 'taken' ? 'success' : 'selection');
-        // The toast's Undo could land under the finger too.
-        await guarded;
-        announce(outcome, doses);
+        // Delayed so that the toast cannot receive the second tap of a double tap.
+        await tapGuard;
+        showOutcome(outcome, doses);
       }
     } catch (error) {
       services.haptics.play('warning');
@@ -62,21 +66,24 @@ export const createRecorder = (
       : commands.take(dose, intake);
 
   const undo = (doses: Dose[]): Promise<void> =>
-    run('undone', async () => {
+    runCommand('undone', async () => {
       await Promise.all(doses.map(commands.undo));
       return doses;
     });
 
   return {
     take: (doses, intake) =>
-      run('taken', () =>
+      runCommand('taken', () =>
         doses.length > 1
           ? commands.takeAll(doses)
           : Promise.all(doses.map(dose => takeOne(dose, intake))),
       ),
-    skip: doses => run('skipped', () => Promise.all(doses.map(commands.skip))),
+    skip: doses =>
+      runCommand('skipped', () => Promise.all(doses.map(commands.skip))),
     correct: (dose, intake) =>
-      run('corrected', async () => [await commands.correct(dose, intake)]),
+      runCommand('corrected', async () => [
+        await commands.correct(dose, intake),
+      ]),
     undo: dose => undo([dose]),
   };
 };

@@ -65,7 +65,12 @@ export const ReminderBody = ({
       <View style={styles.doses}>
         {first && (
           <>
-            <AppText variant="display" color="onGradient" centered>
+            <AppText
+              variant="display"
+              color="onGradient"
+              centered
+              maxFontSizeMultiplier={1.4}
+            >
               {format.timeAt(first.scheduledAt, first.timeZone)}
             </AppText>
             {where.length > 0 && (

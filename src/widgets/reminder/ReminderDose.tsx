@@ -70,7 +70,12 @@ export const ReminderDose = ({
         {medicine && (
           <MedicineBadge name={dose.name} badge={medicine.badge} size={48} />
         )}
-        <AppText variant="title" color="onGradient" centered>
+        <AppText
+          variant="title"
+          color="onGradient"
+          centered
+          maxFontSizeMultiplier={1.5}
+        >
           {format.medicine(dose)}
         </AppText>
         <AppText variant="heading" color="onGradient" centered>

@@ -1,5 +1,6 @@
 import {runMigrations} from 'graphile-worker';
 import {hashOf} from '../../server/src/services/secrets';
+import {addCaretaker, linkPeople} from './care';
 import {call, outcomeOf, signIn, signUp} from './client';
 import {describeEachStore, withPostgres} from './eachStore';
 import {newPatient, setLink} from './patient';
@@ -116,8 +117,15 @@ describe("by the database's own catalogue", () => {
     const server = postgres.start();
     const ann = await newPatient(server);
     const leaver = await newPatient(server, 'Bartholomew');
-    await setLink(server, ann, leaver, 'record');
-    await setLink(server, leaver, ann, 'record');
+    for (const [patient, caretaker] of [
+      [ann, leaver],
+      [leaver, ann],
+    ]) {
+      const params = await linkPeople(patient, caretaker);
+      await patient.call('setCanRecord', {params, body: {canRecord: true}});
+    }
+    const {linkParams} = await addCaretaker(server, leaver);
+    await leaver.call('endCareLink', {params: linkParams});
     await ann.add();
     await leaver.add({name: 'Levothyroxine', stockQty: 3});
     await ann.take('08:00', {by: leaver});
@@ -126,6 +134,14 @@ describe("by the database's own catalogue", () => {
     await leaver.take('08:00', {by: ann});
     await leaver.refill(1);
     await leaver.waitUntil('2027-01-05 09:30');
+    // These leave alerts that are still queued for delivery.
+    await ann.take('08:00', {by: leaver});
+    await leaver.take('08:00');
+    await leaver.pause(null);
+    await leaver.resume();
+    // The earlier invites have expired: one used by the leaver, and one unused.
+    await linkPeople(await signUp(server, 'Cy'), leaver);
+    await leaver.call('createInvite');
     await leaver.call('setPushToken', {body: {pushToken: 'leavers-phone'}});
     await leaver.call('recordSupportCall', {body: supportCall});
     await call(server, 'requestSignInCode', {body: {email: leaver.email}});
@@ -139,7 +155,9 @@ describe("by the database's own catalogue", () => {
       'leavers-phone',
     ];
     expect(await allTables()).toContain('graphile_worker._private_jobs');
-    expect((await tablesHolding(traces)).length).toBeGreaterThanOrEqual(11);
+    expect(await tablesHolding(traces)).toEqual(
+      (await allTables()).filter(table => table.startsWith('public.')),
+    );
 
     await leaver.call('deleteAccount');
     expect(await tablesHolding(traces)).toEqual([]);
@@ -151,11 +169,14 @@ describe("by the database's own catalogue", () => {
 
   test('codes and tokens are stored only as hashes', async () => {
     const server = postgres.start();
-    const {email, tokens} = await signUp(server, 'Ann');
+    const ann = await signUp(server, 'Ann');
+    const {email, tokens} = ann;
+    const invite = await ann.call('createInvite');
     await call(server, 'requestSignInCode', {body: {email}});
     expect(
       await tablesHolding([
         `"${server.codeFor(email)}"`,
+        invite.code,
         ...Object.values(tokens),
       ]),
     ).toEqual([]);

@@ -1,10 +1,20 @@
 import {EventEmitter, once} from 'node:events';
+import {HOUR} from '@dosewren/domain';
+import {runMigrations} from 'graphile-worker';
+import {SEND_TIMEOUTS} from '../../server/src/alerts/channels';
 import {scheduleJobs} from '../../server/src/jobs/scheduleJobs';
 import {createLogger} from '../../server/src/logger';
+import {addCaretaker, createPushSenderMock, registerPush} from './care';
 import {withPostgres} from './eachStore';
 import {createMemoryServer} from './memoryServer';
+import {newPatient} from './patient';
+import {waitForCondition} from './waitForCondition';
 
 const postgres = withPostgres();
+
+/** What the cron does each minute. */
+const enqueueRun = () =>
+  postgres.query(`select graphile_worker.add_job('run_jobs')`);
 
 test('the scheduler goes on after losing the database in the middle of a run', async () => {
   const events = new EventEmitter();
@@ -17,9 +27,6 @@ test('the scheduler goes on after losing the database in the middle of a run', a
     postgres.query(
       `alter database ${new URL(postgres.url()).pathname.slice(1)} connection limit ${limit}`,
     );
-  // What the cron does each minute.
-  const tick = () =>
-    postgres.query(`select graphile_worker.add_job('run_jobs')`);
   const sweep = jest
     .spyOn(store.sessions, 'removeExpired')
     .mockImplementationOnce(() =>
@@ -29,7 +36,7 @@ test('the scheduler goes on after losing the database in the middle of a run', a
 
   const stopping = new AbortController();
   events
-    .on('looking for jobs', tick)
+    .on('looking for jobs', enqueueRun)
     .on('scheduler failed', () => limitConnections(-1));
   const scheduled = scheduleJobs(dependencies, postgres.url(), stopping.signal);
   await once(events, 'swept');
@@ -42,4 +49,43 @@ test('the scheduler goes on after losing the database in the middle of a run', a
       'select identifier from graphile_worker._private_known_crontabs',
     ),
   ).toEqual([{identifier: 'run_jobs'}]);
+});
+
+test('doses are marked as missed while every push send hangs', async () => {
+  const stopping = new AbortController();
+  const stopped = once(stopping.signal, 'abort');
+  const pushSender = createPushSenderMock();
+  pushSender.send.mockReturnValue(stopped);
+  const server = createMemoryServer({
+    pushSender,
+    logger: createLogger('silent'),
+  });
+  const ann = await newPatient(server);
+  await ann.add();
+  await registerPush(ann);
+  await registerPush(await addCaretaker(server, ann));
+  await runMigrations({connectionString: postgres.url()});
+  // A timeout would end the hanging sends, and hide a job that waits for them.
+  const timeout = jest.replaceProperty(SEND_TIMEOUTS, 'push', HOUR);
+
+  const scheduled = scheduleJobs(
+    server.dependencies,
+    postgres.url(),
+    stopping.signal,
+  );
+  await waitForCondition(() => pushSender.send.mock.calls.length > 0);
+  // More runs than the scheduler can execute concurrently.
+  for (const {id, missedAt} of await ann.doses('2027-01-04', '2027-01-06')) {
+    server.clock.moveTo(missedAt);
+    await enqueueRun();
+    await waitForCondition(
+      async () => (await server.store.doses.find(ann.id, id)).alerted,
+    );
+  }
+  const doses = await ann.doses('2027-01-04', '2027-01-06');
+  stopping.abort();
+  await scheduled;
+  timeout.restore();
+
+  expect(doses).toMatchObject(Array(6).fill({state: 'missed'}));
 });

@@ -1,6 +1,8 @@
 import {DAY} from '@dosewren/domain';
+import {testLogins} from '../protocol';
 import {createDevServer} from './createDevServer';
 import {createDatabase, dropDatabase} from './database';
+import {signInApiUser} from './demo/apiUser';
 import {openSavedClock} from './savedClock';
 
 const database = `dosewren_dev_test_${process.pid}` as const;
@@ -44,3 +46,21 @@ test.each([
   ]);
   expect(replies.map(reply => reply.statusCode)).toEqual([status, status]);
 });
+
+test("the demo's caretaker has a few unread alerts about the demo's patient", async () => {
+  await server.api.inject({
+    method: 'POST',
+    url: '/dev/demo/prepare',
+    body: {timeZone: 'Europe/London'},
+  });
+  const caretaker = await signInApiUser(server, testLogins.caretaker.email);
+  const {alerts} = await caretaker.call('listAlerts', {query: {}});
+
+  const person = {name: testLogins.patient.name};
+  expect(alerts.filter(({kind}) => kind === 'missedDoses')).toMatchObject([
+    {person, isResolved: false, isRead: false},
+    {person, isResolved: true, isRead: true},
+    {person, isResolved: false, isRead: true},
+  ]);
+  expect(alerts[0]).toMatchObject({kind: 'refillDue', person, isRead: false});
+}, 180_000);

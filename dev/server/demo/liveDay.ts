@@ -1,5 +1,7 @@
 import {
+  DAILY_NOTICE_TIME,
   HOUR,
+  instantOf,
   localTimeOf,
   MINUTE,
   type Dose,
@@ -19,20 +21,26 @@ type Day = {
 
 const PACK_SIZE = 56;
 const REFILL_BELOW = 16;
+const LATE_DELAY = 20 * MINUTE;
 
-/** A careful patient who now and then forgets, mostly in the evening. */
-const habitFor = (dose: Dose, daysAgo: number): 'taken' | 'skip' | 'forgot' => {
+/** Most doses are taken. A few, mostly in the evening, are missed or late. */
+const chooseOutcome = (
+  dose: Dose,
+  daysAgo: number,
+): 'taken' | 'takenLate' | 'skip' | 'missed' => {
   const time = localTimeOf(dose.scheduledAt, dose.timeZone);
   if (daysAgo % 41 === 19 || (daysAgo % 9 === 2 && time > '21:00')) {
-    return 'forgot';
+    return 'missed';
+  }
+  if (daysAgo % 23 === 4 && time > '21:00') {
+    return 'takenLate';
   }
   return daysAgo % 17 === 5 && time === '20:00' ? 'skip' : 'taken';
 };
 
 export const liveDay = async (day: Day): Promise<void> => {
   const {patient, date, daysAgo, reach, runDueJobs} = day;
-  await runDueJobs();
-  const {doses, medicines} = await patient.home();
+  const {doses, medicines, patient: profile} = await patient.home();
 
   for (const medicine of medicines) {
     if (medicine.stockQty < REFILL_BELOW && medicine.name !== runningLow.name) {
@@ -44,13 +52,26 @@ export const liveDay = async (day: Day): Promise<void> => {
   const due = doses
     .filter(dose => dose.localDate === date)
     .sort((a, b) => a.scheduledAt - b.scheduledAt);
-  for (const dose of due) {
-    const habit = habitFor(dose, daysAgo);
-    if (habit === 'forgot') {
-      reach(dose.missedAt + MINUTE);
+  const noticeAt = instantOf(date, DAILY_NOTICE_TIME, profile.timeZone);
+  const playDose = async (dose: Dose): Promise<void> => {
+    const outcome = chooseOutcome(dose, daysAgo);
+    if (outcome === 'missed' || outcome === 'takenLate') {
+      reach(dose.missedAt);
       await runDueJobs();
+      if (outcome === 'takenLate' && reach(dose.missedAt + LATE_DELAY)) {
+        await patient.record(dose, 'taken');
+      }
     } else if (reach(dose.scheduledAt + delay + 2 * MINUTE)) {
-      await patient.record(dose, habit);
+      await patient.record(dose, outcome);
     }
+  };
+
+  for (const dose of due.filter(({scheduledAt}) => scheduledAt < noticeAt)) {
+    await playDose(dose);
+  }
+  reach(noticeAt);
+  await runDueJobs();
+  for (const dose of due.filter(({scheduledAt}) => scheduledAt >= noticeAt)) {
+    await playDose(dose);
   }
 };

@@ -1,6 +1,7 @@
 import {addDays, instantOf, localDateOf} from '@dosewren/domain';
 import {buildApi} from '../../../server/src/api/buildApi';
 import type {Dependencies} from '../../../server/src/dependencies';
+import {deliverAlerts} from '../../../server/src/jobs/deliverAlerts';
 import {runJobs} from '../../../server/src/jobs/runJobs';
 import {testLogins} from '../../protocol';
 import {createStillClock} from '../../standIns/adjustableClock';
@@ -11,6 +12,12 @@ import {liveDay} from './liveDay';
 import {HISTORY_DAYS, prescriptions} from './prescriptions';
 
 const LINKED_DAYS_AGO = 14;
+const ALERTS_READ_DAYS_AGO = 2;
+
+const markAlertsRead = async (user: ApiUser): Promise<void> => {
+  const {alerts} = await user.call('listAlerts', {query: {}});
+  await user.call('markAlertsRead', {body: {alerts}});
+};
 
 /** Plays the test logins' past through the real routes and jobs, day by day. */
 export const prepareDemo = async (
@@ -26,7 +33,11 @@ export const prepareDemo = async (
   const clock = createStillClock(morningOf(HISTORY_DAYS));
   const dependencies = {...present, clock, mailer: createLocalMailbox(clock)};
   const past = {api: buildApi(dependencies), dependencies};
-  const runDueJobs = () => runJobs(dependencies, clock.now());
+  // Past alerts go to the mailbox above, so none is sent in the present.
+  const runDueJobs = async (): Promise<void> => {
+    await runJobs(dependencies, clock.now());
+    await deliverAlerts(dependencies);
+  };
   const reach = (instant: number): boolean => {
     clock.advance(Math.min(instant, end) - clock.now());
     return instant <= end;
@@ -56,6 +67,9 @@ export const prepareDemo = async (
     if (daysAgo === LINKED_DAYS_AGO) {
       const {code} = await user.call('createInvite');
       await caretaker.call('redeemInvite', {body: {code}});
+    }
+    if (daysAgo === ALERTS_READ_DAYS_AGO) {
+      await Promise.all([user, caretaker].map(markAlertsRead));
     }
     await liveDay({patient, date: dateOf(daysAgo), daysAgo, reach, runDueJobs});
   }

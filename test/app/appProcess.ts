@@ -1,7 +1,8 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Clock} from '../../src/shared/ports/clock';
 
-const never = new Promise<never>(() => {});
+/** A shared promise would retain every killed process. */
+const waitForever = () => new Promise<never>(() => {});
 
 /**
  * One life of the app. Everything that it asks of the phone is a step, and once
@@ -19,13 +20,13 @@ export const createAppProcess = (onStep: (name: string) => void) => {
       onStep(name);
     }
     if (!isAlive) {
-      return never;
+      return waitForever();
     }
     const result = work();
     underWay.add(result);
     await Promise.allSettled([result]);
     underWay.delete(result);
-    return isAlive ? result : never;
+    return isAlive ? result : waitForever();
   };
 
   /** Ends a subscription when the process ends, if it has not ended before. */

@@ -1,9 +1,10 @@
 import {localTimeOf, type Dose} from '@dosewren/domain';
 import {describeNotice} from '../../src/features/outbox/describeNotice';
-import {call, signUp, type TestUser} from '../server/client';
+import {signUp, type TestUser} from '../server/client';
 import {createMemoryServer} from '../server/memoryServer';
 import {newPatient, setLink} from '../server/patient';
 import {createPhone, type PhoneOptions} from './phone';
+import {revokeSession} from './revokeSession';
 
 /** Monday at 07:00 in New York. Ann has 30 Metformin, due at 08:00 and 20:00. */
 export const createHousehold = async () => {
@@ -60,12 +61,7 @@ export const createHousehold = async () => {
           ),
         })),
       sync: () => phone.runtime.sync().then(phone.settled),
-      /** Ends this phone's session on the server, behind its back. */
-      endSession: async () => {
-        const body = JSON.parse(phone.keychain.secret!).data.active;
-        const {sessionToken} = await call(server, 'refreshSession', {body});
-        await call(server, 'signOut', undefined, sessionToken);
-      },
+      endSession: () => revokeSession(server, phone),
     });
   };
 

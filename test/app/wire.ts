@@ -45,7 +45,7 @@ export const createWire = (
     /** Every request that the phone has tried, in order. */
     sent: [] as RouteName[],
     fateOf: (_name: RouteName): Fate => 'delivered',
-    onExchange: (_exchange: Exchange): void | Promise<void> => {},
+    onExchange: (_exchange: Exchange) => {},
     /** Decides the fate of the next request to one route. */
     once: (name: RouteName, fate: Fate) => planned.push({name, fate}),
 
@@ -73,7 +73,7 @@ export const createWire = (
             headers: config.headers.toJSON() as Record<string, string>,
             payload: config.data,
           });
-          await wire.onExchange({
+          wire.onExchange({
             name,
             path: config.url!,
             requestBody: config.data,

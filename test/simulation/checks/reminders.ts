@@ -1,0 +1,251 @@
+import assert from 'node:assert/strict';
+import type {ShownDose} from '@dosewren/domain';
+import type {TrayNotification} from '../../../dev/standIns/localNotifier';
+import type {Device} from '../device';
+import {formatInstant, HOUR, MINUTE, SECOND} from '../model/calendar';
+import {findDose, listDoses} from '../model/doses';
+import {isAnswered, type ModelDose, type ModelMedicine} from '../model/state';
+import {getNotificationKind, readDoses} from '../notifications';
+import type {World} from '../world';
+
+const TOLERANCE = 10 * SECOND;
+const SNOOZE_DURATION = 10 * MINUTE;
+/** A repeat is guaranteed capacity only if the app ran this recently before the dose. */
+const REPEAT_HORIZON = 6 * HOUR;
+
+type RingLog = {
+  dueAt: number;
+  firstRingAt: number;
+  /** `Device.completedRunAt` at the first ring. */
+  plannedAt: number;
+  kinds: string[];
+};
+type Snooze = {
+  medicine: ModelMedicine;
+  dose: ModelDose;
+  until: number;
+  version: number;
+};
+
+/** Checks what rings on one of the patient's devices. Due times are by that device's clock. */
+export const createReminderChecker = (world: World, device: Device) => {
+  const {model, environment} = world;
+  const {clock, incrementCount} = environment;
+  const ringLogs = new Map<string | undefined, RingLog>();
+  const snoozes = new Map<string | undefined, Snooze>();
+  const countedDoses = new Set<ModelDose>();
+  let hasOpenAppNoticeRung = false;
+
+  const describe = (name: string, dueAt: number) =>
+    `${device.name}: ${name} due ${formatInstant(dueAt)}`;
+
+  const getVersion = (medicine: ModelMedicine, doseId?: string) =>
+    Math.max(medicine.version, model.records.get(doseId)?.version ?? 0);
+
+  const listOwnTaps = (doseId?: string) =>
+    world.unsyncedTaps.filter(
+      tap => tap.device === device && tap.doseId === doseId,
+    );
+
+  /** Whether the device and the server have the same data about a dose. */
+  const isSynced = (medicine: ModelMedicine, doseId?: string) =>
+    getVersion(medicine, doseId) <= device.syncedVersion &&
+    listOwnTaps(doseId).length === 0;
+
+  const findRingLog = (doseId: string | undefined, dueAt: number) => {
+    const log = ringLogs.get(doseId);
+    return log?.dueAt === dueAt ? log : undefined;
+  };
+
+  const checkNamedDose = (shown: ShownDose, text: string) => {
+    const medicine = model.medicines.get(shown.medicineId)!;
+    const subject = describe(shown.name, shown.scheduledAt);
+    assert(
+      shown.scheduledAt <= device.phone.clock.now() + TOLERANCE,
+      `${subject} rang early`,
+    );
+
+    const lastTap = listOwnTaps(shown.id).at(-1);
+    const isAnsweredLocally =
+      lastTap?.isConfirmed &&
+      !lastTap.outcome &&
+      ['taken', 'skip'].includes(lastTap.kind);
+    assert(
+      !isAnsweredLocally || device.interruptedAt >= device.completedRunAt,
+      `${subject} rang after it was answered on this device`,
+    );
+
+    if (isSynced(medicine, shown.id)) {
+      const dose = findDose(medicine, shown.id);
+      assert(dose && !dose.isQuiet, `${subject} rang but is not scheduled`);
+      assert(!isAnswered(model, dose), `${subject} rang but is answered`);
+      assert.deepEqual(
+        [shown.name, shown.amount, shown.scheduledAt],
+        [dose.name, dose.amount, dose.dueAt],
+      );
+      assert.equal(
+        text.includes(dose.name),
+        !model.settings.hideMedicineNames,
+        `${subject} ignores hideMedicineNames`,
+      );
+    }
+  };
+
+  const logRing = (shown: ShownDose, kind: string) => {
+    const log = findRingLog(shown.id, shown.scheduledAt) ?? {
+      dueAt: shown.scheduledAt,
+      firstRingAt: device.phone.clock.now(),
+      plannedAt: device.completedRunAt,
+      kinds: [],
+    };
+    log.kinds.push(kind);
+    ringLogs.set(shown.id, log);
+    if (kind === 'snooze' && snoozes.delete(shown.id)) {
+      incrementCount('reminders: snoozes on time');
+    }
+  };
+
+  /** Whether the app was neither killed nor its clock set since `phoneTime`. */
+  const isUndisturbedSince = (phoneTime: number) => {
+    const clockError = device.phone.clock.now() - clock.now();
+    return (
+      Math.max(device.interruptedAt, device.clockChangedAt) <
+      phoneTime - clockError
+    );
+  };
+
+  /** A kill between setting a reminder and storing that fact may make it ring again. */
+  const checkDuplicateRing = (doses: ShownDose[]) => {
+    const logs = doses.map(({id, scheduledAt}) => findRingLog(id, scheduledAt));
+    if (logs.every(log => log?.kinds.includes('due'))) {
+      const disturbedAt = Math.max(device.interruptedAt, device.clockChangedAt);
+      assert(
+        logs.some(log => log!.plannedAt <= disturbedAt),
+        `${describe(doses[0].name, doses[0].scheduledAt)} rang twice`,
+      );
+      incrementCount('reminders: rang again after a kill or clock change');
+    }
+  };
+
+  const checkFirstRing = (dose: ModelDose) => {
+    const hasRung = findRingLog(dose.id, dose.dueAt) !== undefined;
+    if (!hasRung && !hasOpenAppNoticeRung) {
+      assert.fail(`${describe(dose.name, dose.dueAt)} had no reminder`);
+    }
+    if (!countedDoses.has(dose)) {
+      countedDoses.add(dose);
+      incrementCount(
+        hasRung
+          ? 'reminders: on time'
+          : 'reminders: replaced by the open-the-app notice',
+      );
+    }
+  };
+
+  const checkRepeat = (dose: ModelDose) => {
+    const log = findRingLog(dose.id, dose.dueAt);
+    const horizonStart = dose.dueAt - REPEAT_HORIZON;
+    const isRequired =
+      model.settings.repeatReminders &&
+      world.lastChangeAt < horizonStart &&
+      device.syncedAt > horizonStart &&
+      device.phone.clock.now() === clock.now() &&
+      isUndisturbedSince(horizonStart) &&
+      !model.records.has(dose.id);
+    if (isRequired && log?.firstRingAt === dose.dueAt) {
+      assert(
+        log.kinds.length > 1,
+        `${describe(dose.name, dose.dueAt)} was not repeated`,
+      );
+      incrementCount('reminders: repeats before the end of grace');
+    }
+  };
+
+  const checkSnooze = ({medicine, dose, until, version}: Snooze) => {
+    const isUnchanged =
+      isSynced(medicine, dose.id) && getVersion(medicine, dose.id) === version;
+    const isSuperseded = [...medicine.doses.values()].some(
+      ({dueAt}) => dueAt > dose.dueAt && dueAt <= until,
+    );
+    assert(
+      !isUnchanged || isSuperseded,
+      `${describe(dose.name, dose.dueAt)} did not ring after its snooze`,
+    );
+  };
+
+  return {
+    checkRing: (notification: TrayNotification) => {
+      const kind = getNotificationKind(notification);
+      const doses = readDoses(notification);
+      hasOpenAppNoticeRung ||= kind === 'openApp';
+      if (kind === 'due') {
+        checkDuplicateRing(doses);
+      }
+      for (const shown of doses) {
+        checkNamedDose(shown, `${notification.title} ${notification.body}`);
+        logRing(shown, kind);
+      }
+    },
+
+    expectSnooze: (notification: TrayNotification) => {
+      const until = device.phone.clock.now() + SNOOZE_DURATION;
+      for (const shown of readDoses(notification)) {
+        const medicine = model.medicines.get(shown.medicineId)!;
+        const dose = findDose(medicine, shown.id);
+        // A snooze replaces the repeat.
+        logRing(shown, 'snoozed');
+        if (
+          dose?.dueAt === shown.scheduledAt &&
+          !dose.isQuiet &&
+          !isAnswered(model, dose) &&
+          isSynced(medicine, dose.id)
+        ) {
+          snoozes.set(dose.id, {
+            medicine,
+            dose,
+            until,
+            version: getVersion(medicine, dose.id),
+          });
+        }
+      }
+    },
+
+    /** The app has planned anew, also for doses that rang while its clock was ahead. */
+    handleCompletedRun: () => {
+      hasOpenAppNoticeRung = false;
+      const phoneTime = device.phone.clock.now();
+      for (const [doseId, {dueAt}] of ringLogs) {
+        if (dueAt > phoneTime + TOLERANCE) {
+          ringLogs.delete(doseId);
+        }
+      }
+    },
+
+    /** Nothing happens for `idleMs`, so whatever must ring by then has rung already. */
+    checkDeadlines: (idleMs: number) => {
+      const from = device.phone.clock.now();
+      const to = from + idleMs;
+      const dueDoses = listDoses(
+        model,
+        dose =>
+          dose.graceEndsAt > from &&
+          dose.dueAt + TOLERANCE < to &&
+          !dose.isQuiet &&
+          !isAnswered(model, dose),
+      ).filter(({medicine, dose}) => isSynced(medicine, dose.id));
+      for (const {dose} of dueDoses) {
+        checkFirstRing(dose);
+        if (dose.graceEndsAt <= to) {
+          checkRepeat(dose);
+        }
+      }
+      for (const [doseId, snooze] of snoozes) {
+        if (snooze.until + TOLERANCE < to) {
+          checkSnooze(snooze);
+          snoozes.delete(doseId);
+        }
+      }
+    },
+  };
+};
+export type ReminderChecker = ReturnType<typeof createReminderChecker>;

@@ -23,6 +23,7 @@ export type Api = {
     name: Name,
     input: RouteInput<Name>,
     fileName: string,
+    signal?: AbortSignal,
   ): Promise<void>;
 };
 
@@ -111,7 +112,9 @@ export const createApi = ({
         ? http.send(name, input)
         : authorised(input, token => http.send(name, input, token));
     },
-    shareFile: (name, input, fileName) =>
-      authorised(input, token => http.shareFile(name, input, fileName, token)),
+    shareFile: (name, input, fileName, signal) =>
+      authorised(input, token =>
+        http.shareFile(name, input, fileName, token, signal),
+      ),
   };
 };

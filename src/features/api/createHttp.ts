@@ -32,6 +32,7 @@ export type Http = {
     input: RouteInput<Name>,
     fileName: string,
     token: string,
+    signal?: AbortSignal,
   ): Promise<void>;
 };
 
@@ -133,7 +134,7 @@ export const createHttp = ({
         : new AppError('unavailable', `Unexpected reply with status ${status}`);
     },
 
-    shareFile: async (name, input, fileName, token) => {
+    shareFile: async (name, input, fileName, token, signal) => {
       checkOnline();
       const route: Route & {fileType: string} = routes[name];
       const {status} = await sharing
@@ -142,6 +143,7 @@ export const createHttp = ({
           headers: bearer(token),
           fileName,
           mimeType: route.fileType,
+          signal,
         })
         .catch(throwUnreachable);
       if (status !== 200) {

@@ -99,7 +99,9 @@ export const readAccountData = async (
   const doseBatches = await planDoseBatches(context, accountId, ALL_DATES);
   return generateJson(head, {
     alerts: patient ? readAlerts(context) : [],
-    doses: readDoseBatches(context, accountId, doseBatches),
+    doses: readDoseBatches(context, accountId, doseBatches, batch =>
+      store.doses.list(accountId, batch),
+    ),
     stockChanges: readStockChangeBatches(context, accountId, medicineIds),
   });
 };

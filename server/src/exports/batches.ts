@@ -1,7 +1,6 @@
 import {
   limits,
   type AlertVersion,
-  type Dose,
   type Period,
   type StockChange,
 } from '@dosewren/domain';
@@ -65,15 +64,14 @@ export const planDoseBatches = async (
 };
 
 /** Each batch is its own query, so no connection is held between batches. */
-export async function* readDoseBatches(
+export async function* readDoseBatches<Row>(
   context: CallerContext,
   patientId: string,
   batches: readonly Period[],
-): AsyncGenerator<Dose[]> {
+  listRows: (batch: Period) => Promise<Row[]>,
+): AsyncGenerator<Row[]> {
   for (const batch of batches) {
-    yield await readBatch(context, patientId, () =>
-      context.store.doses.list(patientId, batch),
-    );
+    yield await readBatch(context, patientId, () => listRows(batch));
   }
 }
 

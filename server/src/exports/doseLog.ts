@@ -1,15 +1,17 @@
 import {
-  isTakenLate,
+  DAY,
   knownUnits,
-  localDateOf,
-  localTimeOf,
-  stateAt,
+  MINUTE,
+  timeOfDayAt,
   unitName,
-  type Dose,
+  utcDateOf,
+  utcOffsetOf,
   type Instant,
 } from '@dosewren/domain';
 import {stringify, type Options} from 'csv-stringify/sync';
+import type {DoseLogEntry} from '../store/exportStore';
 import type {ExportFormatters} from './formatters';
+import {memoise} from './memoise';
 import {escapeSpreadsheetText} from './spreadsheetText';
 
 const columns = [
@@ -29,17 +31,33 @@ const columns = [
 ] as const;
 type Row = Record<(typeof columns)[number], string>;
 
-/** `YYYY-MM-DD HH:mm`, which spreadsheets parse in every locale. */
-const formatDateTime = (instant: Instant | null, timeZone: string): string =>
-  instant === null
-    ? ''
-    : `${localDateOf(instant, timeZone)} ${localTimeOf(instant, timeZone)}`;
+/** Memoised, since formatting each cell through `Date` takes a fifth of the export. */
+const createTimeFormatters = () => {
+  const formatDay = memoise((day: number) => utcDateOf(day * DAY));
+  const formatMinute = memoise(timeOfDayAt);
+  const getWallClock = (instant: Instant, timeZone: string): number =>
+    instant + utcOffsetOf(instant, timeZone) * MINUTE;
+  const formatWallTime = (wallClock: number): string =>
+    formatMinute(Math.floor((wallClock % DAY) / MINUTE));
+
+  return {
+    formatTime: (instant: Instant, timeZone: string): string =>
+      formatWallTime(getWallClock(instant, timeZone)),
+    /** `YYYY-MM-DD HH:mm`, which spreadsheets parse in every locale. */
+    formatDateTime: (instant: Instant | null, timeZone: string): string => {
+      if (instant === null) {
+        return '';
+      }
+      const wallClock = getWallClock(instant, timeZone);
+      return `${formatDay(Math.floor(wallClock / DAY))} ${formatWallTime(wallClock)}`;
+    },
+  };
+};
 
 const createRowFormatter = (
   {t}: ExportFormatters,
   decimalSeparator: string,
-  now: Instant,
-): ((dose: Dose) => Row) => {
+): ((dose: DoseLogEntry) => Row) => {
   // Translated once, since i18next is too slow to call for every cell.
   const labels = {
     pending: t('report.states.pending'),
@@ -54,12 +72,13 @@ const createRowFormatter = (
   const unitLabels = new Map<string, string>(
     knownUnits.map(unit => [unit, unitName(unit, 1, t)]),
   );
+  const {formatTime, formatDateTime} = createTimeFormatters();
   const formatAmount = (amount: number | null): string =>
     String(amount ?? '').replace('.', decimalSeparator);
 
   return dose => ({
     date: dose.localDate,
-    time: localTimeOf(dose.scheduledAt, dose.timeZone),
+    time: formatTime(dose.scheduledAt, dose.timeZone),
     // One cell, since a strength such as 10/20 alone would be read as a date.
     medicine: escapeSpreadsheetText(
       dose.strength ? `${dose.name} ${dose.strength}` : dose.name,
@@ -67,28 +86,25 @@ const createRowFormatter = (
     amount: formatAmount(dose.amount),
     unit: unitLabels.get(dose.unit) ?? escapeSpreadsheetText(dose.unit),
     type: dose.kind === 'asNeeded' ? labels.asNeeded : labels.scheduled,
-    state: labels[stateAt(dose, now)],
-    late: isTakenLate(dose) ? labels.yes : '',
+    state: labels[dose.state],
+    late: dose.isLate ? labels.yes : '',
     takenAt: formatDateTime(dose.takenAt, dose.timeZone),
     takenAmount: formatAmount(dose.takenAmount),
     recordedAt: formatDateTime(dose.recordedAt, dose.timeZone),
     recordedBy:
       dose.recordedAt === null
         ? ''
-        : escapeSpreadsheetText(
-            dose.recordedBy?.name ?? labels.formerCaretaker,
-          ),
+        : escapeSpreadsheetText(dose.recorderName ?? labels.formerCaretaker),
     timeZone: dose.timeZone,
   });
 };
 
 export async function* generateDoseLog(
-  doseBatches: AsyncIterable<Dose[]>,
+  doseBatches: AsyncIterable<DoseLogEntry[]>,
   format: ExportFormatters,
-  now: Instant,
 ): AsyncGenerator<string> {
   const decimalSeparator = format.quantity(0.5).charAt(1);
-  const formatRow = createRowFormatter(format, decimalSeparator, now);
+  const formatRow = createRowFormatter(format, decimalSeparator);
   const options: Options = {
     columns: columns.map(key => ({
       key,

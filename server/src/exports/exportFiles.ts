@@ -59,15 +59,16 @@ export const exportDoseLog = async (
   patientId: string,
   {region, ...period}: DoseLogQuery,
 ): Promise<Readable> => {
-  const {caller, now} = context;
+  const {caller, now, store} = context;
   authorise(caller, patientId, 'read');
   await countAttempt(context, EXPORT_RATE_LIMIT, caller.accountId);
   const reader = await readProfile(context, caller.accountId);
   const format = createExportFormatters({...reader, region});
   const batches = await planDoseBatches(context, patientId, period);
-  return createExportStream(
-    generateDoseLog(readDoseBatches(context, patientId, batches), format, now),
+  const entries = readDoseBatches(context, patientId, batches, batch =>
+    store.exports.listDoseLogEntries(patientId, batch, now),
   );
+  return createExportStream(generateDoseLog(entries, format));
 };
 
 export const exportAccount = async (

@@ -7,7 +7,6 @@ import type {
 } from '@dosewren/domain';
 import type {StoredCareLink} from './careLinkStore';
 
-/** `state` is the state at `now`, so an overdue pending dose is `missed`. */
 export type DoseCount = Pick<Dose, 'kind' | 'state'> & {doseCount: number};
 export type DateDoseCount = DoseCount & {localDate: LocalDate};
 export type MedicineDoseCount = DoseCount & {
@@ -24,6 +23,23 @@ export type AsNeededUse = Pick<Dose, 'medicineId' | 'unit'> & {
   lastDate: LocalDate;
 };
 
+export type DoseLogEntry = Pick<
+  Dose,
+  | 'kind'
+  | 'name'
+  | 'strength'
+  | 'unit'
+  | 'amount'
+  | 'localDate'
+  | 'timeZone'
+  | 'scheduledAt'
+  | 'state'
+  | 'recordedAt'
+  | 'takenAt'
+  | 'takenAmount'
+> & {isLate: boolean; recorderName: string | null};
+
+/** Each `state` is the state at `now`, so an overdue pending dose is `missed`. */
 export type ExportStore = {
   /** Ordered by date. */
   countDosesByDate(
@@ -36,6 +52,12 @@ export type ExportStore = {
     period: Period,
     now: Instant,
   ): Promise<MedicineDoseCount[]>;
+  /** Ordered by date, due time and id. */
+  listDoseLogEntries(
+    patientId: string,
+    period: Period,
+    now: Instant,
+  ): Promise<DoseLogEntry[]>;
   listAsNeededUse(patientId: string, period: Period): Promise<AsNeededUse[]>;
   /** Ordered by date, due time and id, all descending. */
   listLatestMissedDoses(

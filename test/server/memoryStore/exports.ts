@@ -41,6 +41,12 @@ export const createExportStore = (rows: Rows): ExportStore => {
         return {medicineId, kind, state, doseCount: group.length, lateCount};
       });
     },
+    listDoseLogEntries: async (patientId, period, now) =>
+      (await listByDate(patientId, period, now)).map(dose => ({
+        ...dose,
+        isLate: isTakenLate(dose),
+        recorderName: dose.recordedBy?.name ?? null,
+      })),
     listAsNeededUse: async (patientId, period) => {
       const doses = (await listByDate(patientId, period))
         .filter(({kind, state}) => kind === 'asNeeded' && state === 'taken')

@@ -38,6 +38,9 @@ const CALENDAR_GAP = 10;
 const LEGEND_GAP = 16;
 
 const {body, caption, columnTitle, muted, strong} = textStyles;
+const dayInPeriod = {...caption, color: colors.ink};
+const dayOutsidePeriod = {...caption, color: colors.rule};
+const dayOfYearTable = {...caption, lineHeight: YEAR_ROW_HEIGHT};
 
 type CalendarDay = {isInPeriod: boolean; adherence: DayAdherence | null};
 type CalendarMonth = {
@@ -135,8 +138,8 @@ const drawMonthGrid = (
     const cellIndex = getFirstColumn(month, format.firstWeekday) + dayIndex;
     const x = getCellCenter(cellIndex);
     const cellTop = getWeekTop(Math.floor(cellIndex / DAYS_PER_WEEK));
-    const color = isInPeriod ? colors.ink : colors.rule;
-    drawText(String(dayIndex + 1), {...caption, color}, x, cellTop, 'center');
+    const style = isInPeriod ? dayInPeriod : dayOutsidePeriod;
+    drawText(String(dayIndex + 1), style, x, cellTop, 'center');
     if (adherence) {
       drawDayMark(
         document,
@@ -178,12 +181,11 @@ const createYearTable = (
     left + YEAR_LABEL_WIDTH + (dayIndex + 0.5) * cellWidth;
 
   const drawHeader = (top: number): void => {
-    const dayStyle = {...caption, lineHeight: YEAR_ROW_HEIGHT};
     drawText(year, strong, left, top);
     for (let dayIndex = 0; dayIndex < MAX_DAYS_PER_MONTH; dayIndex++) {
       drawText(
         String(dayIndex + 1),
-        dayStyle,
+        dayOfYearTable,
         getCellCenter(dayIndex),
         top,
         'center',

@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {create as parseFont, type Font} from 'fontkit';
+import {memoise} from '../memoise';
 
 export type FontWeight = 400 | 600;
 
@@ -87,39 +88,22 @@ const openFont = (file: string): Font => {
 };
 
 /** Returns the first font that has every glyph of `grapheme`, if any does. */
-export type FontFinder = (
-  grapheme: string,
-  weight: FontWeight,
-) => Font | undefined;
+export type FontFinder = (grapheme: string) => Font | undefined;
 
-/** Opens files on demand. Create one per document, so they are freed with it. */
-export const createFontFinder = (): FontFinder => {
-  const fontsByFile = new Map<string, Font>();
-  const searchResults = new Map<string, Font | undefined>();
-
-  const getFont = (file: string): Font => {
-    const font = fontsByFile.get(file) ?? openFont(file);
-    fontsByFile.set(file, font);
-    return font;
-  };
-
-  const searchFonts: FontFinder = (grapheme, weight) => {
-    const codePoints = getCodePoints(
-      grapheme.replace(IGNORABLE_CHARACTERS, ''),
-    );
-    const match = listCandidateFiles(codePoints[0] ?? 0, weight).find(file =>
-      codePoints.every(codePoint =>
-        getFont(file).hasGlyphForCodePoint(codePoint),
-      ),
-    );
-    return match ? getFont(match) : undefined;
-  };
-
-  return (grapheme, weight) => {
-    const key = `${weight} ${grapheme}`;
-    if (!searchResults.has(key)) {
-      searchResults.set(key, searchFonts(grapheme, weight));
-    }
-    return searchResults.get(key);
-  };
+/** Opens files on demand. Call it once per document, so they are freed with it. */
+export const createFontFinders = (): Record<FontWeight, FontFinder> => {
+  const getFont = memoise(openFont);
+  const createFinder = (weight: FontWeight): FontFinder =>
+    memoise(grapheme => {
+      const codePoints = getCodePoints(
+        grapheme.replace(IGNORABLE_CHARACTERS, ''),
+      );
+      const match = listCandidateFiles(codePoints[0] ?? 0, weight).find(file =>
+        codePoints.every(codePoint =>
+          getFont(file).hasGlyphForCodePoint(codePoint),
+        ),
+      );
+      return match ? getFont(match) : undefined;
+    });
+  return {400: createFinder(400), 600: createFinder(600)};
 };

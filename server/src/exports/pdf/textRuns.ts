@@ -1,6 +1,6 @@
 import bidiFactory from 'bidi-js';
 import type {Font} from 'fontkit';
-import {getCodePoints, IGNORABLE_CHARACTERS} from './fonts';
+import {getCodePoints, IGNORABLE_CHARACTERS, type FontFinder} from './fonts';
 
 const bidi = bidiFactory();
 const segmenter = new Intl.Segmenter();
@@ -8,6 +8,8 @@ const segmenter = new Intl.Segmenter();
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const LEFT_TO_RIGHT_MARK = '\u200e';
+/** Latin without combining marks, dashes, quotes and the three controls above. */
+const SINGLE_UNIT_GRAPHEMES = /^[ -\u024f\u2010-\u2027\u200e\u2068\u2069]*$/;
 /** U+2800 is the blank Braille pattern. */
 const BLANK_TEXT = /^[\s\u2800\p{Default_Ignorable_Code_Point}]*$/u;
 /** fontkit reverses a run in these scripts, whatever its bidi level. */
@@ -16,8 +18,13 @@ const RIGHT_TO_LEFT_SCRIPT = /^[\u0640\p{Script=Arabic}\p{Script=Hebrew}]/u;
 /** Text in one font and one direction. */
 export type TextRun = {text: string; font: Font};
 
-export const splitGraphemes = (text: string): Intl.SegmentData[] =>
-  Array.from(segmenter.segment(text));
+/** Avoids `Intl.Segmenter` where possible, since each call allocates native memory. */
+export const splitGraphemes = (
+  text: string,
+): {segment: string; index: number}[] =>
+  SINGLE_UNIT_GRAPHEMES.test(text)
+    ? Array.from(text, (segment, index) => ({segment, index}))
+    : Array.from(segmenter.segment(text));
 
 const formatCodePoints = (text: string): string =>
   getCodePoints(text)
@@ -41,7 +48,7 @@ const isIgnorable = (grapheme: string): boolean =>
 /** Replaces each grapheme that no font has with its code points. */
 export const replaceUnsupportedGraphemes = (
   text: string,
-  findFont: (grapheme: string) => Font | undefined,
+  findFont: FontFinder,
 ): string =>
   splitGraphemes(text)
     .map(({segment}) =>
@@ -54,7 +61,7 @@ export const replaceUnsupportedGraphemes = (
 /** Splits one line into runs, ordered from left to right. */
 export const splitIntoRuns = (
   line: string,
-  findFont: (grapheme: string) => Font | undefined,
+  findFont: FontFinder,
 ): TextRun[] => {
   const embedding = bidi.getEmbeddingLevels(line, 'ltr');
   const runs: (TextRun & {index: number; level: number; canMerge: boolean})[] =

@@ -1,5 +1,6 @@
 import {LineBreaker} from 'linebreak';
-import {createFontFinder} from './fonts';
+import {memoise} from '../memoise';
+import {createFontFinders} from './fonts';
 import type {TextStyle} from './styles';
 import {
   replaceUnsupportedGraphemes,
@@ -36,8 +37,7 @@ export type Typesetter = {
 };
 
 export const createTypesetter = (document: PDFKit.PDFDocument): Typesetter => {
-  const findFont = createFontFinder();
-  const lineCache = new Map<string, Omit<TextLine, 'style'>>();
+  const fontFinders = createFontFinders();
 
   // PDFKit accepts a fontkit font, which its type definitions omit.
   const selectFont = ({font}: TextRun, {size}: TextStyle): PDFKit.PDFDocument =>
@@ -47,28 +47,25 @@ export const createTypesetter = (document: PDFKit.PDFDocument): Typesetter => {
     replaceUnsupportedGraphemes(
       // Intl writes thin and narrow no-break spaces, which the fonts lack.
       text.replace(/[^\S\u00a0\u202f]+/g, ' ').replaceAll('\u202f', '\u00a0'),
-      grapheme => findFont(grapheme, weight),
+      fontFinders[weight],
     );
 
-  const measureLine = (
-    text: string,
-    style: TextStyle,
-  ): Omit<TextLine, 'style'> => {
-    const runs = splitIntoRuns(normaliseText(text, style), grapheme =>
-      findFont(grapheme, style.weight),
+  const measureLine = (text: string, style: TextStyle): TextLine => {
+    const runs = splitIntoRuns(
+      normaliseText(text, style),
+      fontFinders[style.weight],
     ).map(run => ({
       ...run,
       width: selectFont(run, style).widthOfString(run.text),
     }));
-    return {runs, width: runs.reduce((sum, run) => sum + run.width, 0)};
+    return {runs, style, width: runs.reduce((sum, run) => sum + run.width, 0)};
   };
 
-  const layoutLine: Typesetter['layoutLine'] = (text, style) => {
-    const key = `${style.weight} ${style.size} ${text}`;
-    const line = lineCache.get(key) ?? measureLine(text, style);
-    lineCache.set(key, line);
-    return {...line, style};
-  };
+  const getMeasurer = memoise((style: TextStyle) =>
+    memoise((text: string) => measureLine(text, style)),
+  );
+  const layoutLine: Typesetter['layoutLine'] = (text, style) =>
+    getMeasurer(style)(text);
 
   const wrapText: Typesetter['wrapText'] = (text, style, maxWidth) => {
     const measureWidth = (part: string): number =>

@@ -3,6 +3,7 @@ import {eq, or, sql} from 'drizzle-orm';
 import type {
   AsNeededUse,
   DateDoseCount,
+  DoseLogEntry,
   ExportStore,
   MedicineDoseCount,
 } from '../exportStore';
@@ -21,6 +22,18 @@ const currentState = sql`
   case when state = 'pending' and missed_at <= ${param('now')}
     then 'missed' else state end`;
 
+const isLate = sql`(kind <> 'asNeeded' and taken_at > grace_ends_at) is true`;
+
+const listDoseLogEntries = prepare<DoseLogEntry>(
+  'list_dose_log_entries',
+  sql`select kind, name, strength, unit, amount, local_date as "localDate",
+        time_zone as "timeZone", scheduled_at as "scheduledAt",
+        ${currentState} as state, recorded_at as "recordedAt",
+        taken_at as "takenAt", taken_amount as "takenAmount",
+        ${isLate} as "isLate", recorded_by->>'name' as "recorderName"
+      from ${dosesInPeriod} order by local_date, scheduled_at, id collate "C"`,
+);
+
 const countDosesByDate = prepare<DateDoseCount>(
   'count_doses_by_date',
   sql`select local_date as "localDate", kind, ${currentState} as state,
@@ -32,8 +45,7 @@ const countDosesByMedicine = prepare<MedicineDoseCount>(
   'count_doses_by_medicine',
   sql`select medicine_id as "medicineId", kind, ${currentState} as state,
         count(*) as "doseCount",
-        count(*) filter (where kind <> 'asNeeded' and taken_at > grace_ends_at)
-          as "lateCount"
+        count(*) filter (where ${isLate}) as "lateCount"
       from ${dosesInPeriod} group by 1, 2, 3`,
 );
 
@@ -72,6 +84,8 @@ export const createExportStore = (db: Database): ExportStore => ({
     countDosesByDate(db, {patientId, from, to, medicineId, now}),
   countDosesByMedicine: (patientId, {from, to, medicineId}, now) =>
     countDosesByMedicine(db, {patientId, from, to, medicineId, now}),
+  listDoseLogEntries: (patientId, {from, to, medicineId}, now) =>
+    listDoseLogEntries(db, {patientId, from, to, medicineId, now}),
   listAsNeededUse: (patientId, {from, to, medicineId}) =>
     listAsNeededUse(db, {patientId, from, to, medicineId}),
   listLatestMissedDoses: (patientId, {from, to, medicineId}, now, limit) =>

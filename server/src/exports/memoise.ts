@@ -1,0 +1,12 @@
+/** The cache is unbounded, so create the result for one export only. */
+export const memoise = <Key, Value>(
+  compute: (key: Key) => Value,
+): ((key: Key) => Value) => {
+  const cache = new Map<Key, Value>();
+  return key => {
+    if (!cache.has(key)) {
+      cache.set(key, compute(key));
+    }
+    return cache.get(key) as Value;
+  };
+};

@@ -37,9 +37,10 @@ export const createHandOvers = (
   },
   sharing: {
     shareText: async value => record({to: 'share', value}),
-    shareDownload: async ({url, headers, fileName}: Download) => {
+    shareDownload: async ({url, headers, fileName, signal}: Download) => {
       const {status, data} = await axios.get<Blob>(url, {
         headers,
+        signal,
         responseType: 'blob',
         validateStatus: null,
       });

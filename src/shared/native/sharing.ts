@@ -4,6 +4,7 @@ import {
   downloadFile,
   exists,
   mkdir,
+  stopDownload,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
@@ -12,7 +13,7 @@ import type {Clock, Unsubscribe} from '../ports/clock';
 import type {Download, Sharing} from '../ports/device';
 
 const FOLDER = `${CachesDirectoryPath}/exports`;
-const SILENCE_LIMIT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 15_000;
 
 // Android answers once an app is chosen, which is before that app reads the file.
 const KEEP_SHARED_MS = Platform.OS === 'android' ? 10 * MINUTE : 0;
@@ -27,18 +28,32 @@ const removeExports = async (): Promise<void> => {
 const pathFor = (fileName: string): string =>
   `${FOLDER}/${fileName.replace(/[\s/\\:*?"<>|#%]+/g, '-')}`;
 
-const saveReply = ({url, headers}: Download, toFile: string): Promise<number> =>
+/** Resolves to the HTTP status. */
+const downloadToFile = (
+  {url, headers, signal}: Download,
+  toFile: string,
+): Promise<number> =>
   new Promise((resolve, reject) => {
-    downloadFile({
+    const abortError = new Error('The download was aborted.');
+    if (signal?.aborted) {
+      reject(abortError);
+      return;
+    }
+    const {jobId, promise} = downloadFile({
       fromUrl: url,
       toFile,
       headers,
       cacheable: false,
-      connectionTimeout: SILENCE_LIMIT_MS,
-      readTimeout: SILENCE_LIMIT_MS,
+      connectionTimeout: IDLE_TIMEOUT_MS,
+      readTimeout: IDLE_TIMEOUT_MS,
       // On iOS a broken download that could be resumed never settles.
       resumable: () => reject(new Error('The download was interrupted.')),
-    }).promise.then(({statusCode}) => resolve(statusCode), reject);
+    });
+    signal?.addEventListener('abort', () => {
+      stopDownload(jobId);
+      reject(abortError);
+    });
+    promise.then(({statusCode}) => resolve(statusCode), reject);
   });
 
 export const createSharing = (clock: Clock): Sharing => {
@@ -61,7 +76,7 @@ export const createSharing = (clock: Clock): Sharing => {
         await tidied;
         await mkdir(FOLDER);
         const path = pathFor(download.fileName);
-        const status = await saveReply(download, path);
+        const status = await downloadToFile(download, path);
         if (status === 200) {
           await Share.open({
             url: `file://${path}`,

@@ -43,6 +43,8 @@ export type Download = {
   headers: Record<string, string>;
   fileName: string;
   mimeType: string;
+  /** Aborting stops the download, and the share sheet does not open. */
+  signal?: AbortSignal;
 };
 
 /** Closing the share sheet is not a failure. */

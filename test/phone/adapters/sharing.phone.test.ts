@@ -84,6 +84,31 @@ test.each([
   expect(await filesAfter(0)).toEqual([]);
 });
 
+test('aborting stops the download and opens no share sheet', async () => {
+  const controller = new AbortController();
+  files.downloadFile.mockReturnValue(new Promise(() => {}));
+  const result = sharing.shareDownload({...report, signal: controller.signal});
+  await settle(0);
+
+  controller.abort();
+
+  await expect(result).rejects.toThrow('aborted');
+  expect(files.stopDownload).toHaveBeenCalledWith(
+    files.downloadFile.mock.lastCall[0].jobId,
+  );
+  expect(sheet.open).not.toHaveBeenCalled();
+});
+
+test('an aborted signal starts no download', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  await expect(
+    sharing.shareDownload({...report, signal: controller.signal}),
+  ).rejects.toThrow('aborted');
+  expect(files.downloadFile).not.toHaveBeenCalled();
+});
+
 test('closing the sheet is not a failure', async () => {
   sheet.open.mockResolvedValue({success: false});
   await sharing.shareText('K7M2QP');

@@ -39,6 +39,7 @@ export const createFakeFiles = () => {
     mkdir: async () => undefined,
     unlink: async folder => under(folder).forEach(path => paths.delete(path)),
     onDownloadResumable: jest.fn(() => ({remove: jest.fn()})),
+    stopDownload: jest.fn(),
     downloadFile: jest.fn(async ({toFile}) => {
       paths.add(toFile);
       return {statusCode: 200};

@@ -1,0 +1,35 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {PatientView} from '../../features/view/patientView';
+import {Button} from '../../shared/ui/Button';
+import {IconButton} from '../../shared/ui/IconButton';
+import {Sheet} from '../../shared/ui/sheets/Sheet';
+import {useIsCramped} from '../doses/useIsCramped';
+import {ReportForm} from './ReportForm';
+
+type ReportButtonProps = {view: PatientView};
+
+export const ReportButton = ({view}: ReportButtonProps): ReactElement => {
+  const {t} = useTranslation();
+  const isCompact = useIsCramped();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  const button = {
+    label: t('report.button'),
+    icon: FileText,
+    onPress: () => setIsOpen(true),
+  };
+  return (
+    <>
+      {isCompact ? (
+        <IconButton {...button} color="accent" />
+      ) : (
+        <Button {...button} variant="link" />
+      )}
+      <Sheet visible={isOpen} title={t('report.title')} onClose={closeSheet}>
+        <ReportForm view={view} onClose={closeSheet} />
+      </Sheet>
+    </>
+  );
+};

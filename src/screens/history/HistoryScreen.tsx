@@ -12,6 +12,7 @@ import {NotLoaded} from '../../widgets/common/NotLoaded';
 import {DoseFlow} from '../../widgets/doses/DoseFlow';
 import {HistoryPage} from '../../widgets/history/HistoryPage';
 import {MedicineFilter} from '../../widgets/history/MedicineFilter';
+import {ReportButton} from '../../widgets/report/ReportButton';
 
 const PatientHistory = (): ReactElement => {
   const {t} = useTranslation();
@@ -28,7 +29,12 @@ const PatientHistory = (): ReactElement => {
       title={t('common.tabs.History')}
       subtitle={selectedMedicine && format.medicine(selectedMedicine)}
       subheader={followed && <SelectedPatientBar patient={followed} />}
-      actions={!isOnline && <OfflineLabel />}
+      actions={
+        <>
+          {!isOnline && <OfflineLabel />}
+          {view && <ReportButton view={view} />}
+        </>
+      }
       scrolls={!view}
     >
       {view ? (

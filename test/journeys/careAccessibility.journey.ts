@@ -43,6 +43,7 @@ for (const [variant, options] of variants) {
     await page.getByRole('alert').scrollIntoViewIfNeeded();
     await inspect(phone, `care-code-error-${variant}`);
 
+    await openTab(page, t('common.tabs.Home'));
     await tap(page, t('alerts.title'));
     await expect(getHeading(page, t('alerts.empty.title'))).toBeVisible();
     await inspect(phone, `alerts-empty-${variant}`);
@@ -109,11 +110,13 @@ for (const [variant, options] of variants) {
     await expect(button(page, unlinkLabel)).toBeVisible();
     await inspect(phone, `care-patients-${variant}`);
 
-    await tap(page, new RegExp(`^${t('alerts.title')}`));
+    await openTab(page, t('common.tabs.Home'));
+    await tap(page, t('alerts.title'));
     await expect(getHeading(page, t('alerts.sections.new'))).toBeVisible();
     await inspect(phone, `alerts-${variant}`);
 
     await tap(page, t('common.back'));
+    await openTab(page, t('common.tabs.Care'));
     await phone.goOffline();
     await inspect(phone, `care-offline-${variant}`);
 

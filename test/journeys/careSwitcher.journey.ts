@@ -10,7 +10,7 @@ import {doseRow, MORNING, openTab} from './support/doses';
 import {expect} from './support/test';
 
 const TAKE_MORNING_DOSE = new RegExp(`^Taken.*${MORNING}`);
-const ACCESS_ENDED = {name: 'Your link with Ann Reed has ended'};
+const ACCESS_ENDED = {name: 'This link has ended'};
 
 test('an account that only cares for others opens on a patient', async ({
   patient,

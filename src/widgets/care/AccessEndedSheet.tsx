@@ -22,15 +22,11 @@ export const AccessEndedSheet = (): ReactElement | null => {
 
   return (
     patient && (
-      <Sheet
-        visible
-        title={t('care.accessEnded.title', {name: patient.name})}
-        onClose={closeSheet}
-      >
+      <Sheet visible title={t('care.accessEnded.title')} onClose={closeSheet}>
         <IconDisc icon={UserRoundMinus} tone="neutral" />
         <Gutter>
           <AppText color="muted" centered>
-            {t('care.accessEnded.message')}
+            {t('care.accessEnded.message', {name: patient.name})}
           </AppText>
         </Gutter>
         <Button label={t('common.continue')} onPress={closeSheet} />

@@ -42,11 +42,6 @@ export const InviteCode = ({
 
   return (
     <>
-      <Gutter>
-        <AppText color="muted" centered>
-          {t('care.invite.message')}
-        </AppText>
-      </Gutter>
       <View style={styles.panel}>
         <View
           accessible
@@ -69,6 +64,11 @@ export const InviteCode = ({
           {t('care.invite.expiry', {when: expiry})}
         </AppText>
       </View>
+      <Gutter>
+        <AppText color="muted" centered>
+          {t('care.invite.message')}
+        </AppText>
+      </Gutter>
       {shareCode.isError && (
         <ErrorBanner message={t('care.invite.shareFailed')} />
       )}

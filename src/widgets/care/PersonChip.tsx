@@ -13,6 +13,8 @@ const textProps = {numberOfLines: 1, maxFontSizeMultiplier: 1.2} as const;
 
 type PersonChipProps = {
   label: string;
+  /** The visible text, if it differs from `label`. */
+  title?: string;
   caption?: string;
   role?: 'radio' | 'button';
   isSelected?: boolean;
@@ -23,6 +25,7 @@ type PersonChipProps = {
 
 export const PersonChip = ({
   label,
+  title = label,
   caption,
   role = 'radio',
   isSelected,
@@ -60,7 +63,7 @@ export const PersonChip = ({
           variant="bodyStrong"
           color={isSelected ? 'ink' : 'onGradient'}
         >
-          {label}
+          {title}
         </AppText>
         {caption !== undefined && (
           <AppText

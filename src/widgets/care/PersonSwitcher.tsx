@@ -1,26 +1,30 @@
 import type {FollowedPatient} from '@dosewren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useCareCircle} from '../../features/cache/useServerData';
 import {useAccountId} from '../../features/session/useSession';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
 import {useAppNavigation} from '../../shared/navigation/routes';
 import {sizes} from '../../shared/theme/theme';
+import {useIsCramped} from '../doses/useIsCramped';
 import {PersonChip} from './PersonChip';
 
 /** The row never scrolls, so the selected patient's name is always visible. */
 const MAX_PATIENT_CHIPS = 2;
+/** Of the window width. It leaves the remainder to the selected patient's chip. */
+const UNSELECTED_CHIP_WIDTH_RATIO = 0.3;
 
 const hasMissedDose = (patient: FollowedPatient): boolean =>
   patient.today.missed > 0;
 
-/** `patients` is ordered by urgency. Over the limit, one chip links to the full list. */
+/** `patients` is ordered by urgency. Over `maxChipCount`, only one is returned. */
 const getVisiblePatients = (
   patients: FollowedPatient[],
   selectedPatient: FollowedPatient | null,
+  maxChipCount: number,
 ): FollowedPatient[] => {
-  if (patients.length > MAX_PATIENT_CHIPS) {
+  if (patients.length > maxChipCount) {
     return selectedPatient ? [selectedPatient] : patients.slice(0, 1);
   }
   // Sorted by name, so a sync cannot swap the chips just before a tap.
@@ -35,11 +39,17 @@ export const PersonSwitcher = (): ReactElement | null => {
   const navigation = useAppNavigation();
   const accountId = useAccountId();
   const {patientId, isSelf, followed, select} = useSelectedPatient();
+  const {width} = useWindowDimensions();
+  const isCramped = useIsCramped();
   const patients = useCareCircle().data?.patients ?? [];
   if (patients.length === 0) {
     return null;
   }
-  const visiblePatients = getVisiblePatients(patients, followed);
+  const visiblePatients = getVisiblePatients(
+    patients,
+    followed,
+    isCramped ? 1 : MAX_PATIENT_CHIPS,
+  );
   const hiddenPatients = patients.filter(
     patient => !visiblePatients.includes(patient),
   );
@@ -71,7 +81,9 @@ export const PersonSwitcher = (): ReactElement | null => {
               hasMissedDose={hasMissedDose(patient)}
               onPress={() => select(id)}
               style={
-                isSelected || isSelf ? styles.flexibleChip : styles.narrowChip
+                isSelected || isSelf
+                  ? styles.flexibleChip
+                  : {maxWidth: width * UNSELECTED_CHIP_WIDTH_RATIO}
               }
             />
           );
@@ -81,6 +93,7 @@ export const PersonSwitcher = (): ReactElement | null => {
         <PersonChip
           role="button"
           label={t('care.switcher.more', {hiddenCount: hiddenPatients.length})}
+          title={isCramped ? `+${hiddenPatients.length}` : undefined}
           hasMissedDose={hiddenPatients.some(hasMissedDose)}
           onPress={() => navigation.navigate('Tabs', {screen: 'Care'})}
         />
@@ -97,7 +110,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   options: {flexDirection: 'row', flexShrink: 1, gap: 8},
-  flexibleChip: {flexShrink: 1, minWidth: 88, maxWidth: 240},
-  // Leaves the remaining width to the selected patient's chip.
-  narrowChip: {maxWidth: 96},
+  flexibleChip: {flexShrink: 1, minWidth: 72, maxWidth: 280},
 });

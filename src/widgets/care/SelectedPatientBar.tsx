@@ -78,7 +78,7 @@ const useStyles = themedStyles(({colors, tones}) => ({
     borderRadius: sizes.cardRadius,
     backgroundColor: tones.accent.shade,
   },
-  texts: {flex: 1},
+  texts: {flex: 1, paddingVertical: 3},
   button: {
     justifyContent: 'center',
     paddingHorizontal: 14,

@@ -244,6 +244,30 @@ describe('archiving, deleting and pausing', () => {
     expect(story.regimen.doses).toHaveLength(15);
   });
 
+  test('a pause after midnight silences a due dose of yesterday', () => {
+    const story = monday(daily('23:30'));
+    story.at('2027-01-12 00:10').pause({resumesOn: null});
+    expect(story.day('2027-01-11')).toEqual(['23:30 pending quiet']);
+  });
+
+  test('a dose recorded during a pause is pending after a resume and an undo', () => {
+    const story = monday(daily('08:00'));
+    const shownDose = story.dose('08:00');
+    story.pause({resumesOn: null}).at('08:00').take(shownDose);
+    story.at('08:10').pause(null).undo(story.dose('08:00'));
+    expect(story.day()).toEqual(['08:00 pending']);
+  });
+
+  test('a Taken and its undo that sync after a pause add no dose to a paused day', () => {
+    const story = monday(daily('08:00'));
+    const shownDose = story.dose('08:00');
+    const [takenAt, undoneAt] = ['07:30', '07:31'].map(story.instant);
+    story.pause({resumesOn: null}).at('2027-01-13 12:00').pause(null);
+    story.take(shownDose, takenAt);
+    story.act(shownDose, {kind: 'undo', at: undoneAt, seen: ['tap1']});
+    expect(story.day('2027-01-11')).toEqual([]);
+  });
+
   test('a pause cannot end today', () => {
     expect(() =>
       monday(daily('08:00')).pause({resumesOn: '2027-01-11'}),

@@ -55,12 +55,17 @@ export const replan = ({
   const unplanned = new Map(own.map(dose => [dose.id, dose]));
   const canMove = (dose: Dose): boolean =>
     dose.state === 'pending' && dose.scheduledAt > now;
-  const quiet = (dose: Dose): Dose =>
+  const makeQuiet = (dose: Dose): Dose =>
     withGraceFrom({...dose, kind: 'quiet'}, now, patient);
+  const shouldCreate = (planned: Dose): boolean =>
+    planned.scheduledAt > now ||
+    (planned.localDate === today && fillsPast(planned));
+  const createDose = (planned: Dose): Dose =>
+    planned.graceEndsAt > now ? planned : makeQuiet(planned);
 
   const addedDoses: Dose[] = [];
   const changedDoses: Dose[] = [];
-  const overtaken: Dose[] = [];
+  const movedIntoPast: Dose[] = [];
   for (const planned of plannedDoses(
     medicine,
     patient,
@@ -71,15 +76,20 @@ export const replan = ({
     unplanned.delete(planned.id);
     const isFuture = planned.scheduledAt > now;
     if (!old) {
-      if (isFuture || (planned.localDate === today && fillsPast(planned))) {
-        addedDoses.push(planned.graceEndsAt > now ? planned : quiet(planned));
+      if (shouldCreate(planned)) {
+        addedDoses.push(createDose(planned));
+      }
+    } else if (old.kind === 'withdrawn') {
+      // It was recorded while unscheduled. From now on an undo must reopen it.
+      if (shouldCreate(planned)) {
+        changedDoses.push({...old, kind: createDose(planned).kind});
       }
     } else if (
       canMove(old) &&
       movingFields.some(field => old[field] !== planned[field])
     ) {
       const moved = {...planned, actions: old.actions};
-      (isFuture ? changedDoses : overtaken).push(moved);
+      (isFuture ? changedDoses : movedIntoPast).push(moved);
     }
   }
 
@@ -91,8 +101,8 @@ export const replan = ({
       dose.scheduledAt <= now &&
       stateAt(dose, now) === 'pending',
   );
-  const dueNow = isAnotherDue ? undefined : overtaken.pop();
-  changedDoses.push(...overtaken.map(quiet));
+  const dueNow = isAnotherDue ? undefined : movedIntoPast.pop();
+  changedDoses.push(...movedIntoPast.map(makeQuiet));
   if (dueNow) {
     const scheduledAt = startOfMinute(now);
     changedDoses.push(

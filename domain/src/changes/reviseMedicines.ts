@@ -3,6 +3,8 @@ import {stateAt} from '../doses/state';
 import type {Dose} from '../model/dose';
 import type {Medicine, StockChange} from '../model/medicine';
 import type {Instant} from '../model/primitives';
+import {isPaused} from '../schedule/pattern';
+import {localDateOf} from '../time/zones';
 import {
   afterCatchingUp,
   joinDoseChanges,
@@ -13,7 +15,7 @@ import {replan, type DoseChanges} from './replan';
 
 export type Revision = {medicine: Medicine; stockChange?: StockChange | null};
 
-const followMedicine = (
+const getDoseChanges = (
   {patient, medicines, doses}: Regimen,
   medicine: Medicine,
   now: Instant,
@@ -33,8 +35,9 @@ const followMedicine = (
       !isPlannedBy(before, dose) && (!isResumed || dose.graceEndsAt > now),
   });
 
-  // A due dose stays in the history, but an alert for one that is no longer
-  // wanted would be false.
+  // A due dose stays in the history, but must not alert once it is unscheduled.
+  // A pause starts on today's date, and also applies to a due dose of yesterday.
+  const isPausedNow = isPaused(medicine, localDateOf(now, patient.timeZone));
   const silenced = doses
     .filter(
       dose =>
@@ -42,7 +45,7 @@ const followMedicine = (
         dose.kind === 'scheduled' &&
         dose.scheduledAt <= now &&
         stateAt(dose, now) === 'pending' &&
-        !isPlannedBy(medicine, dose),
+        (isPausedNow || !isPlannedBy(medicine, dose)),
     )
     .map((dose): Dose => ({...dose, kind: 'quiet'}));
   return {...changes, changedDoses: [...changes.changedDoses, ...silenced]};
@@ -56,7 +59,7 @@ export const reviseMedicines = (
 ): RegimenChange =>
   afterCatchingUp(regimen, now, current => ({
     ...joinDoseChanges(
-      revisions.map(({medicine}) => followMedicine(current, medicine, now)),
+      revisions.map(({medicine}) => getDoseChanges(current, medicine, now)),
     ),
     patient: current.patient,
     medicines: revisions.map(({medicine}) => medicine),

@@ -61,18 +61,18 @@ const recorded = (dose: Dose, actions: LoggedAction[]): Dose | null => {
   };
 };
 
-/** The schedule may have changed while the dose was recorded, so it rejoins today's. */
-const reopened = (
+/** The schedule may have changed while the dose was recorded, so a future dose follows `planned`. */
+const reopenDose = (
   dose: Dose,
   undoneAt: number,
   planned: Dose | undefined,
 ): Dose | null => {
+  if (dose.kind === 'asNeeded' || dose.kind === 'withdrawn') {
+    return null;
+  }
   const isFuture = dose.scheduledAt > undoneAt;
   if (isFuture && planned && planned.scheduledAt > undoneAt) {
     return planned;
-  }
-  if (dose.kind === 'asNeeded' || dose.kind === 'withdrawn') {
-    return null;
   }
   if (isFuture && !planned) {
     return null;
@@ -100,7 +100,7 @@ const afterAction = (
     return isStored ? {...dose, actions} : null;
   }
   const planned = medicine && plannedDoseById(dose.id, medicine, settings);
-  const open = reopened(dose, action.at, planned);
+  const open = reopenDose(dose, action.at, planned);
   return open && {...open, actions, alerted: dose.alerted};
 };
 

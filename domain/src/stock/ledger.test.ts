@@ -56,6 +56,20 @@ describe('a recount stands against', () => {
     expect(stockOf(story.take(story.dose('08:00')))).toBe(19);
   });
 
+  test('a dose whose time is corrected to before the count', () => {
+    const story = recountAtNine(withStock(30));
+    story.take(story.dose('08:00'));
+    story
+      .at('10:05')
+      .act(story.dose('08:00'), {
+        kind: 'correct',
+        takenAt: story.instant('08:00'),
+        amount: 1,
+        seen: ['tap1'],
+      });
+    expect(stockOf(story)).toBe(20);
+  });
+
   test('an earlier refill that syncs later', () => {
     const story = recountAtNine(withStock(30));
     expect(stockOf(refill(story, 30, story.instant('08:00')))).toBe(20);

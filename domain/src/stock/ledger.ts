@@ -1,4 +1,4 @@
-import {standingTakens} from '../doses/actionLog';
+import {isTaken} from '../doses/dosingWarnings';
 import type {Dose} from '../model/dose';
 import type {Medicine, Refill, StockChange} from '../model/medicine';
 import type {Instant} from '../model/primitives';
@@ -56,11 +56,12 @@ export const applyRefill = (
   return changeStock({...medicine, recentRefills}, delta, 'refill', at);
 };
 
-/** The last count already reflects whatever was taken before it. */
-const takenSinceCount = (dose: Dose | null, {countedAt}: Medicine): number => {
-  const taken = dose && standingTakens(dose)[0];
-  return taken && taken.takenAt >= countedAt ? (dose.takenAmount ?? 0) : 0;
-};
+/** The last count already reflects a dose whose corrected `takenAt` precedes it. */
+const getAmountSinceCount = (
+  dose: Dose | null,
+  {countedAt}: Medicine,
+): number =>
+  dose && isTaken(dose) && dose.takenAt >= countedAt ? dose.takenAmount : 0;
 
 /** Moves stock from what `before` took to what `after` takes, never below zero. */
 export const settleDoseStock = (
@@ -69,16 +70,16 @@ export const settleDoseStock = (
   after: Dose | null,
   at: Instant,
 ): StockOutcome & {deducted: number} => {
-  const had = takenSinceCount(before, medicine);
-  const wants = takenSinceCount(after, medicine);
-  const held = had === 0 ? 0 : before.deducted;
+  const previousAmount = getAmountSinceCount(before, medicine);
+  const amount = getAmountSinceCount(after, medicine);
+  const previousDeduction = previousAmount === 0 ? 0 : before.deducted;
   const deducted =
-    wants > had
+    amount > previousAmount
       ? Math.min(
-          sumQuantities([held, wants, -had]),
-          sumQuantities([held, medicine.stockQty]),
+          sumQuantities([previousDeduction, amount, -previousAmount]),
+          sumQuantities([previousDeduction, medicine.stockQty]),
         )
-      : Math.min(held, wants);
-  const delta = sumQuantities([held, -deducted]);
+      : Math.min(previousDeduction, amount);
+  const delta = sumQuantities([previousDeduction, -deducted]);
   return {...changeStock(medicine, delta, 'dose', at), deducted};
 };

@@ -114,6 +114,26 @@ const createPatients = async server => {
   return patients;
 };
 
+/** Makes each write's COMMIT last 100 ms, so that a fault can be timed to hit one. */
+const delayCommits = () =>
+  postgres.query(`
+    create function delay_commit() returns trigger language plpgsql
+      as 'begin perform pg_sleep(0.1); return null; end';
+    create constraint trigger delay_commit after insert on stock_changes
+      initially deferred for each row execute function delay_commit()`);
+
+const waitUntilCommitting = async applicationName => {
+  let backends = [];
+  while (backends.length === 0) {
+    backends = await postgres.query(
+      `select from pg_stat_activity
+       where datname = current_database() and application_name = $1
+         and wait_event = 'PgSleep'`,
+      [applicationName],
+    );
+  }
+};
+
 const readStoredTotals = async patientId => {
   const [totals] = await postgres.query(
     `select
@@ -139,18 +159,26 @@ const computeExpectedTotals = writes => {
 };
 
 test('every acknowledged write is stored once across lost database connections and a SIGKILL of one of two servers', async () => {
-  const [killedServer, survivingServer] = await Promise.all([start(), start()]);
+  const [killedServer, survivingServer] = await Promise.all([
+    start({PGAPPNAME: 'killed'}),
+    start({PGAPPNAME: 'surviving'}),
+  ]);
   const patients = await createPatients(survivingServer);
+  await delayCommits();
   const load = startLoad([killedServer, survivingServer], patients);
 
+  // The interrupted COMMIT rolls back, so its write must not be acknowledged.
   for (let index = 0; index < CONNECTION_LOSS_COUNT; index++) {
     await load.waitForWrites(WRITES_PER_PHASE);
+    await waitUntilCommitting('surviving');
     await postgres.dropConnections();
   }
+
+  // This COMMIT completes without a reply, so its retry must have no effect.
   await load.waitForWrites(WRITES_PER_PHASE);
+  await waitUntilCommitting('killed');
   killedServer.child.kill('SIGKILL');
-  await load.waitForWrites(WRITES_PER_PHASE);
-  await postgres.dropConnections();
+
   await load.waitForWrites(WRITES_PER_PHASE);
   const {acknowledgedWrites, retryCount} = await load.stop();
 

@@ -21,7 +21,7 @@ const PEOPLE_PER_BATCH = 250;
 const getNextNoticeDate = (timeZone: string, now: Instant): LocalDate =>
   localDateOf(getNextNoticeTime(timeZone, now), timeZone);
 
-/** False when a run that is over a day late comes before today's 09:00. */
+/** False if the job resumes after downtime between midnight and 09:00. */
 const isPastNoticeTime = ({timeZone}: StoredPatient, now: Instant): boolean =>
   getNextNoticeDate(timeZone, now) > localDateOf(now, timeZone);
 

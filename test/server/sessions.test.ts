@@ -13,6 +13,9 @@ describeEachStore(start => {
   const present = ({sessionToken}) =>
     outcomeOf(call(server, 'getSupportDesk', {}, sessionToken));
 
+  const listPushTokens = async accountId =>
+    (await server.store.accounts.listContacts([accountId]))[0].pushTokens;
+
   test('a session token lasts an hour, and a refresh replaces it', async () => {
     server.clock.advance(HOUR);
     expect(await present(ann.tokens)).toBe('unauthenticated');
@@ -60,9 +63,7 @@ describeEachStore(start => {
 
     expect(await present(ann.tokens)).toBe('unauthenticated');
     expect(await outcomeOf(ann.refresh())).toBe('unauthenticated');
-    expect(await server.store.sessions.listPushTokens(ann.id)).toEqual([
-      'tablet',
-    ]);
+    expect(await listPushTokens(ann.id)).toEqual(['tablet']);
   });
 
   test('a push token belongs to whoever set it last, until they clear it', async () => {
@@ -71,9 +72,7 @@ describeEachStore(start => {
       ((index + 1000) ** 3).toString(36).slice(-4),
     ).join('');
     const held = () =>
-      Promise.all(
-        [ann, ben].map(({id}) => server.store.sessions.listPushTokens(id)),
-      );
+      Promise.all([ann, ben].map(({id}) => listPushTokens(id)));
     await ann.call('setPushToken', {body: {pushToken}});
     await ben.call('setPushToken', {body: {pushToken}});
     expect(await held()).toEqual([[], [pushToken]]);

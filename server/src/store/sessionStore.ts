@@ -41,7 +41,6 @@ export type SessionStore = {
   setPushToken(id: string, pushToken: string | null): Promise<void>;
   /** Takes the token from whichever sessions hold it. */
   releasePushToken(pushToken: string): Promise<void>;
-  listPushTokens(accountId: string): Promise<string[]>;
   remove(id: string): Promise<void>;
   removeExpired(now: Instant): Promise<void>;
 };

@@ -37,10 +37,6 @@ export const sessionsIn = (rows: Rows): SessionStore => ({
     where(rows.sessions, row => row.pushToken === pushToken).forEach(({id}) =>
       update(rows.sessions, id, () => ({pushToken: null})),
     ),
-  listPushTokens: async accountId =>
-    where(rows.sessions, row => row.accountId === accountId).flatMap(
-      ({pushToken}) => pushToken ?? [],
-    ),
   remove: async id => {
     rows.sessions.delete(id);
   },

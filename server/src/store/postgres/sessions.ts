@@ -52,13 +52,6 @@ export const sessionsIn = (db: Database): SessionStore => {
     setPushToken: (id, pushToken) => update(eq(sessions.id, id), {pushToken}),
     releasePushToken: pushToken =>
       update(eq(sessions.pushToken, pushToken), {pushToken: null}),
-    listPushTokens: async accountId => {
-      const rows = await db
-        .select({pushToken: sessions.pushToken})
-        .from(sessions)
-        .where(eq(sessions.accountId, accountId));
-      return rows.flatMap(({pushToken}) => pushToken ?? []);
-    },
     remove: id => remove(eq(sessions.id, id)),
     removeExpired: now => remove(lte(sessions.expiresAt, now)),
   };

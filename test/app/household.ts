@@ -1,8 +1,9 @@
 import {localTimeOf, type Dose} from '@dosewren/domain';
 import {describeNotice} from '../../src/features/outbox/describeNotice';
+import {linkPeople} from '../server/care';
 import {signUp, type TestUser} from '../server/client';
 import {createMemoryServer} from '../server/memoryServer';
-import {newPatient, setLink} from '../server/patient';
+import {newPatient} from '../server/patient';
 import {createPhone, type PhoneOptions} from './phone';
 import {revokeSession} from './revokeSession';
 
@@ -66,11 +67,14 @@ export const createHousehold = async () => {
   };
 
   /** Ben cares for Ann, and has no medicines of his own. */
-  const addCaretaker = async (standing: 'read' | 'record' = 'record') => {
+  const addCaretaker = async (access: 'read' | 'record' = 'record') => {
     const ben = await signUp(server, 'Ben');
-    await setLink(server, ann, ben, standing);
-    const bensPhone = await phoneOf(ben);
-    return {ben, bensPhone};
+    const params = await linkPeople(ann, ben);
+    const setCanRecord = (canRecord: boolean) =>
+      ann.call('setCanRecord', {params, body: {canRecord}});
+    const endLink = () => ann.call('endCareLink', {params});
+    await setCanRecord(access === 'record');
+    return {ben, bensPhone: await phoneOf(ben), setCanRecord, endLink};
   };
 
   return {server, ann, phoneOf, addCaretaker, phone: await phoneOf(ann)};

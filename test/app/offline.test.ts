@@ -169,3 +169,17 @@ test('a reply that waited for a suspended app is no clock error', async () => {
   await phone.settled();
   expect(phone.runtime.store.getState().sync.clockErrorMinutes).toBe(0);
 });
+
+test('a tap keeps its time when a wrong clock is corrected before the sync', async () => {
+  phone.clock.setError(40 * MINUTE);
+  await phone.sync();
+  await phone.setOnline(false);
+  await ann.waitUntil('07:30');
+  await phone.launch();
+  await phone.take('08:00');
+
+  await ann.waitUntil('11:00');
+  phone.clock.setError(0);
+  await phone.setOnline(true);
+  expect((await ann.dose('08:00')).takenAt).toBe(ann.time('07:30'));
+});

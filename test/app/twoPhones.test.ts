@@ -1,11 +1,11 @@
-import {metformin, setLink} from '../server/patient';
+import {metformin} from '../server/patient';
 import {createHousehold} from './household';
 
-let server, ann, phone, phoneOf, ben, bensPhone;
+let server, ann, phone, phoneOf, ben, bensPhone, setCanRecord, endLink;
 beforeEach(async () => {
   const household = await createHousehold();
   ({server, ann, phone, phoneOf} = household);
-  ({ben, bensPhone} = await household.addCaretaker());
+  ({ben, bensPhone, setCanRecord, endLink} = await household.addCaretaker());
 });
 
 const selected = () => bensPhone.runtime.store.getState().selectedPatientId;
@@ -101,7 +101,7 @@ test("a removed caretaker's queued Taken is refused, they are told, and the rest
   await bensPhone.take('08:00');
   const {views, commandsFor} = bensPhone.runtime;
   await commandsFor(ben.id).take(views.of(ben.id).doses[0]);
-  await setLink(server, ann, ben, 'revoked');
+  await endLink();
   await bensPhone.setOnline(true);
 
   expect((await ann.dose('08:00')).state).toBe('pending');
@@ -123,7 +123,7 @@ test.each([
   async (_, shown) => {
     bensPhone.runtime.selectPatient(shown());
     expect(keysAboutAnn()).not.toEqual([]);
-    await setLink(server, ann, ben, 'revoked');
+    await endLink();
     await bensPhone.sync();
 
     expect(bensPhone.view()).toBeNull();
@@ -134,7 +134,7 @@ test.each([
 );
 
 test('a background sync counts as that contact', async () => {
-  await setLink(server, ann, ben, 'revoked');
+  await endLink();
   await bensPhone.launch({isForeground: false});
   expect(keysAboutAnn()).toEqual([]);
 });
@@ -142,8 +142,7 @@ test('a background sync counts as that contact', async () => {
 test('a Taken queued before recording was forbidden is taken back, with the read-only message', async () => {
   await bensPhone.setOnline(false);
   await bensPhone.take('08:00');
-  await setLink(server, ann, ben, 'read');
-  await ann.refill(1);
+  await setCanRecord(false);
   await bensPhone.setOnline(true);
 
   expect(bensPhone.dose('08:00').state).toBe('pending');

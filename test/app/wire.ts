@@ -36,15 +36,17 @@ export const createWire = (
 ) => {
   const planned: {name: RouteName; fate: Fate}[] = [];
 
-  const nextFate = (name: RouteName): Fate => {
+  const getNextFate = (name: RouteName, requestBody?: string): Fate => {
     const index = planned.findIndex(plan => plan.name === name);
-    return index < 0 ? wire.fateOf(name) : planned.splice(index, 1)[0]!.fate;
+    return index < 0
+      ? wire.fateOf(name, requestBody)
+      : planned.splice(index, 1)[0]!.fate;
   };
 
   const wire = {
     /** Every request that the phone has tried, in order. */
     sent: [] as RouteName[],
-    fateOf: (_name: RouteName): Fate => 'delivered',
+    fateOf: (_name: RouteName, _requestBody?: string): Fate => 'delivered',
     onExchange: (_exchange: Exchange) => {},
     /** Decides the fate of the next request to one route. */
     once: (name: RouteName, fate: Fate) => planned.push({name, fate}),
@@ -64,7 +66,9 @@ export const createWire = (
         const {name} = patterns.find(({pattern}) =>
           pattern.test(`${config.method} ${config.url}`),
         )!;
-        const fate = isConnected() ? nextFate(name) : 'requestLost';
+        const fate = isConnected()
+          ? getNextFate(name, config.data)
+          : 'requestLost';
 
         const deliver = async () => {
           const reply = await api.inject({

@@ -119,6 +119,7 @@ export const reminderRig = (start, options = {}) => {
     ownView: story.view,
     onChange: () => () => {},
     hasPush: () => hasPush,
+    getFollowedPatientIds: () => [],
     sync: async () => {},
     recordTaken: async shown =>
       story.regimen.doses

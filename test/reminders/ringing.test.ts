@@ -183,6 +183,16 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(rig.heard()).toEqual([`08:00 ${FIRST}`]);
   });
 
+  test('an undo after the grace period does not ring a dose that never rang', async () => {
+    const rig = await withMetformin();
+    rig.story.record(rig.story.dose('08:00'));
+    await rig.run();
+    await rig.until('19:50');
+    rig.story.record(rig.story.dose('08:00'), 'undo');
+    await rig.run();
+    expect(rig.heard()).toEqual([]);
+  });
+
   test('a snooze survives a relaunch and rescheduling', async () => {
     const rig = await withMetformin();
     await rig.until('08:02');

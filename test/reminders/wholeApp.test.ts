@@ -1,4 +1,6 @@
+import {HOUR} from '@dosewren/domain';
 import {createHousehold} from '../app/household';
+import {linkPeople} from '../server/care';
 import {signUp} from '../server/client';
 import {daily} from '../server/patient';
 
@@ -217,4 +219,56 @@ test('a push shows only for the signed-in account, and opens its patient', async
     kind: 'alert',
     patientId: 'mum',
   });
+});
+
+test('a background sync rewrites every trigger after the time zone changes', async () => {
+  const {phone} = await createHousehold();
+  await phone.setForeground(false);
+  phone.locale.timeZone = 'Europe/Madrid';
+  let writeCount = 0;
+  phone.onStep = name => name === 'notifier.schedule' && writeCount++;
+  await phone.runBackgroundSync();
+  expect(writeCount).toBe(pendingOf(phone).length);
+});
+
+describe("a pushed alert in a caretaker's tray", () => {
+  const createMessage = (recipient, patient) => ({
+    alertId: 'a',
+    recipientId: recipient.id,
+    patientId: patient.id,
+    title: 'Ann missed a dose',
+    body: 'Metformin 500 mg',
+  });
+
+  test('is dismissed when the link ends', async () => {
+    const {ann, phoneOf, addCaretaker} = await createHousehold();
+    const {ben, endLink} = await addCaretaker();
+    const phone = await phoneOf(ben, {hasPush: true});
+    await phone.push.inject(createMessage(ben, ann));
+    expect(trayOf(phone)).toHaveLength(1);
+
+    await endLink();
+    await phone.sync();
+    expect(trayOf(phone)).toEqual([]);
+  });
+
+  test('stays if the phone has not cached the link yet', async () => {
+    const {server, ann, phoneOf} = await createHousehold();
+    const ben = await signUp(server, 'Ben');
+    const phone = await phoneOf(ben, {hasPush: true});
+    await phone.setOnline(false);
+    await linkPeople(ann, ben);
+    await phone.push.inject(createMessage(ben, ann));
+    expect(trayOf(phone)).toHaveLength(1);
+  });
+});
+
+test('a phone with a slow clock still rings for a dose that the server has marked missed', async () => {
+  const {ann, phone} = await createHousehold();
+  phone.clock.setError(-2 * HOUR);
+  await ann.waitUntil('09:30');
+  await phone.sync();
+  phone.kill();
+  await ann.waitUntil('10:00');
+  expect(trayOf(phone)).toMatchObject([{title: '1 dose due · 08:00'}]);
 });

@@ -4,8 +4,9 @@ import {
   type LocalDate,
   type Snapshot,
 } from '@dosewren/domain';
-import type {QueryClient} from '@tanstack/react-query';
+import {hashKey, type QueryClient} from '@tanstack/react-query';
 import type {Services} from '../../shared/ports/services';
+import {remember} from '../localisation/remember';
 import {
   patchDoses,
   patchHome,
@@ -36,6 +37,11 @@ export type Cache = {
 };
 
 const MONTHS_IN_MEMORY = 12;
+const CARE_CIRCLE_HASH = hashKey(queryKeys.careCircle);
+
+const getHomeHash = remember((patientId: string) =>
+  hashKey(queryKeys.home(patientId)),
+);
 
 export const createCache = (
   services: Pick<Services, 'storage' | 'clock'>,
@@ -46,10 +52,11 @@ export const createCache = (
   const queries = queryClient.getQueryCache();
   let stopMirroring: (() => void) | undefined;
 
+  // These run on every store change. `getQueryData` would rebuild the hash each time.
   const home: Cache['home'] = patientId =>
-    queryClient.getQueryData(queryKeys.home(patientId));
+    queries.get<CachedHome>(getHomeHash(patientId))?.state.data;
   const careCircle: Cache['careCircle'] = () =>
-    queryClient.getQueryData(queryKeys.careCircle);
+    queries.get<CareCircle>(CARE_CIRCLE_HASH)?.state.data;
 
   const dropPatients = (isGone: (patientId: unknown) => boolean): void =>
     queryClient.removeQueries({

@@ -12,13 +12,14 @@ import type {ReminderParts} from './reminderParts';
 
 type Reactions = {
   reconcile(): Promise<void>;
+  waitForPendingRuns(): Promise<void>;
   open(target: NotificationTarget): void;
 };
 
 /** The handler may be all that runs: the phone starts the app for it, with no screen. */
 export const createEventHandler = (
   {services: {clock}, host, localisation, memories, writer}: ReminderParts,
-  {reconcile, open}: Reactions,
+  {reconcile, waitForPendingRuns, open}: Reactions,
 ): ((event: NotificationEvent) => Promise<void>) => {
   const inTurn = createSerialQueue();
 
@@ -118,7 +119,8 @@ export const createEventHandler = (
       event.data.accountId === host.accountId()
     ) {
       await host.sync();
-      await reconcile();
+      // A sync that changed the view has requested a run.
+      await waitForPendingRuns();
     }
   };
 };

@@ -16,6 +16,8 @@ export type Reconciler = {
   reconcile(): Promise<void>;
   /** Also writes those that seem to be there: a listed alarm may be gone. */
   rewrite(): Promise<void>;
+  /** Resolves when every run requested so far has ended. Starts none. */
+  waitForPendingRuns(): Promise<void>;
   stop(): void;
 };
 
@@ -29,7 +31,8 @@ export const createReconciler = (
   const {clock, notifier} = services;
   let mustRewrite = false;
   let isStopped = false;
-  let cancelNextLook: Unsubscribe | undefined;
+  let latestRun = Promise.resolve();
+  let cancelNextRun: Unsubscribe | undefined;
 
   const readPhone = async (): Promise<Situation['phone']> => {
     // In this order, one that is delivered in between is in both lists, not neither.
@@ -45,7 +48,7 @@ export const createReconciler = (
     };
   };
 
-  // These two return when to look again, if nothing asks for it sooner.
+  // These two return the time of the next run, unless one is requested sooner.
 
   const clearPhone = async (): Promise<Instant | undefined> => {
     memories.forget();
@@ -56,7 +59,9 @@ export const createReconciler = (
     return cancelled && dismissed ? undefined : clock.now() + RETRY_AFTER;
   };
 
-  const matchPlan = async (accountId: string): Promise<Instant | undefined> => {
+  const updateNotifications = async (
+    accountId: string,
+  ): Promise<Instant | undefined> => {
     const memory = await memories.open(accountId);
     const now = clock.now();
     const phone = await readPhone();
@@ -81,6 +86,7 @@ export const createReconciler = (
       localisation,
       memory: memory.get(),
       hasPush: host.hasPush(),
+      followedPatientIds: host.getFollowedPatientIds(),
     };
     const plan = planReminders(situation);
     const coverage = await applyPlan({
@@ -103,34 +109,42 @@ export const createReconciler = (
     if (isStopped) {
       return;
     }
-    let lookAgainAt: Instant | undefined;
+    let nextRunAt: Instant | undefined;
     try {
+      // A new time zone requests a rewrite, because iOS shifts pending notifications.
+      localisation.refresh();
       await writer.prepare();
       await health.refresh();
       await host.ready();
       const accountId = host.accountId();
-      lookAgainAt = await (accountId ? matchPlan(accountId) : clearPhone());
+      nextRunAt = await (accountId
+        ? updateNotifications(accountId)
+        : clearPhone());
     } catch (error) {
       console.warn(error);
-      lookAgainAt = clock.now() + RETRY_AFTER;
+      nextRunAt = clock.now() + RETRY_AFTER;
     }
-    cancelNextLook?.();
-    if (lookAgainAt !== undefined && !isStopped) {
-      cancelNextLook = clock.after(lookAgainAt - clock.now(), reconcile);
+    cancelNextRun?.();
+    if (nextRunAt !== undefined && !isStopped) {
+      cancelNextRun = clock.after(nextRunAt - clock.now(), reconcile);
     }
   });
 
-  const reconcile = (): Promise<void> => track(run());
+  const reconcile = (): Promise<void> => {
+    latestRun = track(run());
+    return latestRun;
+  };
 
   return {
     reconcile,
+    waitForPendingRuns: () => latestRun,
     rewrite: () => {
       mustRewrite = true;
       return reconcile();
     },
     stop: () => {
       isStopped = true;
-      cancelNextLook?.();
+      cancelNextRun?.();
     },
   };
 };

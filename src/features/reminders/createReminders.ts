@@ -43,8 +43,16 @@ export const createReminders = (options: ReminderOptions): Reminders => {
 
   const health = createHealth(parts);
   const opened = watchedValue<NotificationTarget | null>(null);
-  const {reconcile, rewrite, stop} = createReconciler(parts, health, track);
-  const handleEvent = createEventHandler(parts, {reconcile, open: opened.set});
+  const {reconcile, rewrite, waitForPendingRuns, stop} = createReconciler(
+    parts,
+    health,
+    track,
+  );
+  const handleEvent = createEventHandler(parts, {
+    reconcile,
+    waitForPendingRuns,
+    open: opened.set,
+  });
 
   const subscriptions = [
     stop,

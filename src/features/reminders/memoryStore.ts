@@ -18,18 +18,21 @@ export type MemoryStore = {
 
 const format = storedFormat<ReminderMemory>();
 
-const load = async (
+const loadMemory = async (
   storage: KeyValueStorage,
   key: string,
 ): Promise<StoredMemory> => {
-  let saved = (await storage.get(key)) ?? format.encode(emptyMemory);
-  let memory = format.decode(saved) ?? emptyMemory;
+  let savedText = (await storage.get(key)) ?? format.encode(emptyMemory);
+  let memory = format.decode(savedText) ?? emptyMemory;
+  let savedMemory = memory;
   const save = coalesced(async () => {
-    const text = format.encode(memory);
-    if (text !== saved) {
+    const latest = memory;
+    const text = latest === savedMemory ? savedText : format.encode(latest);
+    if (text !== savedText) {
       await storage.set(key, text);
-      saved = text;
+      savedText = text;
     }
+    savedMemory = latest;
   });
   return {
     get: () => memory,
@@ -48,7 +51,7 @@ export const createMemoryStore = (storage: KeyValueStorage): MemoryStore => {
       inTurn(async () => {
         const memory =
           opened.get(accountId) ??
-          (await load(storage, accountKey(accountId, 'reminders')));
+          (await loadMemory(storage, accountKey(accountId, 'reminders')));
         opened.set(accountId, memory);
         return memory;
       }),

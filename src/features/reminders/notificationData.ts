@@ -23,8 +23,18 @@ const reminderDataSchema = z.object({
   doses: z.array(shownDoseSchema),
 });
 
+/** An unchanged dose keeps its object identity from one plan to the next. */
+const encodedDoseCache = new WeakMap<ShownDose, string>();
+
+const encodeDose = (dose: ShownDose): string => {
+  const json =
+    encodedDoseCache.get(dose) ?? JSON.stringify(dose, shownDoseFields);
+  encodedDoseCache.set(dose, json);
+  return json;
+};
+
 export const encodeDoses = (doses: readonly ShownDose[]): string =>
-  JSON.stringify(doses, shownDoseFields);
+  `[${doses.map(encodeDose).join()}]`;
 
 export const reminderData = (fields: {
   accountId: string;
@@ -47,13 +57,22 @@ export const noticeData = (fields: {
   accountId: string;
   opens: Exclude<NotificationTarget, {kind: 'reminder'}>;
   namesMedicines: boolean;
+  /** Whether the alert's patient was in the cached care circle when it was shown. */
+  wasFollowed?: boolean;
 }): Data => ({
   version: VERSION,
   accountId: fields.accountId,
   opens: fields.opens.kind,
   patientId: (fields.opens.kind === 'alert' && fields.opens.patientId) || '',
   namesMedicines: String(fields.namesMedicines),
+  ...(fields.wasFollowed && {wasFollowed: 'true'}),
 });
+
+/** False for a link that this phone has not cached yet: that alert must stay. */
+export const isAlertOfEndedLink = (
+  {wasFollowed, patientId = ''}: Data,
+  followedPatientIds: string[],
+): boolean => wasFollowed === 'true' && !followedPatientIds.includes(patientId);
 
 export const isNoticeWithNames = (data: Data): boolean =>
   data.namesMedicines === 'true';
@@ -62,6 +81,9 @@ export const isAboutDoses = (data: Data): boolean => 'doses' in data;
 
 /** Undefined for a notification that is not about doses, or cannot be read. */
 export const readReminder = (data: Data): ReminderData | undefined => {
+  if (!isAboutDoses(data)) {
+    return undefined;
+  }
   try {
     return reminderDataSchema.parse({
       ...data,

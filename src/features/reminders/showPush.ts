@@ -23,6 +23,7 @@ export const showPush = async (
         accountId: recipientId,
         opens: {kind: 'alert', patientId},
         namesMedicines: !settings?.hideMedicineNames,
+        wasFollowed: host.getFollowedPatientIds().some(id => id === patientId),
       }),
     });
   }

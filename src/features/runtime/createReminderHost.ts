@@ -4,10 +4,12 @@ import type {Session} from '../session/createSession';
 import type {Store} from '../store/createStore';
 import type {Views} from '../view/createViews';
 import {haveSameItems} from '../view/keepIdentity';
+import type {Accounts} from './createAccounts';
 import type {ReminderHost} from './reminderHost';
 
 type ReminderHostOptions = {
   session: Session;
+  accounts: Accounts;
   store: Store;
   views: Views;
   commandsFor: (patientId: string) => PatientCommands;
@@ -16,6 +18,7 @@ type ReminderHostOptions = {
 
 export const createReminderHost = ({
   session,
+  accounts,
   store,
   views,
   commandsFor,
@@ -33,15 +36,28 @@ export const createReminderHost = ({
       return accountId === null ? null : views.of(accountId);
     },
 
+    getFollowedPatientIds: () =>
+      accounts
+        .current()
+        ?.cache.careCircle()
+        ?.patients.map(({person}) => person.id) ?? [],
+
     onChange: listener => {
-      const read = (): unknown[] => [
-        host.accountId(),
-        host.ownView(),
-        host.hasPush(),
-      ];
-      let last = read();
+      const readPlanInputs = (): unknown[] => {
+        const {patient, medicines, doses, today} = host.ownView() ?? {};
+        return [
+          host.accountId(),
+          host.hasPush(),
+          host.getFollowedPatientIds().join(),
+          patient,
+          medicines,
+          doses,
+          today,
+        ];
+      };
+      let last = readPlanInputs();
       return views.subscribe(() => {
-        const latest = read();
+        const latest = readPlanInputs();
         if (!haveSameItems(latest, last)) {
           last = latest;
           listener();

@@ -118,7 +118,14 @@ export const createRuntime = (
   const reminders: Reminders = createReminders({
     services,
     localisation,
-    host: createReminderHost({session, store, views, commandsFor, sync}),
+    host: createReminderHost({
+      session,
+      accounts,
+      store,
+      views,
+      commandsFor,
+      sync,
+    }),
   });
 
   const subscriptions = [

@@ -10,7 +10,9 @@ export type ReminderHost = {
   accountId(): string | null;
   /** Null when signed out, and until the first snapshot has arrived. */
   ownView(): PatientView | null;
-  /** Tells when the account, its own view or `hasPush` changes. */
+  /** The patients in the cached care circle. */
+  getFollowedPatientIds(): string[];
+  /** Fires when the account, its own view, its followed patients or `hasPush` changes. */
   onChange(listener: () => void): Unsubscribe;
   /** Records those still open, and resolves once that is on disk. */
   recordTaken(doses: ShownDose[]): Promise<void>;

@@ -142,7 +142,14 @@ export const createSync = ({
     await device.sendLocale().catch(warnIfUnexpected);
   });
 
-  const planNextRun = (): void => {
+  /** The app may have left the foreground since the timer was set. */
+  const runIfNeeded = (): void => {
+    if (lifecycle.isForeground() || outbox.findNextEntry()) {
+      void run();
+    }
+  };
+
+  const scheduleNextRun = (): void => {
     cancelNextRun?.();
     const delay = Math.min(
       getRetryDelay(),
@@ -150,7 +157,7 @@ export const createSync = ({
     );
     // Offline, the reconnection starts the next run.
     if (isActive() && network.isOnline() && delay < Infinity) {
-      cancelNextRun = clock.after(delay, run);
+      cancelNextRun = clock.after(delay, runIfNeeded);
     }
   };
 
@@ -158,7 +165,7 @@ export const createSync = ({
     if (isActive()) {
       await drain().catch(warnIfUnexpected);
       await readChanges();
-      planNextRun();
+      scheduleNextRun();
     }
   };
 

@@ -127,6 +127,17 @@ export const createReminderChecker = (world: World, device: Device) => {
     }
   };
 
+  /** Setting the clock forward makes the system ring whatever it skipped. */
+  const checkWithinGrace = (doses: ShownDose[]) => {
+    const isWithinGrace = doses.some(
+      ({graceEndsAt}) => device.phone.clock.now() < graceEndsAt,
+    );
+    assert(
+      isWithinGrace || device.clockChangedAt === clock.now(),
+      `${describe(doses[0].name, doses[0].scheduledAt)} first rang after its grace period`,
+    );
+  };
+
   const checkFirstRing = (dose: ModelDose) => {
     const hasRung = findRingLog(dose.id, dose.dueAt) !== undefined;
     if (!hasRung && !hasOpenAppNoticeRung) {
@@ -180,6 +191,7 @@ export const createReminderChecker = (world: World, device: Device) => {
       hasOpenAppNoticeRung ||= kind === 'openApp';
       if (kind === 'due') {
         checkDuplicateRing(doses);
+        checkWithinGrace(doses);
       }
       for (const shown of doses) {
         checkNamedDose(shown, `${notification.title} ${notification.body}`);

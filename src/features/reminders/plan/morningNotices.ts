@@ -1,4 +1,5 @@
 import {
+  DAILY_NOTICE_TIME,
   DAYS_AHEAD,
   addDays,
   datesBetween,
@@ -11,6 +12,7 @@ import {
 } from '@dosewren/domain';
 import {remember} from '../../localisation/remember';
 import {noticeData} from '../notificationData';
+import {translateFixedText} from './fixedTexts';
 import {soonestFirst, type Planned, type Situation} from './situation';
 
 /** What the server would push, for a phone that it cannot reach. */
@@ -20,8 +22,6 @@ export type MorningNotice = {
   at: Instant;
   medicines: Medicine[];
 };
-
-const NOTICE_TIME = '09:00';
 
 export const morningNotices = ({view, hasPush}: Situation): MorningNotice[] => {
   if (hasPush) {
@@ -37,7 +37,7 @@ export const morningNotices = ({view, hasPush}: Situation): MorningNotice[] => {
     if (current.length === 0) {
       return [];
     }
-    const at = instantOf(date, NOTICE_TIME, patient.timeZone);
+    const at = instantOf(date, DAILY_NOTICE_TIME, patient.timeZone);
     return [{id: `${kind}:${date}`, kind, at, medicines: current}];
   };
 
@@ -78,12 +78,10 @@ export const outdatedNoticeIds = (
 
 export const createNoticeWording = ({
   view: {patient},
-  localisation: {t, format},
+  localisation,
 }: Situation): ((notice: MorningNotice) => Planned) => {
-  const titleOf = remember((kind: MorningNotice['kind']) =>
-    remember((count: number) => t(`reminders.${kind}.title`, {count})),
-  );
-  const stockLineOf = remember((medicine: Medicine) =>
+  const {t, format} = localisation;
+  const formatStockLine = remember((medicine: Medicine) =>
     t(
       medicine.stockQty > 0 ? 'reminders.refill.left' : 'reminders.refill.out',
       {
@@ -101,12 +99,16 @@ export const createNoticeWording = ({
       id,
       at,
       category: 'notice',
-      title: titleOf(kind)(medicines.length),
+      title: translateFixedText(
+        localisation,
+        `reminders.${kind}.title`,
+        medicines.length,
+      ),
       body: namesMedicines
         ? medicines
-            .map(kind === 'refill' ? stockLineOf : format.medicine)
+            .map(kind === 'refill' ? formatStockLine : format.medicine)
             .join('\n')
-        : t('reminders.namesHidden'),
+        : translateFixedText(localisation, 'reminders.namesHidden'),
       data: noticeData({
         accountId: patient.id,
         opens: {kind: 'home'},

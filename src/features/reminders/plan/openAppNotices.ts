@@ -13,6 +13,7 @@ import {
 } from '@dosewren/domain';
 import type {TimedNotification} from '../../../shared/ports/notifier';
 import {noticeData} from '../notificationData';
+import {translateFixedText} from './fixedTexts';
 import {SCHEDULING_MARGIN, type Situation} from './situation';
 
 const ID_PREFIX = 'openApp:';
@@ -59,7 +60,7 @@ export const firstDoseBeyondView = ({view}: Situation): Instant | null => {
  */
 export const openAppNotices = (
   from: Instant | null,
-  {now, phone, view, localisation: {t}}: Situation,
+  {now, phone, view, localisation}: Situation,
 ): TimedNotification[] => {
   if (from === null) {
     return [];
@@ -68,8 +69,8 @@ export const openAppNotices = (
   const repeatsDaily = phone.defersRepeats || from - now < DAY - HOUR;
   const content = {
     category: 'notice',
-    title: t('reminders.openApp.title'),
-    body: t('reminders.openApp.body'),
+    title: translateFixedText(localisation, 'reminders.openApp.title'),
+    body: translateFixedText(localisation, 'reminders.openApp.body'),
     data: noticeData({
       accountId: view.patient.id,
       opens: {kind: 'home'},

@@ -6,7 +6,7 @@ import {
 } from './morningNotices';
 import {planTray, type TrayPlan} from './planTray';
 import {createReminderWording} from './reminderWording';
-import {dueRings, remindableDoses, repeatRings, snoozeRings} from './rings';
+import {dueRings, listRemindableDoses, repeatRings, snoozeRings} from './rings';
 import {sharePlaces} from './sharePlaces';
 import {SCHEDULING_MARGIN, type Planned, type Situation} from './situation';
 import {triageNotices, triageRings} from './triage';
@@ -36,7 +36,7 @@ export const planReminders = (situation: Situation): Plan => {
     return silence(situation);
   }
 
-  const remindable = remindableDoses(situation);
+  const remindable = listRemindableDoses(situation);
   const due = dueRings(remindable, situation);
   const snoozes = due.flatMap(ring => snoozeRings(ring, situation));
   const repeats = view.patient.repeatReminders

@@ -1,6 +1,10 @@
 import {byDueTime, type Dose} from '@dosewren/domain';
 import type {NotificationContent} from '../../../shared/ports/notifier';
-import {isNoticeWithNames, type ReminderData} from '../notificationData';
+import {
+  isAlertOfEndedLink,
+  isNoticeWithNames,
+  type ReminderData,
+} from '../notificationData';
 import {isOpenAppNotice} from './openAppNotices';
 import type {ReminderWording} from './reminderWording';
 import {kindOfRing, snoozedUntil, type Ring} from './rings';
@@ -18,7 +22,7 @@ export const planTray = (
   remindable: readonly Dose[],
   overdue: readonly Ring[],
   word: ReminderWording,
-  {phone, memory, view: {patient}}: Situation,
+  {phone, memory, followedPatientIds, view: {patient}}: Situation,
 ): TrayPlan => {
   const placed = new Set(overdue.flatMap(ring => ring.doses));
   const claim = (reminder: ReminderData): Dose[] => {
@@ -46,6 +50,7 @@ export const planTray = (
     if (!reminder) {
       if (
         isOpenAppNotice(id) ||
+        isAlertOfEndedLink(data, followedPatientIds) ||
         (patient.hideMedicineNames && isNoticeWithNames(data))
       ) {
         dismissIds.push(id);

@@ -6,6 +6,7 @@ import {
 } from '@dosewren/domain';
 import {remember} from '../../localisation/remember';
 import {encodeDoses, reminderData} from '../notificationData';
+import {translateFixedText} from './fixedTexts';
 import type {Ring} from './rings';
 import type {Planned, Situation} from './situation';
 import {createTooSoonCheck} from './tooSoon';
@@ -21,11 +22,7 @@ export const createReminderWording = (
   const {id: accountId, timeZone, hideMedicineNames} = view.patient;
   const tooSoon = createTooSoonCheck(situation);
 
-  const titleOf = remember((key: 'due' | 'stillDue') =>
-    remember((count: number) => t(`reminders.title.${key}`, {count})),
-  );
-
-  const listOf = (doses: Dose[]): string => {
+  const formatDoseList = (doses: Dose[]): string => {
     const lines = doses.map(
       dose =>
         `${format.medicine(dose)}, ${format.amount(dose.amount, dose.unit)}`,
@@ -35,16 +32,18 @@ export const createReminderWording = (
       view.medicines.find(({id}) => id === doses[0]?.medicineId)?.instructions;
     return (instructions ? [...lines, instructions] : lines).join('\n');
   };
-  const hiddenList = hideMedicineNames ? t('reminders.namesHidden') : null;
+  const hiddenList = hideMedicineNames
+    ? translateFixedText(localisation, 'reminders.namesHidden')
+    : null;
 
   const describe = remember((doses: Dose[]) => ({
     time: format.timeAt(doses[0]?.scheduledAt ?? now, timeZone),
-    list: hiddenList ?? listOf(doses),
+    list: hiddenList ?? formatDoseList(doses),
     doseIds: doses.map(({id}) => id),
     encodedDoses: encodeDoses(doses),
   }));
 
-  const warningOf = (other: TakenDose, at: Instant): string => {
+  const formatWarning = (other: TakenDose, at: Instant): string => {
     const date = localDateOf(other.takenAt, timeZone);
     const day = date === localDateOf(at, timeZone) ? 'sameDay' : 'otherDay';
     const taken = t(`reminders.tooSoon.${day}`, {
@@ -69,10 +68,15 @@ export const createReminderWording = (
     // Warnings lead, since a collapsed notification shows only its first line.
     const warnings = doses.reduce((text, dose) => {
       const other = tooSoon(dose, at);
-      return other ? `${text}${warningOf(other, at)}\n` : text;
+      return other ? `${text}${formatWarning(other, at)}\n` : text;
     }, '');
     const body = warnings + list;
     const isFirstCall = kind === 'due';
+    const title = translateFixedText(
+      localisation,
+      `reminders.title.${isFirstCall ? 'due' : 'stillDue'}`,
+      doses.length,
+    );
     return {
       doseIds,
       isFirstCall,
@@ -80,7 +84,7 @@ export const createReminderWording = (
         id,
         at,
         category: 'reminder',
-        title: `${titleOf(isFirstCall ? 'due' : 'stillDue')(doses.length)} · ${time}`,
+        title: `${title} · ${time}`,
         body,
         data: reminderData({accountId, at, encodedDoses, body, plannedAt: now}),
       },

@@ -1,7 +1,7 @@
 import {
+  isOpen,
   MINUTE,
   startOfMinute,
-  stateAt,
   type Dose,
   type Instant,
 } from '@dosewren/domain';
@@ -22,7 +22,7 @@ const LEAST_GAP_BEFORE_REPEAT = 2 * MINUTE;
  * A missed dose can still be taken late, but not once its medicine's next dose
  * is due: two reminders side by side would invite a double dose.
  */
-export const remindableDoses = ({view, now}: Situation): Dose[] => {
+export const listRemindableDoses = ({view, now}: Situation): Dose[] => {
   const lastDueAt = new Map<string, Instant>();
   for (const {medicineId, scheduledAt} of view.doses) {
     if (scheduledAt > now) {
@@ -30,15 +30,15 @@ export const remindableDoses = ({view, now}: Situation): Dose[] => {
     }
     lastDueAt.set(medicineId, scheduledAt);
   }
-  return view.doses.filter(dose => {
-    const state = stateAt(dose, now);
-    return (
+  // Compares `missedAt`, not `state`: on a slow clock, the server marks a dose
+  // missed before its reminder has rung.
+  return view.doses.filter(
+    dose =>
       dose.kind === 'scheduled' &&
-      (state === 'pending' ||
-        (state === 'missed' &&
-          lastDueAt.get(dose.medicineId) === dose.scheduledAt))
-    );
-  });
+      isOpen(dose) &&
+      (now < dose.missedAt ||
+        lastDueAt.get(dose.medicineId) === dose.scheduledAt),
+  );
 };
 
 /** Takes doses by due time, and stops at the first ring that cannot fit. */

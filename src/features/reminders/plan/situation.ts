@@ -22,7 +22,8 @@ export type Situation = {
   view: Pick<PatientView, 'patient' | 'medicines' | 'doses' | 'today'>;
   memory: ReminderMemory;
   hasPush: boolean;
-  localisation: Pick<Localisation, 't' | 'format'>;
+  followedPatientIds: string[];
+  localisation: Pick<Localisation, 't' | 'format' | 'language'>;
   phone: Pick<Notifier, 'capacity' | 'defersRepeats'> & {
     pendingIds: ReadonlySet<string>;
     shown: Shown[];

@@ -1,4 +1,4 @@
-import {MINUTE, stateAt, type Dose} from '@dosewren/domain';
+import {MINUTE, type Dose} from '@dosewren/domain';
 import {bookingOf} from '../memory';
 import type {MorningNotice} from './morningNotices';
 import {snoozedUntil, type Ring} from './rings';
@@ -26,19 +26,26 @@ const isImminent = (
 const isShown = (ring: Ring, {phone}: Situation): boolean =>
   phone.shown.some(({id}) => id === ring.id);
 
-const isOwed = (dose: Dose, ring: Ring, situation: Situation): boolean => {
+const shouldRingNow = (
+  dose: Dose,
+  ring: Ring,
+  situation: Situation,
+): boolean => {
   const {memory, phone, now} = situation;
-  // Android goes on listing a trigger whose alarm was lost or put off.
+  // Android goes on listing a trigger whose alarm was lost or deferred.
   const isStuck = phone.pendingIds.has(ring.id) && !isShown(ring, situation);
   const hasRung = !isStuck && bookingOf(memory, ring.id, dose.id) !== undefined;
-  const isPending = stateAt(dose, now) === 'pending';
+  // An undo makes an old dose pending again. Ringing it would invite a double dose.
+  const isWithinGrace = now < dose.graceEndsAt;
   switch (ring.kind) {
     case 'due':
-      return !hasRung && isPending && snoozedUntil(memory, dose) === undefined;
+      return (
+        !hasRung && isWithinGrace && snoozedUntil(memory, dose) === undefined
+      );
     case 'snooze':
       return !hasRung;
     case 'repeat':
-      return isStuck && isPending;
+      return isStuck && isWithinGrace;
   }
 };
 
@@ -65,7 +72,7 @@ export const triageRings = (rings: Ring[], situation: Situation): Triage => {
       result.ahead.push(ring);
     } else {
       const doses = ring.doses.filter(
-        dose => !ringing.has(dose) && isOwed(dose, ring, situation),
+        dose => !ringing.has(dose) && shouldRingNow(dose, ring, situation),
       );
       doses.forEach(dose => ringing.add(dose));
       if (doses.length > 0) {

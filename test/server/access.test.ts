@@ -103,7 +103,14 @@ describeEachStore(start => {
     const user = users[role];
     const request = await buildRequest(name);
     const params = {...request.params, ...user?.linkParams};
-    return send(server, name, {...request, params}, user?.tokens.sessionToken);
+    // Without its cursor, listAlerts returns the newest alerts.
+    const query = {...request.query, cursor: undefined};
+    return send(
+      server,
+      name,
+      {...request, params, query},
+      user?.tokens.sessionToken,
+    );
   };
 
   test.each(Object.entries(accessTable))(

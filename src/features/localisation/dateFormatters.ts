@@ -3,6 +3,7 @@ import {
   allWeekdays,
   DAY,
   daysBetween,
+  formatTimeZoneName,
   HOUR,
   localDateOf,
   localTimeOf,
@@ -136,8 +137,7 @@ export const createDateFormatters = (
         ? t('common.duration.hours', {count: hours})
         : t('common.duration.hoursAndMinutes', {hours, minutes});
     },
-    zone: timeZone =>
-      timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' '),
+    zone: formatTimeZoneName,
     zoneOffset: (timeZone, now) => {
       const offset = utcOffsetOf(now, timeZone);
       return `UTC${offset < 0 ? '−' : '+'}${timeOfDayAt(Math.abs(offset))}`;

@@ -1,4 +1,4 @@
-import {unitName} from '@dosewren/domain';
+import {formatMedicineName, unitName} from '@dosewren/domain';
 import type {TFunction} from 'i18next';
 import type {LocaleSettings} from '../../shared/ports/device';
 import common from './en/common.json';
@@ -56,7 +56,7 @@ export const createTextFormatters = (
     unit: (unit, quantity) => unitNames(unit)(quantity),
     amount: (quantity, unit) =>
       `${format.quantity(quantity)} ${format.unit(unit, quantity)}`,
-    medicine: ({name, strength}) => (strength ? `${name} ${strength}` : name),
+    medicine: formatMedicineName,
     list: items => {
       const last = items.at(-1) ?? '';
       const others = items.slice(0, -1).join(', ');

@@ -115,10 +115,7 @@ test.each([
   ['Every few days or weeks', {Every: 'numeric'}],
   ['Days on, days off', {'Days on': 'numeric', 'Days off': 'numeric'}],
   ['Once a month', {'Day of the month': 'numeric'}],
-  [
-    'In steps (taper)',
-    {'Amount (tablets)': 'decimal', 'Number of days': 'numeric'},
-  ],
+  ['In steps (taper)', {'Amount (tablets)': 'decimal', Days: 'numeric'}],
   [
     'As needed',
     {

@@ -30,13 +30,13 @@ type Editor = {
   opened: Medicine | undefined;
   initialValues: EditorValues;
   /** Saves, unless there is a `question` to ask first. */
-  submit(result: EditorResult): Promise<void>;
-  save(result: EditorResult): Promise<void>;
+  submitForm(result: EditorResult): Promise<void>;
+  saveMedicine(result: EditorResult): Promise<void>;
   question: SaveQuestion | null;
   /** The version that another phone saved, already merged into the form. */
   conflict: Medicine | null;
   /** Clears `question` and `conflict`. */
-  dismiss(): void;
+  dismissQuestion(): void;
   isSaving: boolean;
   error: AppError | null;
   savedId: string | undefined;
@@ -95,15 +95,21 @@ export const useEditor = (view: PatientView, medicine?: Medicine): Editor => {
     }
   };
 
-  const save = async ({details, stockQty}: EditorResult): Promise<void> => {
+  const saveMedicine = async ({
+    details,
+    stockQty,
+  }: EditorResult): Promise<void> => {
     setQuestion(null);
+    // A failed attempt may have stored its count, so a retry must send one too.
+    const isRecount =
+      stockQty !== opened?.stockQty || saving.variables?.stockQty !== undefined;
     try {
       await saving.mutateAsync(
         opened
           ? {
               opened,
               details,
-              stockQty: stockQty === opened.stockQty ? undefined : stockQty,
+              stockQty: isRecount ? stockQty : undefined,
             }
           : {details, stockQty},
       );
@@ -114,21 +120,21 @@ export const useEditor = (view: PatientView, medicine?: Medicine): Editor => {
     }
   };
 
-  const submit = async (result: EditorResult): Promise<void> => {
+  const submitForm = async (result: EditorResult): Promise<void> => {
     const draft = {id: opened?.id ?? clientId, details: result.details, opened};
     const warnings = getSaveWarnings(view, draft, services.clock.now());
-    return warnings ? setQuestion({...warnings, result}) : save(result);
+    return warnings ? setQuestion({...warnings, result}) : saveMedicine(result);
   };
 
   return {
     form,
     opened,
     initialValues,
-    submit,
-    save,
+    submitForm,
+    saveMedicine,
     question,
     conflict,
-    dismiss: () => {
+    dismissQuestion: () => {
       setQuestion(null);
       setConflict(null);
     },

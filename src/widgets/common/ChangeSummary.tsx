@@ -8,14 +8,23 @@ import {Banner} from '../../shared/ui/Banner';
 import {Gutter} from '../../shared/ui/layout';
 import {Row} from '../../shared/ui/Row';
 
-const MoveRow = (move: DoseMove): ReactElement => {
+const getDose = (move: DoseMove): Dose =>
+  move.before === null ? move.after : (move.after ?? move.before);
+
+type MedicineChangesRowProps = {medicineName: string; moves: DoseMove[]};
+
+const MedicineChangesRow = ({
+  medicineName,
+  moves,
+}: MedicineChangesRowProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const dose = (move.after ?? move.before) as Dose;
-  const text = `${format.dayAndTime(dose.scheduledAt, dose.timeZone, now)} · ${format.amount(dose.amount, dose.unit)}`;
 
-  const describe = ({before, after}: DoseMove): string => {
+  const describeMove = (move: DoseMove): string => {
+    const {before, after} = move;
+    const dose = getDose(move);
+    const text = `${format.dayAndTime(dose.scheduledAt, dose.timeZone, now)} · ${format.amount(dose.amount, dose.unit)}`;
     if (!before) {
       return t('common.change.added', {after: text});
     }
@@ -34,15 +43,19 @@ const MoveRow = (move: DoseMove): ReactElement => {
         });
   };
 
-  return <Row label={format.medicine(dose)} hint={describe(move)} />;
+  return (
+    <Row label={medicineName} value={moves.map(describeMove).join('\n')} />
+  );
 };
 
 type ChangeSummaryProps = {preview: ChangePreview};
 
-/** What an edit or a zone change does to today, under any gaps that it shortens. */
+/** Lists the short gaps of `preview`, then its changes to today's doses by medicine. */
 export const ChangeSummary = ({preview}: ChangeSummaryProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
+  const getName = (move: DoseMove): string => format.medicine(getDose(move));
+  const medicineNames = [...new Set(preview.today.map(getName))];
   return (
     <>
       {preview.shortGaps.map(({lastTaken, next, usualGap}) => (
@@ -64,8 +77,12 @@ export const ChangeSummary = ({preview}: ChangeSummaryProps): ReactElement => {
               : 'common.change.none',
           )}
         </AppText>
-        {preview.today.map(move => (
-          <MoveRow key={(move.after ?? move.before)?.id} {...move} />
+        {medicineNames.map(name => (
+          <MedicineChangesRow
+            key={name}
+            medicineName={name}
+            moves={preview.today.filter(move => getName(move) === name)}
+          />
         ))}
       </Gutter>
     </>

@@ -20,9 +20,13 @@ import {FieldPair} from './FieldPair';
 type AboutCardProps = {
   /** The medicine before the edit. Undefined for a new one. */
   medicine?: Medicine;
+  autoFocus: boolean;
 };
 
-export const AboutCard = ({medicine}: AboutCardProps): ReactElement => {
+export const AboutCard = ({
+  medicine,
+  autoFocus,
+}: AboutCardProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
   const {control, getValues, setFocus} = useEditorForm();
@@ -40,7 +44,7 @@ export const AboutCard = ({medicine}: AboutCardProps): ReactElement => {
         name="name"
         label={t('editor.name')}
         bounds={{max: limits.nameLength}}
-        autoFocus={!medicine}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="next"

@@ -1,19 +1,27 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
-const ROOM_FOR_TWO = 340;
+const MIN_ROW_WIDTH = 340;
 
-type FieldPairProps = {children: ReactNode};
+type FieldPairProps = {
+  /** The relative widths of the two fields. */
+  weights?: [number, number];
+  children: ReactNode;
+};
 
-/** Two fields of equal width, whatever their messages, or stacked when text is large. */
-export const FieldPair = ({children}: FieldPairProps): ReactElement => {
+/** Two fields in a row, or stacked on a narrow screen or with large text. */
+export const FieldPair = ({
+  weights = [1, 1],
+  children,
+}: FieldPairProps): ReactElement => {
   const {width, fontScale} = useWindowDimensions();
-  const fits = width / fontScale >= ROOM_FOR_TWO;
+  const isRow = width / fontScale >= MIN_ROW_WIDTH;
   return (
-    <View style={[styles.pair, fits && styles.across]}>
+    <View style={[styles.pair, isRow && styles.row]}>
       {Children.map(
         children,
-        child => child && <View style={fits && styles.half}>{child}</View>,
+        (child, index) =>
+          child && <View style={isRow && {flex: weights[index]}}>{child}</View>,
       )}
     </View>
   );
@@ -21,6 +29,5 @@ export const FieldPair = ({children}: FieldPairProps): ReactElement => {
 
 const styles = StyleSheet.create({
   pair: {gap: 12},
-  across: {flexDirection: 'row'},
-  half: {flex: 1},
+  row: {flexDirection: 'row'},
 });

@@ -26,12 +26,14 @@ export const ListEntry = ({
   return (
     <View role="group" aria-label={title} style={styles.entry}>
       <View style={styles.head}>
-        <AppText variant="bodyStrong" style={styles.title}>
-          {title}
+        <View style={styles.titles}>
+          <AppText variant="bodyStrong">{title}</AppText>
           {detail !== undefined && (
-            <AppText variant="caption" color="muted">{`  ${detail}`}</AppText>
+            <AppText variant="caption" color="muted">
+              {detail}
+            </AppText>
           )}
-        </AppText>
+        </View>
         {onRemove && (
           <IconButton
             label={removeLabel}
@@ -49,6 +51,13 @@ export const ListEntry = ({
 const useStyles = themedStyles(({colors}) => ({
   entry: {marginTop: 4, borderTopWidth: 1, borderTopColor: colors.track},
   head: {flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1, paddingVertical: 13},
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+    paddingVertical: 13,
+  },
   fields: {gap: 12},
 }));

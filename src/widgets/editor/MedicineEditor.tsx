@@ -4,26 +4,24 @@ import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useEditor} from '../../features/editor/useEditor';
-import {useFormat} from '../../features/localisation/useFormat';
 import {useIsOnline} from '../../features/sync/useSync';
 import type {PatientView} from '../../features/view/patientView';
 import {useAppNavigation} from '../../shared/navigation/routes';
 import {sizes} from '../../shared/theme/theme';
-import {Banner, ErrorBanner} from '../../shared/ui/Banner';
-import {Button} from '../../shared/ui/Button';
+import {Banner} from '../../shared/ui/Banner';
 import {Card} from '../../shared/ui/Card';
 import {FormScreen} from '../../shared/ui/FormScreen';
 import {Gutter} from '../../shared/ui/layout';
-import {NeedsInternet} from '../common/NeedsInternet';
 import {AboutCard} from './AboutCard';
 import {EditorText} from './EditorText';
 import {AnchorsContext} from './FieldAnchor';
 import {LeaveGuard} from './LeaveGuard';
 import {NextDosesCard} from './NextDosesCard';
+import {SaveFooter} from './SaveFooter';
 import {ConflictSheet, QuestionSheet} from './SaveSheets';
 import {ScheduleCard} from './ScheduleCard';
 import {SupplyCard} from './SupplyCard';
-import {useProblemScroll} from './useProblemScroll';
+import {useScrollToError} from './useScrollToError';
 
 type MedicineEditorProps = {
   title: string;
@@ -37,10 +35,10 @@ export const MedicineEditor = ({
   medicine,
 }: MedicineEditorProps): ReactElement => {
   const {t} = useTranslation();
-  const format = useFormat();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const {anchors, scroller, content, showFirstProblem} = useProblemScroll();
+  const {anchors, scrollRef, contentRef, scrollToFirstError} =
+    useScrollToError();
   const {form, opened, question, conflict, savedId, ...editor} = useEditor(
     view,
     medicine,
@@ -61,28 +59,18 @@ export const MedicineEditor = ({
     <FormProvider {...form}>
       <FormScreen
         title={title}
-        scrollRef={scroller}
+        subtitle={isOnline ? undefined : t('common.offline')}
+        scrollRef={scrollRef}
         footer={
-          <>
-            <NeedsInternet message={t('editor.needsInternet')} />
-            <ErrorBanner
-              message={
-                editor.error && isOnline
-                  ? format.error(editor.error)
-                  : undefined
-              }
-            />
-            <Button
-              label={t('common.save')}
-              busy={editor.isSaving}
-              disabled={!isOnline}
-              onPress={form.handleSubmit(editor.submit, showFirstProblem)}
-            />
-          </>
+          <SaveFooter
+            isSaving={editor.isSaving}
+            error={editor.error}
+            onSave={form.handleSubmit(editor.submitForm, scrollToFirstError)}
+          />
         }
       >
         <AnchorsContext value={anchors}>
-          <View ref={content} collapsable={false} style={styles.cards}>
+          <View ref={contentRef} collapsable={false} style={styles.cards}>
             {isAtMedicineLimit && !opened && (
               <Gutter>
                 <Banner
@@ -91,8 +79,9 @@ export const MedicineEditor = ({
                 />
               </Gutter>
             )}
-            <AboutCard medicine={opened} />
+            <AboutCard medicine={opened} autoFocus={!opened && isOnline} />
             <ScheduleCard
+              key={opened?.updatedAt}
               initialValues={editor.initialValues}
               today={view.today}
             />
@@ -113,12 +102,12 @@ export const MedicineEditor = ({
       {question && (
         <QuestionSheet
           question={question}
-          onConfirm={() => editor.save(question.result)}
-          onClose={editor.dismiss}
+          onConfirm={() => editor.saveMedicine(question.result)}
+          onClose={editor.dismissQuestion}
         />
       )}
       {conflict && (
-        <ConflictSheet medicine={conflict} onClose={editor.dismiss} />
+        <ConflictSheet medicine={conflict} onClose={editor.dismissQuestion} />
       )}
       {!savedId && <LeaveGuard />}
     </FormProvider>

@@ -54,7 +54,7 @@ export const TaperFields = (): ReactElement => {
           removeLabel={t('editor.taper.remove', {number: index + 1})}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         >
-          <FieldPair>
+          <FieldPair weights={[3, 2]}>
             <AmountField name={`schedule.steps.${index}.amount`} />
             {!isOpenEnded(schedule, index) && (
               <CountField

@@ -52,7 +52,7 @@ export const TimeList = ({kind}: TimeListProps): ReactElement => {
   } as const;
   const {fields, append, remove} = useFieldArray(list);
   const times = useWatch(list);
-  const problem = useFormState(list).errors.schedule?.times?.root;
+  const listError = useFormState(list).errors.schedule?.times?.root;
   const hasWeekdays = kind === 'weekdays';
   const otherDays = hasWeekdays && onOtherDays(times);
 
@@ -65,7 +65,7 @@ export const TimeList = ({kind}: TimeListProps): ReactElement => {
           removeLabel={t('editor.times.remove', {number: index + 1})}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         >
-          <FieldPair>
+          <FieldPair weights={[2, 3]}>
             <ClockField name={`schedule.times.${index}.timeOfDay`} />
             {kind !== 'taper' && (
               <AmountField name={`schedule.times.${index}.amount`} />
@@ -77,8 +77,8 @@ export const TimeList = ({kind}: TimeListProps): ReactElement => {
         </ListEntry>
       ))}
       <FieldAnchor name="schedule.times.root">
-        <ErrorBanner message={format.problem(problem?.message)} />
-        {!problem && (hasWeekdays || fields.length < limits.timesPerDay) && (
+        <ErrorBanner message={format.problem(listError?.message)} />
+        {!listError && (hasWeekdays || fields.length < limits.timesPerDay) && (
           <Button
             variant="tinted"
             icon={Plus}

@@ -97,7 +97,7 @@ export const getVisibleText = (page: Page, text: string | RegExp) =>
 /** Scheduled dose reminders as `YYYY-MM-DD HH:mm`, without repeats or notices. */
 export const listReminderTimes = async (phone: Phone) =>
   (await phone.pending())
-    .filter(({title}) => /^\d+ doses? due$/.test(title))
+    .filter(({title}) => /^\d+ doses? due/.test(title))
     .map(
       ({at}) => `${localDateOf(at, HOME_ZONE)} ${localTimeOf(at, HOME_ZONE)}`,
     )
@@ -112,3 +112,7 @@ export const setDoseTime = async (
   await page.getByRole('dialog').locator('input').fill(time);
   await tap(page, 'Done');
 };
+
+/** The next request to `url` reaches the server, and the app sees it fail. */
+export const dropNextResponse = (page: Page, url: string) =>
+  page.route(url, route => route.fetch().then(() => route.abort()), {times: 1});

@@ -8,7 +8,7 @@ import {createStillClock} from '../../standIns/adjustableClock';
 import {signInApiUser, type ApiUser} from './apiUser';
 import {createLocalMailbox} from '../localMailbox';
 import {patientActionsOf} from './patientActions';
-import {liveDay} from './liveDay';
+import {simulateDay} from './simulateDay';
 import {HISTORY_DAYS, prescriptions} from './prescriptions';
 
 const LINKED_DAYS_AGO = 14;
@@ -19,7 +19,7 @@ const markAlertsRead = async (user: ApiUser): Promise<void> => {
   await user.call('markAlertsRead', {body: {alerts}});
 };
 
-/** Plays the test logins' past through the real routes and jobs, day by day. */
+/** Generates the test logins' history through the real routes and jobs, day by day. */
 export const prepareDemo = async (
   present: Dependencies,
   timeZone: string,
@@ -38,12 +38,12 @@ export const prepareDemo = async (
     await runJobs(dependencies, clock.now());
     await deliverAlerts(dependencies);
   };
-  const reach = (instant: number): boolean => {
+  const advanceClockTo = (instant: number): boolean => {
     clock.advance(Math.min(instant, end) - clock.now());
     return instant <= end;
   };
 
-  const join = async (role: keyof typeof testLogins): Promise<ApiUser> => {
+  const signUp = async (role: keyof typeof testLogins): Promise<ApiUser> => {
     const {email, name: displayName} = testLogins[role];
     const user = await signInApiUser(past, email);
     await user.call('createProfile', {
@@ -52,8 +52,8 @@ export const prepareDemo = async (
     return user;
   };
 
-  const user = await join('patient');
-  const caretaker = await join('caretaker');
+  const user = await signUp('patient');
+  const caretaker = await signUp('caretaker');
   if (user.hasProfile) {
     return;
   }
@@ -63,7 +63,7 @@ export const prepareDemo = async (
     await patient.addMedicine(prescription, dateOf(HISTORY_DAYS));
   }
   for (let daysAgo = HISTORY_DAYS; daysAgo >= 0; daysAgo--) {
-    reach(morningOf(daysAgo));
+    advanceClockTo(morningOf(daysAgo));
     if (daysAgo === LINKED_DAYS_AGO) {
       const {code} = await user.call('createInvite');
       await caretaker.call('redeemInvite', {body: {code}});
@@ -71,8 +71,14 @@ export const prepareDemo = async (
     if (daysAgo === ALERTS_READ_DAYS_AGO) {
       await Promise.all([user, caretaker].map(markAlertsRead));
     }
-    await liveDay({patient, date: dateOf(daysAgo), daysAgo, reach, runDueJobs});
+    await simulateDay({
+      patient,
+      date: dateOf(daysAgo),
+      daysAgo,
+      advanceClockTo,
+      runDueJobs,
+    });
   }
-  reach(end);
+  advanceClockTo(end);
   await runDueJobs();
 };

@@ -3,7 +3,7 @@ import type {SupportCallStore} from '../../../server/src/store/supportCallStore'
 import {involves} from './careLinks';
 import {removeWhere, update, where, type Rows} from './rows';
 
-export const accountsIn = (rows: Rows): AccountStore => ({
+export const createAccountStore = (rows: Rows): AccountStore => ({
   find: async id => rows.accounts.get(id),
   findOrAdd: async account => {
     const [stored = account] = where(
@@ -41,7 +41,7 @@ export const accountsIn = (rows: Rows): AccountStore => ({
   },
 });
 
-export const supportCallsIn = (rows: Rows): SupportCallStore => ({
+export const createSupportCallStore = (rows: Rows): SupportCallStore => ({
   addNew: async (accountId, call) => {
     const {supportCalls} = rows.of(accountId);
     supportCalls.set(call.clientId, supportCalls.get(call.clientId) ?? call);

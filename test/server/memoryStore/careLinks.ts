@@ -19,7 +19,7 @@ export const findActiveLink = (
     link => link.patientId === patientId && link.caretakerId === caretakerId,
   );
 
-export const careLinksIn = (rows: Rows): CareLinkStore => ({
+export const createCareLinkStore = (rows: Rows): CareLinkStore => ({
   find: async id => rows.careLinks.get(id),
   findActive: async (patientId, caretakerId) =>
     findActiveLink(rows, patientId, caretakerId),

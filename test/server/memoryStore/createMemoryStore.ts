@@ -1,14 +1,18 @@
 import type {Store, Tables} from '../../../server/src/store/store';
-import {accountsIn, supportCallsIn} from './accounts';
+import {createAccountStore, createSupportCallStore} from './accounts';
 import {createAlertStore} from './alerts';
-import {careLinksIn} from './careLinks';
-import {dosesIn, receiptsIn} from './doses';
+import {createCareLinkStore} from './careLinks';
+import {dosesIn, createReceiptStore} from './doses';
 import {createExportStore} from './exports';
 import {createInviteStore} from './invites';
-import {medicinesIn, stockChangesIn} from './medicines';
-import {patientsIn} from './patients';
+import {createMedicineStore, createStockChangeStore} from './medicines';
+import {createPatientStore} from './patients';
 import {createRows} from './rows';
-import {rateLimitsIn, sessionsIn, signInCodesIn} from './signIn';
+import {
+  createRateLimitStore,
+  createSessionStore,
+  createSignInCodeStore,
+} from './signIn';
 
 /**
  * Transactions run one at a time, which stands in for every lock. They do not
@@ -17,20 +21,20 @@ import {rateLimitsIn, sessionsIn, signInCodesIn} from './signIn';
 export const createMemoryStore = (): Store => {
   const rows = createRows();
   const tables: Tables = {
-    accounts: accountsIn(rows),
+    accounts: createAccountStore(rows),
     alerts: createAlertStore(rows),
-    careLinks: careLinksIn(rows),
+    careLinks: createCareLinkStore(rows),
     doses: dosesIn(rows),
     exports: createExportStore(rows),
     invites: createInviteStore(rows),
-    medicines: medicinesIn(rows),
-    patients: patientsIn(rows),
-    rateLimits: rateLimitsIn(rows),
-    receipts: receiptsIn(rows),
-    sessions: sessionsIn(rows),
-    signInCodes: signInCodesIn(rows),
-    stockChanges: stockChangesIn(rows),
-    supportCalls: supportCallsIn(rows),
+    medicines: createMedicineStore(rows),
+    patients: createPatientStore(rows),
+    rateLimits: createRateLimitStore(rows),
+    receipts: createReceiptStore(rows),
+    sessions: createSessionStore(rows),
+    signInCodes: createSignInCodeStore(rows),
+    stockChanges: createStockChangeStore(rows),
+    supportCalls: createSupportCallStore(rows),
   };
   let lastTransaction: Promise<unknown> = Promise.resolve();
   return {

@@ -78,7 +78,7 @@ export const dosesIn = (rows: Rows): DoseStore => {
   };
 };
 
-export const receiptsIn = (rows: Rows): ReceiptStore => ({
+export const createReceiptStore = (rows: Rows): ReceiptStore => ({
   has: async (patientId, clientId) => rows.of(patientId).receipts.has(clientId),
   add: async receipt => {
     rows.of(receipt.patientId).receipts.set(receipt.clientId, receipt);

@@ -2,7 +2,7 @@ import type {MedicineStore} from '../../../server/src/store/medicineStore';
 import type {StockChangeStore} from '../../../server/src/store/stockChangeStore';
 import type {Rows} from './rows';
 
-export const medicinesIn = (rows: Rows): MedicineStore => {
+export const createMedicineStore = (rows: Rows): MedicineStore => {
   const byBadge = (patientId: string) =>
     Array.from(rows.of(patientId).medicines.values()).sort(
       (a, b) => a.badge - b.badge,
@@ -34,7 +34,7 @@ export const medicinesIn = (rows: Rows): MedicineStore => {
   };
 };
 
-export const stockChangesIn = (rows: Rows): StockChangeStore => ({
+export const createStockChangeStore = (rows: Rows): StockChangeStore => ({
   add: async (patientId, changes) => {
     rows.of(patientId).stockChanges.push(...changes);
   },

@@ -1,7 +1,7 @@
 import type {PatientStore} from '../../../server/src/store/patientStore';
 import {update, where, type Rows} from './rows';
 
-export const patientsIn = ({patients}: Rows): PatientStore => ({
+export const createPatientStore = ({patients}: Rows): PatientStore => ({
   find: async id => patients.get(id),
   findAll: async ids => where(patients, ({id}) => ids.includes(id)),
   lock: async ids => where(patients, ({id}) => ids.includes(id)),

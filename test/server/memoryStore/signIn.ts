@@ -4,7 +4,7 @@ import type {SignInCodeStore} from '../../../server/src/store/signInCodeStore';
 import {findActiveLink} from './careLinks';
 import {removeWhere, update, where, type Rows} from './rows';
 
-export const sessionsIn = (rows: Rows): SessionStore => ({
+export const createSessionStore = (rows: Rows): SessionStore => ({
   add: async session => {
     rows.sessions.set(session.id, session);
   },
@@ -44,7 +44,9 @@ export const sessionsIn = (rows: Rows): SessionStore => ({
     removeWhere(rows.sessions, ({expiresAt}) => expiresAt <= now),
 });
 
-export const signInCodesIn = ({signInCodes}: Rows): SignInCodeStore => ({
+export const createSignInCodeStore = ({
+  signInCodes,
+}: Rows): SignInCodeStore => ({
   save: async code => {
     signInCodes.set(code.emailHash, code);
   },
@@ -57,7 +59,7 @@ export const signInCodesIn = ({signInCodes}: Rows): SignInCodeStore => ({
     removeWhere(signInCodes, ({expiresAt}) => expiresAt <= now),
 });
 
-export const rateLimitsIn = ({rateLimits}: Rows): RateLimitStore => ({
+export const createRateLimitStore = ({rateLimits}: Rows): RateLimitStore => ({
   count: async (window, now) => {
     const key = `${window.name} ${window.subject}`;
     const stored = rateLimits.get(key);

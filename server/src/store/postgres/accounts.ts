@@ -13,7 +13,7 @@ const listContacts = prepare<Contact>(
       from accounts where id = any(${param('ids')})`,
 );
 
-export const accountsIn = (db: Database): AccountStore => ({
+export const createAccountStore = (db: Database): AccountStore => ({
   find: async id =>
     (await db.select().from(accounts).where(eq(accounts.id, id)))[0],
   findOrAdd: async account => {

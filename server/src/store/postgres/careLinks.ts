@@ -28,7 +28,7 @@ const listByCaretakers = prepare<StoredCareLink>(
   sql`${activeLinks} and caretaker_id = any(${param('ids')})`,
 );
 
-export const careLinksIn = (db: Database): CareLinkStore => ({
+export const createCareLinkStore = (db: Database): CareLinkStore => ({
   find: async id =>
     (await db.select().from(careLinks).where(eq(careLinks.id, id)))[0],
   findActive: async (patientId, caretakerId) =>

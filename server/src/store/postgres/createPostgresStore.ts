@@ -1,42 +1,42 @@
 import type {PoolClient} from 'pg';
 import type {Logger} from '../../dependencies';
 import type {Store, Tables} from '../store';
-import {accountsIn} from './accounts';
+import {createAccountStore} from './accounts';
 import {createAlertStore} from './alerts';
-import {careLinksIn} from './careLinks';
+import {createCareLinkStore} from './careLinks';
 import {
   createPool,
   databaseOn,
   rethrowAsStoreError,
   type Database,
 } from './connection';
-import {dosesIn} from './doses';
+import {createDoseStore} from './doses';
 import {createExportStore} from './exports';
 import {createInviteStore} from './invites';
-import {medicinesIn} from './medicines';
-import {patientsIn} from './patients';
-import {rateLimitsIn} from './rateLimits';
-import {receiptsIn} from './receipts';
-import {sessionsIn} from './sessions';
-import {signInCodesIn} from './signInCodes';
-import {stockChangesIn} from './stockChanges';
-import {supportCallsIn} from './supportCalls';
+import {createMedicineStore} from './medicines';
+import {createPatientStore} from './patients';
+import {createRateLimitStore} from './rateLimits';
+import {createReceiptStore} from './receipts';
+import {createSessionStore} from './sessions';
+import {createSignInCodeStore} from './signInCodes';
+import {createStockChangeStore} from './stockChanges';
+import {createSupportCallStore} from './supportCalls';
 
-const tablesIn = (db: Database): Tables => ({
-  accounts: accountsIn(db),
+const createTables = (db: Database): Tables => ({
+  accounts: createAccountStore(db),
   alerts: createAlertStore(db),
-  careLinks: careLinksIn(db),
-  doses: dosesIn(db),
+  careLinks: createCareLinkStore(db),
+  doses: createDoseStore(db),
   exports: createExportStore(db),
   invites: createInviteStore(db),
-  medicines: medicinesIn(db),
-  patients: patientsIn(db),
-  rateLimits: rateLimitsIn(db),
-  receipts: receiptsIn(db),
-  sessions: sessionsIn(db),
-  signInCodes: signInCodesIn(db),
-  stockChanges: stockChangesIn(db),
-  supportCalls: supportCallsIn(db),
+  medicines: createMedicineStore(db),
+  patients: createPatientStore(db),
+  rateLimits: createRateLimitStore(db),
+  receipts: createReceiptStore(db),
+  sessions: createSessionStore(db),
+  signInCodes: createSignInCodeStore(db),
+  stockChanges: createStockChangeStore(db),
+  supportCalls: createSupportCallStore(db),
 });
 
 /** The database must have been migrated. */
@@ -49,13 +49,14 @@ export const createPostgresStore = (
 
   const tablesByClient = new WeakMap<PoolClient, Tables>();
   const tablesOf = (client: PoolClient): Tables => {
-    const tables = tablesByClient.get(client) ?? tablesIn(databaseOn(client));
+    const tables =
+      tablesByClient.get(client) ?? createTables(databaseOn(client));
     tablesByClient.set(client, tables);
     return tables;
   };
 
   return {
-    ...tablesIn(db),
+    ...createTables(db),
     transaction: async work => {
       const client = await pool.connect().catch(rethrowAsStoreError);
       const run = (text: string) =>

@@ -99,7 +99,7 @@ const markMissed = prepare<MarkedDose>(
       select * from alerting union all select * from silent`,
 );
 
-export const dosesIn = (db: Database): DoseStore => ({
+export const createDoseStore = (db: Database): DoseStore => ({
   find: async (patientId, id) => (await find(db, {patientId, id}))[0],
   findAll: (patientId, ids) => findAll(db, {patientId, ids}),
   list: (patientId, {from, to, medicineId}) =>

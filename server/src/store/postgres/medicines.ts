@@ -42,7 +42,7 @@ const save = prepareInsert(
   orReplace(medicines, [medicines.patientId, medicines.id]),
 );
 
-export const medicinesIn = (db: Database): MedicineStore => ({
+export const createMedicineStore = (db: Database): MedicineStore => ({
   find: async (patientId, id) => (await find(db, {patientId, id}))[0],
   listKept: patientId => listKept(db, {patientId}),
   listActive: patientIds => listActive(db, {patientIds}),

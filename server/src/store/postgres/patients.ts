@@ -54,7 +54,7 @@ const noteSynced = prepare(
       where id = ${param('id')}`,
 );
 
-export const patientsIn = (db: Database): PatientStore => ({
+export const createPatientStore = (db: Database): PatientStore => ({
   find: async id => (await find(db, {id}))[0],
   findAll: async ids => (ids.length > 0 ? findAll(db, {ids}) : []),
   lock: ids => lock(db, {ids}),

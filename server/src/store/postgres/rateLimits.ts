@@ -3,7 +3,7 @@ import type {RateLimitStore} from '../rateLimitStore';
 import type {Database} from './connection';
 import {rateLimits} from './schema/accounts';
 
-export const rateLimitsIn = (db: Database): RateLimitStore => ({
+export const createRateLimitStore = (db: Database): RateLimitStore => ({
   count: async (window, now) => {
     const opened = {...window, count: 1};
     const hasEnded = lte(rateLimits.endsAt, now);

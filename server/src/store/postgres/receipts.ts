@@ -13,7 +13,7 @@ const find = prepare(
 
 const add = prepareInsert('add', receipts);
 
-export const receiptsIn = (db: Database): ReceiptStore => ({
+export const createReceiptStore = (db: Database): ReceiptStore => ({
   has: async (patientId, clientId) =>
     (await find(db, {patientId, clientId})).length > 0,
   add: receipt => add(db, [receipt]),

@@ -22,7 +22,7 @@ const findCaller = prepare<Caller>(
         and token_expires_at > ${param('now')}`,
 );
 
-export const sessionsIn = (db: Database): SessionStore => {
+export const createSessionStore = (db: Database): SessionStore => {
   const update = async (which: SQL, changes: Partial<Session>) => {
     await db.update(sessions).set(changes).where(which);
   };

@@ -3,7 +3,7 @@ import type {SignInCodeStore} from '../signInCodeStore';
 import type {Database} from './connection';
 import {signInCodes} from './schema/accounts';
 
-export const signInCodesIn = (db: Database): SignInCodeStore => ({
+export const createSignInCodeStore = (db: Database): SignInCodeStore => ({
   save: async code => {
     await db
       .insert(signInCodes)

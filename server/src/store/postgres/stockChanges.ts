@@ -6,7 +6,7 @@ import {prepareInsert} from './statements';
 
 const add = prepareInsert('add', stockChanges);
 
-export const stockChangesIn = (db: Database): StockChangeStore => ({
+export const createStockChangeStore = (db: Database): StockChangeStore => ({
   add: (patientId, changes) =>
     add(
       db,

@@ -5,7 +5,7 @@ import {supportCalls} from './schema/accounts';
 
 const {accountId: owner, ...fields} = getTableColumns(supportCalls);
 
-export const supportCallsIn = (db: Database): SupportCallStore => ({
+export const createSupportCallStore = (db: Database): SupportCallStore => ({
   addNew: async (accountId, call) => {
     await db
       .insert(supportCalls)

@@ -14,8 +14,8 @@ type Day = {
   patient: PatientActions;
   date: LocalDate;
   daysAgo: number;
-  /** Moves the story's clock on, unless that instant is still to come. */
-  reach(instant: number): boolean;
+  /** Returns false, and stops at the present, if `instant` is in the future. */
+  advanceClockTo(instant: number): boolean;
   runDueJobs(): Promise<unknown>;
 };
 
@@ -38,8 +38,8 @@ const chooseOutcome = (
   return daysAgo % 17 === 5 && time === '20:00' ? 'skip' : 'taken';
 };
 
-export const liveDay = async (day: Day): Promise<void> => {
-  const {patient, date, daysAgo, reach, runDueJobs} = day;
+export const simulateDay = async (day: Day): Promise<void> => {
+  const {patient, date, daysAgo, advanceClockTo, runDueJobs} = day;
   const {doses, medicines, patient: profile} = await patient.home();
 
   for (const medicine of medicines) {
@@ -53,25 +53,28 @@ export const liveDay = async (day: Day): Promise<void> => {
     .filter(dose => dose.localDate === date)
     .sort((a, b) => a.scheduledAt - b.scheduledAt);
   const noticeAt = instantOf(date, DAILY_NOTICE_TIME, profile.timeZone);
-  const playDose = async (dose: Dose): Promise<void> => {
+  const simulateDose = async (dose: Dose): Promise<void> => {
     const outcome = chooseOutcome(dose, daysAgo);
     if (outcome === 'missed' || outcome === 'takenLate') {
-      reach(dose.missedAt);
+      advanceClockTo(dose.missedAt);
       await runDueJobs();
-      if (outcome === 'takenLate' && reach(dose.missedAt + LATE_DELAY)) {
+      if (
+        outcome === 'takenLate' &&
+        advanceClockTo(dose.missedAt + LATE_DELAY)
+      ) {
         await patient.record(dose, 'taken');
       }
-    } else if (reach(dose.scheduledAt + delay + 2 * MINUTE)) {
+    } else if (advanceClockTo(dose.scheduledAt + delay + 2 * MINUTE)) {
       await patient.record(dose, outcome);
     }
   };
 
   for (const dose of due.filter(({scheduledAt}) => scheduledAt < noticeAt)) {
-    await playDose(dose);
+    await simulateDose(dose);
   }
-  reach(noticeAt);
+  advanceClockTo(noticeAt);
   await runDueJobs();
   for (const dose of due.filter(({scheduledAt}) => scheduledAt >= noticeAt)) {
-    await playDose(dose);
+    await simulateDose(dose);
   }
 };

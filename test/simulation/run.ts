@@ -87,7 +87,7 @@ const runSeeds = async ({years, workers, 'first-seed': firstSeed}: Options) => {
     results.push(result);
     if (result.violation) {
       console.log(formatViolation(result));
-    } else if (results.length % 25 === 0) {
+    } else if (results.length % 10 === 0) {
       console.log(`${results.length} of ${runCount} runs finished.`);
     }
   };

@@ -23,8 +23,9 @@ const getDoseChanges = (
   const before = medicines.find(each => each.id === medicine.id);
   const isPlannedBy = (plan: Medicine | undefined, dose: Dose): boolean =>
     plan !== undefined && plannedDoseById(dose.id, plan, patient) !== undefined;
-  // The hours of today that were paused had no doses.
-  const isResumed = Boolean(before?.pause) && medicine.pause === null;
+  // Only adding or restoring creates a dose that is past its grace. After an
+  // edit or a resume it would become missed and lower past adherence.
+  const isAddedOrRestored = before?.status !== 'active';
 
   const changes = replan({
     medicine,
@@ -32,7 +33,8 @@ const getDoseChanges = (
     stored: doses,
     now,
     fillsPast: dose =>
-      !isPlannedBy(before, dose) && (!isResumed || dose.graceEndsAt > now),
+      !isPlannedBy(before, dose) &&
+      (isAddedOrRestored || dose.graceEndsAt > now),
   });
 
   // A due dose stays in the history, but must not alert once it is unscheduled.

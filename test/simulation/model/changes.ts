@@ -47,14 +47,14 @@ const updateMedicine = (
 ) => {
   const previous = {...medicine};
   Object.assign(medicine, fields, {version: incrementVersion(model)});
-  const isResumed = previous.pause !== null && medicine.pause === null;
+  const isRestored = previous.status === 'archived';
   rescheduleDoses(
     model,
     medicine,
     now,
     ({key, graceEndsAt}) =>
       !findOccurrence(model, previous, key) &&
-      (!isResumed || graceEndsAt > now),
+      (isRestored || graceEndsAt > now),
   );
 
   const isPaused = isPausedOn(medicine, getToday(model, now));

@@ -10,7 +10,7 @@ import {
   readDoseBatches,
   readStockChangeBatches,
 } from './batches';
-import {runExportTask} from './taskQueue';
+import {runQueryTask} from './taskQueue';
 
 const FORMAT_VERSION = 1;
 const ALL_DATES: Period = {from: '0001-01-01', to: '9999-12-31'};
@@ -86,7 +86,7 @@ export const readAccountData = async (
   const {store, now} = context;
   const {accountId} = context.caller;
   const patient = await store.patients.find(accountId);
-  const head = await runExportTask(async () => ({
+  const head = await runQueryTask(async () => ({
     formatVersion: FORMAT_VERSION,
     exportedAt: now,
     account: await store.accounts.find(accountId),

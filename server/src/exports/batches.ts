@@ -7,7 +7,7 @@ import {
 import {authorise} from '../services/access';
 import type {CallerContext} from '../services/context';
 import type {StoredAlert} from '../store/alertStore';
-import {runExportTask} from './taskQueue';
+import {runQueryTask} from './taskQueue';
 
 export const BATCH_ROW_COUNT = 500;
 
@@ -23,7 +23,7 @@ const readBatch = <Row>(
   patientId: string,
   readRows: () => Promise<Row[]>,
 ): Promise<Row[]> =>
-  runExportTask(async () => {
+  runQueryTask(async () => {
     const rows = await readRows();
     const patient = (await store.patients.find(patientId)) ?? null;
     const link =
@@ -42,7 +42,7 @@ export const planDoseBatches = async (
   period: Period,
 ): Promise<Period[]> => {
   const {medicineId} = period;
-  const counts = await runExportTask(() =>
+  const counts = await runQueryTask(() =>
     store.exports.countDosesByDate(patientId, period, now),
   );
   const batches: DoseBatch[] = [];

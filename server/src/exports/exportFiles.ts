@@ -16,7 +16,7 @@ import {createExportStream} from './exportStream';
 import {createExportFormatters} from './formatters';
 import {renderReport} from './pdf/renderReport';
 import {readReportData} from './reportData';
-import {runExportTask} from './taskQueue';
+import {runRenderTask} from './taskQueue';
 
 /** For each account, across all three formats. */
 export const EXPORT_RATE_LIMIT: RateLimit = {
@@ -51,7 +51,7 @@ export const exportReport = async (
   const patient = await readProfile(context, patientId);
   const format = createExportFormatters({...reader, region, firstWeekday});
   const data = await readReportData(context, patient, period);
-  return Readable.from(await runExportTask(() => renderReport(data, format)));
+  return Readable.from(await runRenderTask(() => renderReport(data, format)));
 };
 
 export const exportDoseLog = async (

@@ -1,4 +1,4 @@
-/** The cache is unbounded, so create the result for one export only. */
+/** The cache never evicts, so keep the key set small or the result short-lived. */
 export const memoise = <Key, Value>(
   compute: (key: Key) => Value,
 ): ((key: Key) => Value) => {

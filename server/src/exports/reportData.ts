@@ -12,7 +12,7 @@ import {
 import type {Context} from '../services/context';
 import type {AsNeededUse, DoseCount} from '../store/exportStore';
 import {groupBy} from '../collections';
-import {runExportTask} from './taskQueue';
+import {runQueryTask} from './taskQueue';
 
 export const MISSED_DOSE_LIMIT = 200;
 
@@ -71,13 +71,13 @@ export const readReportData = async (
   const {id} = patient;
   const [dateCounts, medicineCounts, asNeededUse, missedDoses, medicines] =
     await Promise.all([
-      runExportTask(() => store.exports.countDosesByDate(id, period, now)),
-      runExportTask(() => store.exports.countDosesByMedicine(id, period, now)),
-      runExportTask(() => store.exports.listAsNeededUse(id, period)),
-      runExportTask(() =>
+      runQueryTask(() => store.exports.countDosesByDate(id, period, now)),
+      runQueryTask(() => store.exports.countDosesByMedicine(id, period, now)),
+      runQueryTask(() => store.exports.listAsNeededUse(id, period)),
+      runQueryTask(() =>
         store.exports.listLatestMissedDoses(id, period, now, MISSED_DOSE_LIMIT),
       ),
-      runExportTask(() => store.medicines.listAll(id)),
+      runQueryTask(() => store.medicines.listAll(id)),
     ]);
   return {
     patient,

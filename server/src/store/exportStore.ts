@@ -14,8 +14,11 @@ export type MedicineDoseCount = DoseCount & {
   lateCount: number;
 };
 
-/** The taken as-needed doses of one medicine in one unit. */
-export type AsNeededUse = Pick<Dose, 'medicineId' | 'unit'> & {
+/** The taken as-needed doses of one medicine with one name, strength and unit. */
+export type AsNeededUse = Pick<
+  Dose,
+  'medicineId' | 'name' | 'strength' | 'unit'
+> & {
   doseCount: number;
   dayCount: number;
   totalAmount: number;

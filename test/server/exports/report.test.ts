@@ -1,4 +1,5 @@
 import {addDays} from '@dosewren/domain';
+import * as dayMarks from '../../../server/src/exports/pdf/dayMarks';
 import {addCaretaker} from '../care';
 import {describeEachStore} from '../eachStore';
 import {daily, newPatient} from '../patient';
@@ -9,6 +10,8 @@ import {
   takeAsNeededDose,
 } from './fixtures';
 import {readPdf} from './readFiles';
+
+afterEach(() => jest.restoreAllMocks());
 
 describeEachStore(start => {
   let server, ann;
@@ -104,6 +107,20 @@ describeEachStore(start => {
     );
   });
 
+  test('as-needed doses of different strengths are not added together', async () => {
+    await addAsNeededMedicine(ann);
+    await takeAsNeededDose(ann, '07:10', 2);
+    const medicine = await ann.medicine('ibuprofen');
+    await server.store.medicines.save(ann.id, [
+      {...medicine, strength: '400 mg'},
+    ]);
+    await takeAsNeededDose(ann, '2027-01-05 07:00', 1);
+
+    expect(await readText()).toMatch(
+      /Ibuprofen 400 mg 1 1 1 tablet .* Ibuprofen 200 mg 1 1 2 tablets/,
+    );
+  });
+
   test('as-needed doses do not count in adherence', async () => {
     await addAsNeededMedicine(ann);
     await takeAsNeededDose(ann, '10:00', 1);
@@ -171,6 +188,22 @@ describeEachStore(start => {
       expect((await readReport({region})).width).toBe(expectedWidth);
     },
   );
+
+  test('each day with counted doses gets the mark of its adherence', async () => {
+    await ann.take('08:00');
+    await ann.waitUntil('2027-01-06 07:00');
+    await ann.take('08:00');
+    await ann.take('20:00');
+    const drawDayMarks = jest.spyOn(dayMarks, 'drawDayMarks');
+
+    await readReport();
+
+    const legend = ['all', 'partial', 'none'];
+    const marks = drawDayMarks.mock.calls.flatMap(([, group]) =>
+      group.map(mark => mark.adherence),
+    );
+    expect(marks).toEqual([...legend, 'partial', 'none', 'all']);
+  });
 
   test('the calendar starts on firstWeekday', async () => {
     await ann.take('08:00');

@@ -51,18 +51,23 @@ export const createExportStore = (rows: Rows): ExportStore => {
       const doses = (await listByDate(patientId, period))
         .filter(({kind, state}) => kind === 'asNeeded' && state === 'taken')
         .reverse();
-      return groupDoses(doses, 'medicineId', 'unit').map(group => {
-        const days = groupDoses(group, 'localDate');
-        return {
-          medicineId: group[0].medicineId,
-          unit: group[0].unit,
-          doseCount: group.length,
-          dayCount: days.length,
-          totalAmount: sumTakenAmounts(group),
-          maxDailyAmount: Math.max(...days.map(sumTakenAmounts)),
-          lastDate: group[0].localDate,
-        };
-      });
+      return groupDoses(doses, 'medicineId', 'name', 'strength', 'unit').map(
+        group => {
+          const days = groupDoses(group, 'localDate');
+          const {medicineId, name, strength, unit, localDate} = group[0];
+          return {
+            medicineId,
+            name,
+            strength,
+            unit,
+            doseCount: group.length,
+            dayCount: days.length,
+            totalAmount: sumTakenAmounts(group),
+            maxDailyAmount: Math.max(...days.map(sumTakenAmounts)),
+            lastDate: localDate,
+          };
+        },
+      );
     },
     listLatestMissedDoses: async (patientId, period, now, limit) =>
       (await listByDate(patientId, period, now))

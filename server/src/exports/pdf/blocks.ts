@@ -32,11 +32,11 @@ export const drawRule = (
   y: number,
   color: string = colors.rule,
 ): void => {
+  document.lineWidth(0.5).strokeColor(color);
   document
     .moveTo(left, y)
     .lineTo(left + width, y)
-    .lineWidth(0.5)
-    .stroke(color);
+    .stroke();
 };
 
 export const createParagraph = (

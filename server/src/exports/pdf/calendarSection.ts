@@ -20,7 +20,7 @@ import {
   drawRule,
   type RenderContext,
 } from './blocks';
-import {drawDayMark, MARK_SIZE} from './dayMarks';
+import {drawDayMarks, MARK_SIZE, type DayMark} from './dayMarks';
 import type {Block} from './pagination';
 import {colors, textStyles} from './styles';
 
@@ -83,12 +83,9 @@ const createLegend = (context: RenderContext): Block => ({
         caption,
       );
       const labelLeft = x + MARK_SIZE * 1.4;
-      drawDayMark(
-        context.document,
-        adherence,
-        x + MARK_SIZE / 2,
-        top + caption.lineHeight / 2,
-      );
+      drawDayMarks(context.document, [
+        {adherence, x: x + MARK_SIZE / 2, y: top + caption.lineHeight / 2},
+      ]);
       context.drawLine(label, labelLeft, top);
       x = labelLeft + label.width + LEGEND_GAP;
     }
@@ -134,6 +131,7 @@ const drawMonthGrid = (
   for (let week = 0; week < countWeeks(month, format.firstWeekday); week++) {
     drawRule(context, getWeekTop(week) - 2);
   }
+  const marks: DayMark[] = [];
   month.days.forEach(({isInPeriod, adherence}, dayIndex) => {
     const cellIndex = getFirstColumn(month, format.firstWeekday) + dayIndex;
     const x = getCellCenter(cellIndex);
@@ -141,14 +139,11 @@ const drawMonthGrid = (
     const style = isInPeriod ? dayInPeriod : dayOutsidePeriod;
     drawText(String(dayIndex + 1), style, x, cellTop, 'center');
     if (adherence) {
-      drawDayMark(
-        document,
-        adherence,
-        x,
-        cellTop + caption.lineHeight + MARK_SIZE / 2 - 1,
-      );
+      const y = cellTop + caption.lineHeight + MARK_SIZE / 2 - 1;
+      marks.push({adherence, x, y});
     }
   });
+  drawDayMarks(document, marks);
 };
 
 const createGridRow = (
@@ -196,16 +191,13 @@ const createYearTable = (
 
   const drawMonthRow = (month: CalendarMonth, top: number): void => {
     drawText(format.shortMonth(month.firstDate), body, left, top);
-    month.days.forEach(({adherence}, dayIndex) => {
-      if (adherence) {
-        drawDayMark(
-          document,
-          adherence,
-          getCellCenter(dayIndex),
-          top + YEAR_ROW_HEIGHT / 2,
-        );
-      }
-    });
+    const y = top + YEAR_ROW_HEIGHT / 2;
+    drawDayMarks(
+      document,
+      month.days.flatMap(({adherence}, dayIndex) =>
+        adherence ? {adherence, x: getCellCenter(dayIndex), y} : [],
+      ),
+    );
     drawText(format.percent(month.percent), strong, left + width, top, 'right');
     drawRule(context, top + YEAR_ROW_HEIGHT);
   };

@@ -16,6 +16,7 @@ const FALLBACK_FAMILIES = [
   'noto-sans-sc',
   'noto-sans-kr',
 ];
+const VARIABLE_SCOPE = '@fontsource-variable';
 /** PDFKit embeds only one instance of a variable font, so this serves both weights. */
 const FALLBACK_WEIGHT = 450;
 /** A pixel font with a glyph for almost every other script. */
@@ -40,7 +41,7 @@ const listSubsets = (
   build: 'static' | 'variable',
 ): Subset[] => {
   const isVariable = build === 'variable';
-  const packageName = `${isVariable ? '@fontsource-variable' : '@fontsource'}/${family}`;
+  const packageName = `${isVariable ? VARIABLE_SCOPE : '@fontsource'}/${family}`;
   const unicodeRanges: Record<string, string> = JSON.parse(
     readFileSync(require.resolve(`${packageName}/unicode.json`), 'utf8'),
   );
@@ -80,19 +81,24 @@ const listCandidateFiles = (
   LAST_RESORT_FILE,
 ];
 
-const openFont = (file: string): Font => {
-  const font = parseFont(readFileSync(require.resolve(file))) as Font;
-  return 'wght' in font.variationAxes
-    ? font.getVariation({wght: FALLBACK_WEIGHT})
-    : font;
-};
+const openFont = (file: string): Font =>
+  parseFont(readFileSync(require.resolve(file))) as Font;
+
+/** Shared by all documents. Opening the last-resort font is expensive. */
+const getStaticFont = memoise(openFont);
 
 /** Returns the first font that has every glyph of `grapheme`, if any does. */
 export type FontFinder = (grapheme: string) => Font | undefined;
 
-/** Opens files on demand. Call it once per document, so they are freed with it. */
+/** Call it once per document: a variable font retains every outline that it has drawn. */
 export const createFontFinders = (): Record<FontWeight, FontFinder> => {
-  const getFont = memoise(openFont);
+  const getVariableFont = memoise((file: string) =>
+    openFont(file).getVariation({wght: FALLBACK_WEIGHT}),
+  );
+  const getFont = (file: string): Font =>
+    file.startsWith(VARIABLE_SCOPE)
+      ? getVariableFont(file)
+      : getStaticFont(file);
   const createFinder = (weight: FontWeight): FontFinder =>
     memoise(grapheme => {
       const codePoints = getCodePoints(

@@ -9,6 +9,7 @@ import {
   localDateOf,
   type LocalDate,
   type Medicine,
+  type MedicineName,
   type Tally,
 } from '@dosewren/domain';
 import type {ExportFormatters} from '../formatters';
@@ -31,15 +32,15 @@ const {body, muted, strong} = textStyles;
 const isolateUnit = (unit: string): string =>
   isKnownUnit(unit) ? unit : isolateUserText(unit);
 
-const sortByName = (
-  medicines: readonly Medicine[],
+const sortByName = <Item extends MedicineName>(
+  medicines: readonly Item[],
   {languageTag}: ExportFormatters,
-): Medicine[] => {
+): Item[] => {
   const {compare} = new Intl.Collator(languageTag, {numeric: true});
-  return [...medicines].sort((a, b) => compare(a.name, b.name));
+  return medicines.toSorted((a, b) => compare(a.name, b.name));
 };
 
-const createNameCell = ({name, strength}: Medicine): Cell => [
+const createNameCell = ({name, strength}: MedicineName): Cell => [
   {text: isolateUserText(name), style: strong},
   ...(strength ? [{text: isolateUserText(strength), style: body}] : []),
 ];
@@ -136,7 +137,7 @@ export function* createMedicineSections(
 
 export function* createAsNeededSection(
   context: RenderContext,
-  {medicines, asNeededUse}: ReportData,
+  {asNeededUse}: ReportData,
 ): Generator<Block> {
   const {format} = context;
   const {t} = format;
@@ -164,19 +165,17 @@ export function* createAsNeededSection(
     },
     {title: t('report.asNeeded.last'), widthFraction: 0.18, alignment: 'right'},
   ];
-  const rows = sortByName(medicines, format).flatMap(medicine =>
-    asNeededUse
-      .filter(use => use.medicineId === medicine.id)
-      .sort((a, b) => b.lastDate.localeCompare(a.lastDate))
-      .map(use => [
-        createNameCell(medicine),
-        format.count(use.doseCount),
-        format.count(use.dayCount),
-        format.amount(use.totalAmount, isolateUnit(use.unit)),
-        format.amount(use.maxDailyAmount, isolateUnit(use.unit)),
-        format.date(use.lastDate),
-      ]),
+  const latestFirst = asNeededUse.toSorted((a, b) =>
+    b.lastDate.localeCompare(a.lastDate),
   );
+  const rows = sortByName(latestFirst, format).map(use => [
+    createNameCell(use),
+    format.count(use.doseCount),
+    format.count(use.dayCount),
+    format.amount(use.totalAmount, isolateUnit(use.unit)),
+    format.amount(use.maxDailyAmount, isolateUnit(use.unit)),
+    format.date(use.lastDate),
+  ]);
   if (rows.length > 0) {
     yield createHeading(context, t('report.asNeeded.title'));
     yield* createTable(context, columns, rows);

@@ -33,10 +33,10 @@ const createTotalsPanel = (
     height,
     marginTop: 12,
     draw: top => {
+      document.lineWidth(0.5).strokeColor(colors.rule).fillColor(colors.panel);
       document
         .roundedRect(left, top, width, height, PANEL_RADIUS)
-        .lineWidth(0.5)
-        .fillAndStroke(colors.panel, colors.rule);
+        .fillAndStroke();
       figures.forEach(({label, value}, index) => {
         const x = left + ((index + 0.5) * width) / figures.length;
         const labelTop = top + PANEL_PADDING;

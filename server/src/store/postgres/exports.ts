@@ -51,15 +51,16 @@ const countDosesByMedicine = prepare<MedicineDoseCount>(
 
 const listAsNeededUse = prepare<AsNeededUse>(
   'list_as_needed_use',
-  sql`select medicine_id as "medicineId", unit, sum(dose_count) as "doseCount",
-        count(*) as "dayCount", sum(amount) as "totalAmount",
-        max(amount) as "maxDailyAmount", max(local_date) as "lastDate"
+  sql`select medicine_id as "medicineId", name, strength, unit,
+        sum(dose_count) as "doseCount", count(*) as "dayCount",
+        sum(amount) as "totalAmount", max(amount) as "maxDailyAmount",
+        max(local_date) as "lastDate"
       from (
-        select medicine_id, unit, local_date, count(*) as dose_count,
-          sum(taken_amount) as amount
+        select medicine_id, name, strength, unit, local_date,
+          count(*) as dose_count, sum(taken_amount) as amount
         from ${dosesInPeriod} and kind = 'asNeeded' and state = 'taken'
-        group by 1, 2, 3
-      ) days group by 1, 2`,
+        group by 1, 2, 3, 4, 5
+      ) days group by 1, 2, 3, 4`,
 );
 
 const listLatestMissedDoses = prepare<Dose>(

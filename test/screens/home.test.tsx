@@ -68,7 +68,19 @@ test('Taken and its sync render no other dose row', async () => {
   expect(eveningAfter).toBe(eveningBefore);
 });
 
-test('Undo takes the place of Skip after Taken', async () => {
+test('Taken and its sync render no earlier Activity row', async () => {
+  await phone.skip('20:00');
+  await renderHome();
+  const getRenderToken = () => screen.getByText('Skipped | Today, 20:00').props;
+  const tokenBefore = getRenderToken();
+
+  await pressButton(`Taken: ${MORNING}`);
+  await advanceClock(1_000);
+
+  expect(getRenderToken()).toBe(tokenBefore);
+});
+
+test('Undo replaces Skip after Taken', async () => {
   await renderHome();
 
   await pressButton(`Taken: ${MORNING}`);

@@ -1,5 +1,5 @@
 import {asNeededDose, type Patient} from '@dosewren/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {canRecord} from '../../features/doses/answering';
@@ -22,66 +22,68 @@ type AsNeededRowProps = AsNeededMedicine & {
   hasButtons: boolean;
 };
 
-const AsNeededRow = ({
-  medicine,
-  amount,
-  lastTaken,
-  patient,
-  hasButtons,
-}: AsNeededRowProps): ReactElement => {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const wording = useDoseWording();
-  const actions = useDoseActions();
-  const now = useNow();
-
-  const draft = asNeededDose(medicine, patient, {
-    clientId: 'draft',
-    takenAt: now,
+const AsNeededRow = memo(
+  ({
+    medicine,
     amount,
-  });
-  const notes = [
-    medicine.instructions,
-    lastTaken
-      ? t('home.asNeeded.last', {
-          when: format.dayAndTime(lastTaken.takenAt, patient.timeZone, now),
-        })
-      : t('home.asNeeded.never'),
-    lastTaken && wording.proxy(lastTaken, patient.id),
-  ].filter(Boolean);
-  const titled = (title: string): {title: string; label: string} => ({
-    title,
-    label: `${title}: ${format.medicine(medicine)}`,
-  });
+    lastTaken,
+    patient,
+    hasButtons,
+  }: AsNeededRowProps): ReactElement => {
+    const {t} = useTranslation();
+    const format = useFormat();
+    const wording = useDoseWording();
+    const actions = useDoseActions();
+    const now = useNow();
 
-  return (
-    <View style={styles.row}>
-      <MedicineLine
-        label={medicine}
-        badge={medicine.badge}
-        note={notes.join('\n')}
-      />
-      {hasButtons && (
-        <Columns>
-          <Button
-            variant="plain"
-            {...titled(t('home.asNeeded.other'))}
-            onPress={() => actions.chooseIntake(draft)}
-          />
-          <Button
-            variant="tinted"
-            {...titled(
-              t('home.asNeeded.take', {
-                amount: format.amount(amount, medicine.unit),
-              }),
-            )}
-            onPress={() => actions.take([draft])}
-          />
-        </Columns>
-      )}
-    </View>
-  );
-};
+    const draft = asNeededDose(medicine, patient, {
+      clientId: 'draft',
+      takenAt: now,
+      amount,
+    });
+    const notes = [
+      medicine.instructions,
+      lastTaken
+        ? t('home.asNeeded.last', {
+            when: format.dayAndTime(lastTaken.takenAt, patient.timeZone, now),
+          })
+        : t('home.asNeeded.never'),
+      lastTaken && wording.proxy(lastTaken, patient.id),
+    ].filter(Boolean);
+    const getButtonTexts = (title: string): {title: string; label: string} => ({
+      title,
+      label: `${title}: ${format.medicine(medicine)}`,
+    });
+
+    return (
+      <View style={styles.row}>
+        <MedicineLine
+          label={medicine}
+          badge={medicine.badge}
+          note={notes.join('\n')}
+        />
+        {hasButtons && (
+          <Columns>
+            <Button
+              variant="plain"
+              {...getButtonTexts(t('home.asNeeded.other'))}
+              onPress={() => actions.chooseIntake(draft)}
+            />
+            <Button
+              variant="tinted"
+              {...getButtonTexts(
+                t('home.asNeeded.take', {
+                  amount: format.amount(amount, medicine.unit),
+                }),
+              )}
+              onPress={() => actions.take([draft])}
+            />
+          </Columns>
+        )}
+      </View>
+    );
+  },
+);
 
 type AsNeededCardProps = {view: PatientView};
 

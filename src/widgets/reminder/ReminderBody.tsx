@@ -48,12 +48,12 @@ export const ReminderBody = ({
   const zoneLabel = useZoneLabel(view.patient.timeZone);
   const guarded = useGuardedStyle();
   const doses = view.doses.filter(({id}) => doseIds.includes(id));
-  const open = doses.filter(dose => isAnswerable(dose, view.today, now));
-  const gone = doseIds.length - doses.length;
+  const openDoses = doses.filter(dose => isAnswerable(dose, view.today, now));
+  const removedCount = doseIds.length - doses.length;
   const [first] = doses;
-  useAfterTap(guarded !== undefined, () => open.length === 0 && onLeave());
+  useAfterTap(guarded !== undefined, () => openDoses.length === 0 && onLeave());
 
-  const where = [
+  const dayAndZone = [
     first &&
       first.localDate !== view.today &&
       format.relativeDay(first.localDate, view.today),
@@ -73,9 +73,9 @@ export const ReminderBody = ({
             >
               {format.timeAt(first.scheduledAt, first.timeZone)}
             </AppText>
-            {where.length > 0 && (
+            {dayAndZone.length > 0 && (
               <AppText variant="title" color="onGradient" centered>
-                {where.join(' | ')}
+                {dayAndZone.join(' | ')}
               </AppText>
             )}
             {doses.map(dose => (
@@ -89,14 +89,18 @@ export const ReminderBody = ({
             ))}
           </>
         )}
-        {gone > 0 && (
+        {removedCount > 0 && (
           <Banner
             tone="neutral"
-            message={t('home.reminder.gone', {count: gone})}
+            message={t('home.reminder.gone', {count: removedCount})}
           />
         )}
       </View>
-      <ReminderActions doses={open} total={doses.length} onLeave={onLeave} />
+      <ReminderActions
+        doses={openDoses}
+        total={doses.length}
+        onLeave={onLeave}
+      />
     </ScrollView>
   );
 };

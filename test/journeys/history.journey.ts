@@ -228,6 +228,27 @@ test('the filter narrows History to a deleted medicine', async ({
   await expectAdherence(page, '100%', '100%');
 });
 
+test('a dose missed in an earlier month is taken while offline', async ({
+  account,
+  openPhone,
+  clock,
+}) => {
+  await account.addMedicine();
+  await clock.advanceTo('07:00', '2027-03-20');
+  const phone = await openHistory(openPhone, {account});
+  const {page} = phone;
+  await tap(page, 'Previous month');
+  await expect(getDay(page, '28 February, None')).toBeChecked();
+  await phone.goOffline();
+  await tap(page, /^Take late: .*08:00/, 'Record as taken');
+  await expect(getDay(page, '28 February, Partial')).toBeVisible();
+
+  await phone.goOnline();
+  await expect
+    .poll(() => account.day('2027-02-28'))
+    .toEqual(['08:00 taken', '20:00 missed']);
+});
+
 test('the arrows step through months, up to the current one', async ({
   account,
   openPhone,

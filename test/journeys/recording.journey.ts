@@ -1,6 +1,6 @@
 import {button, tap} from './support/controls';
 import {doseRow, EVENING, MORNING, openTab, pick, toast} from './support/doses';
-import {getGroup, selectRadio} from './support/medicines';
+import {getGroup, getTextField, selectRadio} from './support/medicines';
 import {expect, test} from './support/test';
 
 test.beforeEach(({account}) => account.addMedicine());
@@ -111,7 +111,7 @@ test.describe('a missed dose', () => {
     const {page} = await openPhone({account});
     await tap(page, `Take late: ${MORNING}`);
     await pick(page, 'Time', '10:15');
-    await page.getByLabel('Amount').fill('1/2');
+    await getTextField(page, 'Amount').fill('1/2');
     await tap(page, 'Record as taken');
 
     await expect(doseRow(page, `${MORNING}, Taken late`)).toContainText(
@@ -143,7 +143,7 @@ test.describe('a missed dose', () => {
     const {page} = await openPhone({account});
     await tap(page, `Take late: ${MORNING}`);
     await pick(page, 'Time', '15:00');
-    await page.getByLabel('Amount').fill('500 mg');
+    await getTextField(page, 'Amount').fill('500 mg');
     await tap(page, 'Record as taken');
 
     await expect(page.getByRole('dialog').getByRole('alert')).toHaveText([
@@ -166,7 +166,7 @@ test('a correction changes the time and amount taken, but not the time of the ta
   await doseRow(page, `${MORNING}, Taken late`).click();
   await tap(page, 'Correct time or amount');
   await pick(page, 'Time', '08:10');
-  await page.getByLabel('Amount').fill('2');
+  await getTextField(page, 'Amount').fill('2');
   await tap(page, 'Save');
 
   await expect(
@@ -222,7 +222,7 @@ test('a pending dose is taken in another amount from its sheet', async ({
   const {page} = await openPhone({account});
   await doseRow(page, EVENING).click();
   await tap(page, 'Choose time or amount');
-  await page.getByLabel('Amount').fill('1,5');
+  await getTextField(page, 'Amount').fill('1,5');
   await tap(page, 'Record as taken');
   await expect.poll(account.medicine).toMatchObject({stockQty: 28.5});
 });

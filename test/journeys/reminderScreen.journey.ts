@@ -42,7 +42,7 @@ test.describe('the reminder of one dose', () => {
     expect(await phone.tray()).toEqual([]);
     await clock.advanceTo('08:12');
     expect(await phone.notification('Metformin')).toMatchObject({
-      title: '1 dose still due',
+      title: '1 dose still due · 08:00',
     });
   });
 
@@ -127,4 +127,17 @@ test.describe('the reminder of a group', () => {
       body: 'Warfarin 5 mg, 1 tablet',
     });
   });
+});
+
+test('a group opened from Next up before it is due has no Snooze', async ({
+  account,
+  openPhone,
+}) => {
+  for (const name of ['Aspirin', 'Lisinopril', 'Metformin', 'Warfarin']) {
+    await account.addMedicine({name});
+  }
+  const {page} = await openPhone({account});
+  await tap(page, 'Review all 4 doses');
+  await expect(button(page, 'All taken')).toBeVisible();
+  await expect(button(page, 'Snooze')).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import {Socket} from 'node:net';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import {DatabaseError, Pool, type PoolClient, type QueryConfig} from 'pg';
 import type {Logger} from '../../dependencies';
@@ -24,15 +25,30 @@ export const databaseOn = (connection: Pool | PoolClient): Database => {
   return drizzle({client: {query} as PoolClient, casing: 'snake_case'});
 };
 
-export const createPool = (databaseUrl: string, logger: Logger): Pool =>
+const SOCKET_TIMEOUT_MS = 60_000;
+
+/**
+ * Fails a query that gets no reply. pg's `query_timeout` would do that too, but
+ * it keeps each result in memory until the next major garbage collection.
+ */
+const createSocket = (timeoutMs: number): Socket => {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy());
+};
+
+export const createPool = (
+  databaseUrl: string,
+  logger: Logger,
+  socketTimeoutMs = SOCKET_TIMEOUT_MS,
+): Pool =>
   new Pool({
     connectionString: databaseUrl,
     pipeline: true,
     keepAlive: true,
-    // A connection holds its prepared statements, so keep it between job runs.
-    idleTimeoutMillis: 300_000,
+    stream: () => createSocket(socketTimeoutMs),
+    // An idle connection keeps its prepared statements, and closes before its socket times out.
+    idleTimeoutMillis: 0.9 * socketTimeoutMs,
     connectionTimeoutMillis: 10_000,
-    query_timeout: 60_000,
     // A frozen copy of the server must not hold a patient's lock for good.
     idle_in_transaction_session_timeout: 60_000,
   })

@@ -2,7 +2,7 @@ import type {Store, Tables} from '../../../server/src/store/store';
 import {createAccountStore, createSupportCallStore} from './accounts';
 import {createAlertStore} from './alerts';
 import {createCareLinkStore} from './careLinks';
-import {dosesIn, createReceiptStore} from './doses';
+import {createDoseStore, createReceiptStore} from './doses';
 import {createExportStore} from './exports';
 import {createInviteStore} from './invites';
 import {createMedicineStore, createStockChangeStore} from './medicines';
@@ -24,7 +24,7 @@ export const createMemoryStore = (): Store => {
     accounts: createAccountStore(rows),
     alerts: createAlertStore(rows),
     careLinks: createCareLinkStore(rows),
-    doses: dosesIn(rows),
+    doses: createDoseStore(rows),
     exports: createExportStore(rows),
     invites: createInviteStore(rows),
     medicines: createMedicineStore(rows),

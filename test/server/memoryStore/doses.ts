@@ -18,7 +18,7 @@ const lastTakenOfEach = (doses: Map<string, Dose>) => {
   return Array.from(last.values());
 };
 
-export const dosesIn = (rows: Rows): DoseStore => {
+export const createDoseStore = (rows: Rows): DoseStore => {
   const overdue = (patientId: string, now: number) =>
     where(rows.of(patientId).doses, dose => stateAt(dose, now) !== dose.state);
   const save = (patientId: string, doses: Dose[]) =>

@@ -8,7 +8,7 @@ import {
 import type {ExportStore} from '../../../server/src/store/exportStore';
 import {groupBy} from '../../../server/src/collections';
 import {involves} from './careLinks';
-import {dosesIn} from './doses';
+import {createDoseStore} from './doses';
 import {where, type Rows} from './rows';
 
 const sumTakenAmounts = (doses: Dose[]) =>
@@ -21,7 +21,7 @@ const groupDoses = (doses: Dose[], ...fields: (keyof Dose)[]) =>
 
 export const createExportStore = (rows: Rows): ExportStore => {
   const listByDate = async (patientId: string, period: Period, now = 0) =>
-    (await dosesIn(rows).list(patientId, period))
+    (await createDoseStore(rows).list(patientId, period))
       .map(dose => withStateAt(dose, now))
       .sort((a, b) => a.localDate.localeCompare(b.localDate));
 

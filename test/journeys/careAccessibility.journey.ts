@@ -146,7 +146,9 @@ for (const [variant, options] of variants) {
     await inspect(phone, `switcher-home-${variant}`);
 
     await openTab(page, t('common.tabs.History'));
+    await phone.goOffline();
     await inspect(phone, `switcher-history-${variant}`);
+    await phone.goOnline();
 
     await openTab(page, t('common.tabs.Medicines'));
     await inspect(phone, `switcher-medicines-${variant}`);

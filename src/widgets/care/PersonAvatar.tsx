@@ -2,18 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../shared/theme/useTheme';
 import {AppText} from '../../shared/ui/AppText';
-import {initialsOf} from '../../shared/ui/badgeLook';
 import {GradientFill} from '../../shared/ui/GradientFill';
 
 const AVATAR_SIZE = 44;
 
-const getWordInitials = (name: string): string =>
-  initialsOf(
-    name
-      .split(/\s+/)
-      .map(word => Array.from(word)[0])
-      .join(''),
-  );
+// One letter, because two can spell "ME", which labels the user's own account.
+const getInitial = (name: string): string =>
+  (Array.from(name)[0] ?? '').toUpperCase();
 
 type PersonAvatarProps = {name: string};
 
@@ -22,7 +17,7 @@ export const PersonAvatar = ({name}: PersonAvatarProps): ReactElement => (
   <View aria-hidden style={styles.avatar}>
     <GradientFill colors={useTheme().gradients.button} direction="falling" />
     <AppText variant="bodyStrong" color="onGradient" allowFontScaling={false}>
-      {getWordInitials(name)}
+      {getInitial(name)}
     </AppText>
   </View>
 );

@@ -36,13 +36,11 @@ test('acceptance 3: at 09:01 the 08:00 dose is missed and the caretaker is alert
 });
 
 test('without push, a missed dose still appears behind the bell', async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const {page} = await openPhone({account: caretaker, push: false});
+  const {page} = await openPhone({account: linkedCaretaker, push: false});
 
   await clock.advanceTo('09:01');
 
@@ -51,18 +49,16 @@ test('without push, a missed dose still appears behind the bell', async ({
 });
 
 test('an alert is new for one visit, which clears the unread mark', async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
   await clock.advanceTo('09:01');
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
 
   await tap(page, 'Alerts, 1 unread');
   await expect
-    .poll(() => caretaker.call('getCareCircle'))
+    .poll(() => linkedCaretaker.call('getCareCircle'))
     .toMatchObject({unreadAlerts: 0});
   await expect(getHeading(page, 'New')).toBeVisible();
   await tap(page, /^Back$/, /^Alerts$/);
@@ -73,13 +69,12 @@ test('an alert is new for one visit, which clears the unread mark', async ({
 
 test('an open alert resolves when a dose taken offline syncs', async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
   const patientPhone = await openPhone({account: patient});
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
   await patientPhone.goOffline();
   await clock.advanceTo('08:05');
   await patientPhone.press('Metformin', 'taken');
@@ -98,13 +93,11 @@ test('an open alert resolves when a dose taken offline syncs', async ({
 });
 
 test('an alert that arrives with Alerts in the background stays unread', async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const phone = await openPhone({account: caretaker});
+  const phone = await openPhone({account: linkedCaretaker});
   await openAlerts(phone.page);
   await expect(getHeading(phone.page, 'No alerts')).toBeVisible();
   await phone.set({app: 'background'});
@@ -115,7 +108,7 @@ test('an alert that arrives with Alerts in the background stays unread', async (
   ).toBeAttached();
   await phone.settle();
 
-  expect(await caretaker.call('getCareCircle')).toMatchObject({
+  expect(await linkedCaretaker.call('getCareCircle')).toMatchObject({
     unreadAlerts: 1,
   });
 });
@@ -180,13 +173,12 @@ test("an alert about a new caretaker opens the patient's Care tab", async ({
 
 test("removal replaces the patient's alerts with a notice", async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
   await clock.advanceTo('09:01');
-  const phone = await openPhone({account: caretaker});
+  const phone = await openPhone({account: linkedCaretaker});
   const {page} = phone;
   await getPersonChip(page, 'Me').click();
   await openAlerts(page);
@@ -201,11 +193,10 @@ test("removal replaces the patient's alerts with a notice", async ({
 
 test('older alerts load a page at a time', async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
   await patient.refill(1000);
   const firstDate = clock.today();
   const alertsPerDay = 2;
@@ -217,7 +208,7 @@ test('older alerts load a page at a time', async ({
     await clock.advanceTo('09:01', addDays(firstDate, dayIndex));
     await clock.advanceTo('21:01', addDays(firstDate, dayIndex));
   }
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
   const scrollToButton = (name: string | RegExp) =>
     expect(async () => {
       await page.mouse.wheel(0, 5000);
@@ -234,14 +225,12 @@ test('older alerts load a page at a time', async ({
 });
 
 test('Alerts opened offline loads on reconnection', async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
   await clock.advanceTo('09:01');
-  const phone = await openPhone({account: caretaker});
+  const phone = await openPhone({account: linkedCaretaker});
   await phone.goOffline();
   await openAlerts(phone.page);
   await expect(button(phone.page, 'Try again')).toBeVisible();

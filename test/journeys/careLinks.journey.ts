@@ -168,11 +168,10 @@ test('an open invite sheet hides its code after 24 hours', async ({
 
 test('the "may record doses" switch gives the caretaker Taken buttons', async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const caretakerPhone = await openPhone({account: caretaker});
+  const caretakerPhone = await openPhone({account: linkedCaretaker});
   const {page} = await openPhone({account: patient});
   await openTab(page, 'Care');
 
@@ -188,10 +187,9 @@ test('the "may record doses" switch gives the caretaker Taken buttons', async ({
 
 test('a failed save reverts the switch and shows the error', async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
   const {page} = await openPhone({account: patient});
   await openTab(page, 'Care');
   await page.route('**/v1/care-links/*', route => route.abort());
@@ -204,10 +202,9 @@ test('a failed save reverts the switch and shows the error', async ({
 
 test('Remove ends the link only after confirmation', async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
   const {page} = await openPhone({account: patient});
   await openTab(page, 'Care');
 
@@ -224,11 +221,10 @@ test('Remove ends the link only after confirmation', async ({
 
 test("Unlink removes the patient and returns Home to the caretaker's own", async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
   await expect(doseRow(page, MORNING)).toBeVisible();
   await openTab(page, 'Care');
 
@@ -244,7 +240,7 @@ test("Unlink removes the patient and returns Home to the caretaker's own", async
 
 test('a patient who needs attention is listed first, with the reasons', async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   newAccount,
   openPhone,
   clock,
@@ -257,12 +253,11 @@ test('a patient who needs attention is listed first, with the reasons', async ({
     body: {medicineIds: [pausedMedicine.id], pause: {resumesOn: null}},
   });
   await zoe.changeSettings({notificationsEnabled: false});
-  await patient.addCaretaker(caretaker);
-  await zoe.addCaretaker(caretaker);
+  await zoe.addCaretaker(linkedCaretaker);
   await patient.take('08:00');
   await clock.advanceTo('09:01');
 
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
   await openTab(page, 'Care');
 
   await expect(button(page, /taken today/)).toHaveText([
@@ -272,15 +267,13 @@ test('a patient who needs attention is listed first, with the reasons', async ({
 });
 
 test('a missed dose from a phone that has not synced is qualified', async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
   clock,
 }) => {
-  await patient.addCaretaker(caretaker);
   await clock.advanceTo('09:01');
 
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
   await openTab(page, 'Care');
 
   await expect(getPatientRow(page, 'Ann Reed')).toContainText(
@@ -307,12 +300,10 @@ test('offline, Care disables inviting and linking and gives the reason', async (
 });
 
 test("offline, a patient's cached counts are not labelled as today's", async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const phone = await openPhone({account: caretaker});
+  const phone = await openPhone({account: linkedCaretaker});
   const row = getPatientRow(phone.page, 'Ann Reed');
   await openTab(phone.page, 'Care');
   await expect(row).toContainText('0 of 2 taken today');

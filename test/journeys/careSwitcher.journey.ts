@@ -13,25 +13,21 @@ const TAKE_MORNING_DOSE = new RegExp(`^Taken.*${MORNING}`);
 const ACCESS_ENDED = {name: 'This link has ended'};
 
 test('an account that only cares for others opens on a patient', async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const {page} = await openPhone({account: caretaker});
+  const {page} = await openPhone({account: linkedCaretaker});
 
   await expect(getPersonChip(page, 'Ann Reed')).toBeChecked();
   await expect(doseRow(page, MORNING)).toBeVisible();
 });
 
 test("the switcher alternates between the user's and the patient's doses", async ({
-  patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await caretaker.addMedicine({name: 'Ramipril'});
-  await patient.addCaretaker(caretaker);
-  const {page} = await openPhone({account: caretaker});
+  await linkedCaretaker.addMedicine({name: 'Ramipril'});
+  const {page} = await openPhone({account: linkedCaretaker});
   await expect(doseRow(page, 'Ramipril')).toHaveCount(2);
 
   await getPersonChip(page, 'Ann Reed').click();
@@ -64,12 +60,10 @@ test('with over two patients, the switcher reaches the others through the Care t
 
 for (const tab of ['Medicines', 'History']) {
   test(`${tab} names the patient and can switch back to the user`, async ({
-    patient,
-    caretaker,
+    linkedCaretaker,
     openPhone,
   }) => {
-    await patient.addCaretaker(caretaker);
-    const {page} = await openPhone({account: caretaker});
+    const {page} = await openPhone({account: linkedCaretaker});
     await openTab(page, tab);
     await expect(getActiveText(page, 'Ann Reed')).toBeInViewport();
 
@@ -135,14 +129,12 @@ test('a 403 on a caretaker write shows the read-only message', async ({
 });
 
 test("a caretaker in another zone sees the patient's times, labelled", async ({
-  patient,
   newAccount,
   openPhone,
 }) => {
   const timeZone = 'America/New_York';
-  const caretaker = await newAccount('Cara', {timeZone});
-  await patient.addCaretaker(caretaker);
-  const {page} = await openPhone({account: caretaker, timeZone});
+  const linkedCaretaker = await newAccount('Cara', {timeZone});
+  const {page} = await openPhone({account: linkedCaretaker, timeZone});
 
   await expect(doseRow(page, MORNING)).toBeVisible();
   for (const tab of ['Home', 'Medicines', 'History', 'Care']) {
@@ -153,11 +145,10 @@ test("a caretaker in another zone sees the patient's times, labelled", async ({
 
 test("removal while viewing a patient's medicine closes it and explains why", async ({
   patient,
-  caretaker,
+  linkedCaretaker,
   openPhone,
 }) => {
-  await patient.addCaretaker(caretaker);
-  const phone = await openPhone({account: caretaker});
+  const phone = await openPhone({account: linkedCaretaker});
   const {page} = phone;
   await openTab(page, 'Medicines');
   await tap(page, /^Metformin/);

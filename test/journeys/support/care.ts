@@ -3,14 +3,26 @@ import type {Account} from './account';
 import {button} from './controls';
 import {test as base} from './test';
 
-/** Ann Reed takes Metformin at 08:00 and 20:00. Ben has no medicines. They are not linked. */
-export const test = base.extend<{patient: Account; caretaker: Account}>({
+type CareFixtures = {
+  /** Ann Reed, who takes Metformin at 08:00 and 20:00. */
+  patient: Account;
+  /** Ben, who has no medicines and no link. */
+  caretaker: Account;
+  /** `caretaker`, with a read-only link to `patient`. */
+  linkedCaretaker: Account;
+};
+
+export const test = base.extend<CareFixtures>({
   patient: async ({newAccount}, provide) => {
     const patient = await newAccount('Ann Reed');
     await patient.addMedicine();
     await provide(patient);
   },
   caretaker: async ({newAccount}, provide) => provide(await newAccount('Ben')),
+  linkedCaretaker: async ({patient, caretaker}, provide) => {
+    await patient.addCaretaker(caretaker);
+    await provide(caretaker);
+  },
 });
 
 export const getCodeField = (page: Page) =>

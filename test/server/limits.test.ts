@@ -1,5 +1,5 @@
 import {addDays, limits, timeOfDayAt} from '@dosewren/domain';
-import {call, outcomeOf, send} from './client';
+import {call, outcomeOf, send, signUp} from './client';
 import {createMemoryServer} from './memoryServer';
 import {newPatient} from './patient';
 
@@ -107,6 +107,20 @@ describe('rate limits', () => {
       }),
     );
     expect(requestCount).toBe(1_000);
+  });
+
+  test('one address can enter 200 invite codes', async () => {
+    const users = [];
+    // Seven accounts stay below the limit of 30 codes each.
+    for (let index = 0; index < 7; index++) {
+      users.push(await signUp(server, `User${index}`));
+    }
+    const requestCount = await countRequestsBeforeLimit(index =>
+      users[index % users.length].call('redeemInvite', {
+        body: {code: 'AAAAAA'},
+      }),
+    );
+    expect(requestCount).toBe(200);
   });
 
   test('one account can create 100 invites', async () => {

@@ -194,7 +194,7 @@ test('a failed save reverts the switch and shows the error', async ({
   await openTab(page, 'Care');
   await page.route('**/v1/care-links/*', route => route.abort());
 
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', {name: linkedCaretaker.name}).click();
 
   await expect(page.getByRole('alert')).toContainText("Can't reach Dosewren");
   await expect(page.getByRole('switch')).not.toBeChecked();
@@ -207,15 +207,16 @@ test('Remove ends the link only after confirmation', async ({
 }) => {
   const {page} = await openPhone({account: patient});
   await openTab(page, 'Care');
+  const removeLabel = `Remove ${linkedCaretaker.name}`;
 
-  await tap(page, 'Remove Ben', 'Cancel');
+  await tap(page, removeLabel, 'Cancel');
   expect(await listCaretakers(patient)).toHaveLength(1);
-  await tap(page, 'Remove Ben', /^Remove$/);
+  await tap(page, removeLabel, /^Remove$/);
 
   await expect(page.getByRole('alert')).toHaveText(
     'Ben is no longer your caretaker.',
   );
-  await expect(button(page, 'Remove Ben')).toBeHidden();
+  await expect(button(page, removeLabel)).toBeHidden();
   expect(await listCaretakers(patient)).toEqual([]);
 });
 

@@ -57,7 +57,7 @@ const runWorker = async (
   onResult: (result: RunResult) => void,
 ) => {
   const worker = fork(WORKER_PATH, {
-    execArgv: [],
+    execArgv: ['--max-semi-space-size=64'],
     env: {...process.env, NODE_ENV: 'production'},
   });
   const sendNextSeed = () =>

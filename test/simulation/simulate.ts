@@ -12,7 +12,7 @@ import {
   scheduleFirstMedicines,
   scheduleRecurringEvents,
 } from './events/recurringEvents';
-import {DAY, formatDay, HOUR, MINUTE} from './model/calendar';
+import {DAY, formatDay, getUtcOffset, HOUR, MINUTE} from './model/calendar';
 import {
   generateDoses,
   getNextMissedAt,
@@ -74,6 +74,12 @@ const createEventLoop = (world: World, errors: unknown[]) => {
     );
   }
 
+  world.caretakerDevice.phone.notifier.onRing(
+    captureErrors(({category}) =>
+      assert(category !== 'reminder', "caretaker: the patient's dose rang"),
+    ),
+  );
+
   const checkServer = async () => {
     checkedVersion = model.version;
     await checkServerDoses(
@@ -122,6 +128,13 @@ const createEventLoop = (world: World, errors: unknown[]) => {
   };
 
   const runJobs = async () => {
+    const {timeZone} = model.settings;
+    const hasOffsetChanged =
+      getUtcOffset(lastJobAt, timeZone) !== getUtcOffset(clock.now(), timeZone);
+    environment.incrementCount(
+      'run: DST transitions',
+      Number(hasOffsetChanged),
+    );
     lastJobAt = clock.now();
     await server.runJobs();
     const {generatedThrough} = (await server.store.patients.find(

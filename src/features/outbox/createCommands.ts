@@ -87,7 +87,7 @@ export const createCommands = (
     };
 
     /** Returns what `read` sees just after the tap, whatever a reply does next. */
-    const queue = async <Shown>(
+    const enqueueEntries = async <Shown>(
       entries: OutboxEntry[],
       read: () => Shown,
     ): Promise<Shown> => {
@@ -105,7 +105,7 @@ export const createCommands = (
     const record = async (taps: DoseTap[]): Promise<Dose[]> =>
       taps.length === 0
         ? []
-        : queue(
+        : enqueueEntries(
             taps.map(({dose, action}) => ({
               kind: 'dose',
               ...forPatient(),
@@ -201,7 +201,7 @@ export const createCommands = (
             medicineId,
             quantity,
           });
-          return queue(
+          return enqueueEntries(
             [
               {
                 kind: 'refill',

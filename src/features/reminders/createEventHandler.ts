@@ -3,7 +3,7 @@ import {createSerialQueue} from '../storage/serialQueue';
 import {withAnswer, withRung, withSnooze} from './memory';
 import {
   isAboutDoses,
-  noticeData,
+  createNoticeData,
   readReminder,
   targetOf,
   type NotificationTarget,
@@ -72,7 +72,7 @@ export const createEventHandler = (
       category: 'notice',
       title: localisation.t('reminders.unsaved.title'),
       body: localisation.t('reminders.unsaved.body'),
-      data: noticeData({
+      data: createNoticeData({
         accountId,
         opens: {kind: 'home'},
         namesMedicines: false,

@@ -53,7 +53,7 @@ export const reminderData = (fields: {
   plannedAt: String(fields.plannedAt),
 });
 
-export const noticeData = (fields: {
+export const createNoticeData = (fields: {
   accountId: string;
   opens: Exclude<NotificationTarget, {kind: 'reminder'}>;
   namesMedicines: boolean;

@@ -1,5 +1,5 @@
 import type {PushMessage} from '@dosewren/domain';
-import {noticeData} from './notificationData';
+import {createNoticeData} from './notificationData';
 import type {ReminderParts} from './reminderParts';
 
 /** A token can outlast a sign-out, so a message for anyone else is dropped. */
@@ -19,7 +19,7 @@ export const showPush = async (
       category: 'notice',
       title,
       body,
-      data: noticeData({
+      data: createNoticeData({
         accountId: recipientId,
         opens: {kind: 'alert', patientId},
         namesMedicines: !settings?.hideMedicineNames,

@@ -16,8 +16,9 @@ const REPEAT_HORIZON = 6 * HOUR;
 type RingLog = {
   dueAt: number;
   firstRingAt: number;
-  /** `Device.completedRunAt` at the first ring. */
+  /** `Device.completedRunAt` and `Device.syncedAt` at the first ring. */
   plannedAt: number;
+  syncedAt: number;
   kinds: string[];
 };
 type Snooze = {
@@ -96,6 +97,7 @@ export const createReminderChecker = (world: World, device: Device) => {
       dueAt: shown.scheduledAt,
       firstRingAt: device.phone.clock.now(),
       plannedAt: device.completedRunAt,
+      syncedAt: device.syncedAt,
       kinds: [],
     };
     log.kinds.push(kind);
@@ -159,16 +161,17 @@ export const createReminderChecker = (world: World, device: Device) => {
     const isRequired =
       model.settings.repeatReminders &&
       world.lastChangeAt < horizonStart &&
-      device.syncedAt > horizonStart &&
+      log?.firstRingAt === dose.dueAt &&
+      log.syncedAt > horizonStart &&
       device.phone.clock.now() === clock.now() &&
       isUndisturbedSince(horizonStart) &&
       !model.records.has(dose.id);
-    if (isRequired && log?.firstRingAt === dose.dueAt) {
+    if (isRequired) {
       assert(
         log.kinds.length > 1,
         `${describe(dose.name, dose.dueAt)} was not repeated`,
       );
-      incrementCount('reminders: repeats before the end of grace');
+      incrementCount('reminders: repeated or snoozed before the end of grace');
     }
   };
 

@@ -58,6 +58,15 @@ const getTapTime = (
   environment.incrementCount(
     `taps: across a clock change, ${estimate === tap.tappedAt ? 'exact' : 'inexact'} time`,
   );
+  const sentAtEstimate = correctTapTime(
+    tap.phoneTime,
+    sentAt,
+    environment.clock.now(),
+  );
+  environment.incrementCount(
+    'taps: across a clock change, inexact by sentAt alone',
+    Number(sentAtEstimate !== tap.tappedAt),
+  );
   return estimate;
 };
 

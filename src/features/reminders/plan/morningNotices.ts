@@ -11,7 +11,7 @@ import {
   type Medicine,
 } from '@dosewren/domain';
 import {remember} from '../../localisation/remember';
-import {noticeData} from '../notificationData';
+import {createNoticeData} from '../notificationData';
 import {translateFixedText} from './fixedTexts';
 import {soonestFirst, type Planned, type Situation} from './situation';
 
@@ -109,7 +109,7 @@ export const createNoticeWording = ({
             .map(kind === 'refill' ? formatStockLine : format.medicine)
             .join('\n')
         : translateFixedText(localisation, 'reminders.namesHidden'),
-      data: noticeData({
+      data: createNoticeData({
         accountId: patient.id,
         opens: {kind: 'home'},
         namesMedicines,

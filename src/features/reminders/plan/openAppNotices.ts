@@ -12,7 +12,7 @@ import {
   type Instant,
 } from '@dosewren/domain';
 import type {TimedNotification} from '../../../shared/ports/notifier';
-import {noticeData} from '../notificationData';
+import {createNoticeData} from '../notificationData';
 import {translateFixedText} from './fixedTexts';
 import {SCHEDULING_MARGIN, type Situation} from './situation';
 
@@ -71,7 +71,7 @@ export const openAppNotices = (
     category: 'notice',
     title: translateFixedText(localisation, 'reminders.openApp.title'),
     body: translateFixedText(localisation, 'reminders.openApp.body'),
-    data: noticeData({
+    data: createNoticeData({
       accountId: view.patient.id,
       opens: {kind: 'home'},
       namesMedicines: false,

@@ -13,50 +13,78 @@ import {
 } from './support/medicines';
 import {daily, expect, onWeekdays, test} from './support/test';
 
-test('a name edit keeps a dose that was taken elsewhere out of the stock', async ({
-  account,
-  openPhone,
-}) => {
-  await account.addMedicine();
-  const {page} = await openPhone({account});
-  await openMedicineEditor(page);
-  await account.take('08:00');
-  await getTextField(page, 'Name').fill('Glucophage');
-  await saveMedicine(page);
+test.describe('editing Metformin', () => {
+  let page;
+  test.beforeEach(async ({account, openPhone}) => {
+    await account.addMedicine();
+    ({page} = await openPhone({account}));
+    await openMedicineEditor(page);
+  });
 
-  await expect(
-    page.getByRole('heading', {name: 'Glucophage 500 mg'}),
-  ).toBeVisible();
-  await expect(getGroup(page, 'In stock: 29')).toBeVisible();
-});
+  test('a name edit keeps a dose that was taken elsewhere out of the stock', async ({
+    account,
+  }) => {
+    await account.take('08:00');
+    await getTextField(page, 'Name').fill('Glucophage');
+    await saveMedicine(page);
 
-test('a changed stock field is saved as a new count', async ({
-  account,
-  openPhone,
-}) => {
-  await account.addMedicine();
-  const {page} = await openPhone({account});
-  await openMedicineEditor(page);
-  await getTextField(page, 'Current stock').fill('12,5');
-  await saveMedicine(page);
-  await expect(getGroup(page, 'In stock: 12.5')).toBeVisible();
-});
+    await expect(
+      page.getByRole('heading', {name: 'Glucophage 500 mg'}),
+    ).toBeVisible();
+    await expect(getGroup(page, 'In stock: 29')).toBeVisible();
+  });
 
-test('a count that is changed back after a lost response is saved', async ({
-  account,
-  openPhone,
-}) => {
-  await account.addMedicine();
-  const {page} = await openPhone({account});
-  await dropNextResponse(page, '**/medicines/metformin');
-  await openMedicineEditor(page);
-  await getTextField(page, 'Current stock').fill('300');
-  await tap(page, /^Save$/);
-  await expect(page.getByRole('alert')).toContainText("Can't reach");
+  test('a changed stock field is saved as a new count', async () => {
+    await getTextField(page, 'Current stock').fill('12,5');
+    await saveMedicine(page);
+    await expect(getGroup(page, 'In stock: 12.5')).toBeVisible();
+  });
 
-  await getTextField(page, 'Current stock').fill('30');
-  await saveMedicine(page);
-  expect((await account.medicine()).stockQty).toBe(30);
+  test('a count that is changed back after a lost response is saved', async ({
+    account,
+  }) => {
+    await dropNextResponse(page, '**/medicines/metformin');
+    await getTextField(page, 'Current stock').fill('300');
+    await tap(page, /^Save$/);
+    await expect(page.getByRole('alert')).toContainText("Can't reach");
+
+    await getTextField(page, 'Current stock').fill('30');
+    await saveMedicine(page);
+    expect((await account.medicine()).stockQty).toBe(30);
+  });
+
+  test('a changed unit warns that amounts are not converted', async () => {
+    await selectOption(page, 'Form', 'Liquid');
+    await expect(
+      page.getByText('Amounts and stock are not converted'),
+    ).toBeVisible();
+  });
+
+  test('an edit made on another phone is merged, not overwritten', async ({
+    account,
+  }) => {
+    await getTextField(page, 'Instructions').fill('With food');
+    await account.edit({schedule: daily('09:00')});
+    await tap(page, /^Save$/, 'Check the form');
+    await expect(button(page, /^Time: /)).toHaveText(['09:00']);
+
+    await saveMedicine(page);
+    expect(await account.medicine()).toMatchObject({
+      instructions: 'With food',
+      schedule: daily('09:00'),
+    });
+  });
+
+  test('saving a medicine that was deleted elsewhere does not bring it back', async ({
+    account,
+  }) => {
+    await getTextField(page, 'Instructions').fill('With food');
+    await account.remove();
+    await tap(page, /^Save$/);
+
+    await expect(page.getByRole('alert')).toHaveText('This no longer exists.');
+    expect((await account.home()).medicines).toEqual([]);
+  });
 });
 
 test("moving today's dose shows the change, then moves its reminder", async ({
@@ -146,51 +174,4 @@ test('an end date in the past asks first', async ({account, openPhone}) => {
   await expect(page.getByRole('dialog')).toContainText(
     'It ended on 1 Mar 2026, so there will be no doses or reminders.',
   );
-});
-
-test('a changed unit warns that amounts are not converted', async ({
-  account,
-  openPhone,
-}) => {
-  await account.addMedicine();
-  const {page} = await openPhone({account});
-  await openMedicineEditor(page);
-  await selectOption(page, 'Form', 'Liquid');
-  await expect(
-    page.getByText('Amounts and stock are not converted'),
-  ).toBeVisible();
-});
-
-test('an edit made on another phone is merged, not overwritten', async ({
-  account,
-  openPhone,
-}) => {
-  await account.addMedicine();
-  const {page} = await openPhone({account});
-  await openMedicineEditor(page);
-  await getTextField(page, 'Instructions').fill('With food');
-  await account.edit({schedule: daily('09:00')});
-  await tap(page, /^Save$/, 'Check the form');
-  await expect(button(page, /^Time: /)).toHaveText(['09:00']);
-
-  await saveMedicine(page);
-  expect(await account.medicine()).toMatchObject({
-    instructions: 'With food',
-    schedule: daily('09:00'),
-  });
-});
-
-test('saving a medicine that was deleted elsewhere does not bring it back', async ({
-  account,
-  openPhone,
-}) => {
-  await account.addMedicine();
-  const {page} = await openPhone({account});
-  await openMedicineEditor(page);
-  await getTextField(page, 'Instructions').fill('With food');
-  await account.remove();
-  await tap(page, /^Save$/);
-
-  await expect(page.getByRole('alert')).toHaveText('This no longer exists.');
-  expect((await account.home()).medicines).toEqual([]);
 });

@@ -335,15 +335,20 @@ test.describe('the Refill sheet', () => {
     }
     expect((await account.medicine()).stockQty).toBe(4);
   });
+});
+
+test.describe('a refill on a bad connection', () => {
+  let phone, page;
+  test.beforeEach(async ({account, openPhone}) => {
+    await account.addMedicine();
+    phone = await openPhone({account});
+    page = phone.page;
+    await openMedicine(page);
+  });
 
   test('an offline refill shows at once and syncs on reconnecting', async ({
     account,
-    openPhone,
   }) => {
-    await account.addMedicine();
-    const phone = await openPhone({account});
-    const {page} = phone;
-    await openMedicine(page);
     await phone.goOffline();
     await tap(page, /^Refill$/);
     await submitRefill(page, '30');
@@ -355,15 +360,8 @@ test.describe('the Refill sheet', () => {
     expect((await account.medicine()).stockQty).toBe(60);
   });
 
-  test('a refill whose response was lost counts once', async ({
-    account,
-    openPhone,
-  }) => {
-    await account.addMedicine();
-    const phone = await openPhone({account});
-    const {page} = phone;
+  test('a refill whose response was lost counts once', async ({account}) => {
     await dropNextResponse(page, '**/refills');
-    await openMedicine(page);
     await tap(page, /^Refill$/);
     const requestFailed = page.waitForEvent('requestfailed');
     await submitRefill(page, '30');

@@ -13,6 +13,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {createHousehold} from '../app/household';
 import {createNativeModules} from '../phone/fakes/nativeModules';
 import {daily} from '../server/patient';
@@ -28,8 +29,12 @@ const {controls} = require('../../src/shared/native/controls/controls');
 
 configure({asyncUtilTimeout: 20_000});
 
+const setKeyboardVisible = isVisible =>
+  useKeyboardState.mockImplementation(selector => selector({isVisible}));
+
 let patient, phone;
 beforeEach(async () => {
+  setKeyboardVisible(false);
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
@@ -151,6 +156,24 @@ test('the focused field is kept clear of a Save footer of any height', async () 
   expect(scrollView.props.bottomOffset).toBeGreaterThan(180);
   expect(within(scrollView).queryByText('Save')).toBeNull();
 });
+
+test.each([
+  [true, 0],
+  [false, 1],
+])(
+  'with keyboard visibility %s, the footer has %d offline banners',
+  async (isVisible, expectedCount) => {
+    setKeyboardVisible(isVisible);
+    await act(() => phone.setOnline(false));
+
+    await pressButton('Add medicine');
+
+    expect(await screen.findByRole('button', {name: 'Save'})).toBeDisabled();
+    expect(screen.queryAllByText('Saving needs internet.')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test("a refill is entered in the sheet's keyboard-aware input", async () => {
   await pressButton(/Daily at/);

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {ChoiceGroup} from '../../shared/ui/ChoiceChip';
 
 /** The share of a row that is left for chips after the gaps between them. */
-const USABLE_WIDTH_PERCENT = 88;
+const USABLE_WIDTH_PERCENT = 86;
 
 type ChipGridProps = ComponentProps<typeof ChoiceGroup> & {columnCount: number};
 

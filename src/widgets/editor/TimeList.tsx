@@ -65,7 +65,7 @@ export const TimeList = ({kind}: TimeListProps): ReactElement => {
           removeLabel={t('editor.times.remove', {number: index + 1})}
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         >
-          <FieldPair weights={[2, 3]}>
+          <FieldPair weights={[4, 5]}>
             <ClockField name={`schedule.times.${index}.timeOfDay`} />
             {kind !== 'taper' && (
               <AmountField name={`schedule.times.${index}.amount`} />

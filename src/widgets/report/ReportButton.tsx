@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useConnection} from '../../features/sync/useSync';
 import type {PatientView} from '../../features/view/patientView';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
@@ -12,7 +13,9 @@ type ReportButtonProps = {view: PatientView};
 
 export const ReportButton = ({view}: ReportButtonProps): ReactElement => {
   const {t} = useTranslation();
-  const isCompact = useIsCramped();
+  // The header shows an Offline label too while there is no connection.
+  const isOffline = useConnection() !== 'online';
+  const isCompact = useIsCramped() || isOffline;
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
   const button = {

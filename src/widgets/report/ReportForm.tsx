@@ -16,7 +16,7 @@ import {
 import {useExport} from '../../features/report/useExport';
 import type {PatientView} from '../../features/view/patientView';
 import {AppText} from '../../shared/ui/AppText';
-import {ChoiceChip, ChoiceGroup} from '../../shared/ui/ChoiceChip';
+import {ChoiceChip} from '../../shared/ui/ChoiceChip';
 import {Columns} from '../../shared/ui/layout';
 import {Segmented} from '../../shared/ui/Segmented';
 import {DateField} from '../common/DateField';
@@ -45,7 +45,7 @@ export const ReportForm = ({view, onClose}: ReportFormProps): ReactElement => {
 
   return (
     <>
-      <ChoiceGroup label={t('report.period.label')}>
+      <Columns role="radiogroup" aria-label={t('report.period.label')}>
         {periodPresets.map(value => (
           <ChoiceChip
             key={value}
@@ -63,7 +63,7 @@ export const ReportForm = ({view, onClose}: ReportFormProps): ReactElement => {
           selected={customPeriod !== null}
           onPress={() => setCustomPeriod(period)}
         />
-      </ChoiceGroup>
+      </Columns>
       {customPeriod ? (
         <Columns>
           <DateField

@@ -19,6 +19,11 @@ const FALLBACK_FAMILIES = [
 const VARIABLE_SCOPE = '@fontsource-variable';
 /** PDFKit embeds only one instance of a variable font, so this serves both weights. */
 const FALLBACK_WEIGHT = 450;
+/**
+ * An open CJK subset takes about 2 MB, and there are over 200. Text that needs
+ * more files than this in one document uses the last-resort font.
+ */
+export const MAX_FALLBACK_FILES = 24;
 /** A pixel font with a glyph for almost every other script. */
 const LAST_RESORT_FILE =
   '@fontsource/unifontex/files/unifontex-latin-400-normal.woff';
@@ -90,26 +95,37 @@ const getStaticFont = memoise(openFont);
 /** Returns the first font that has every glyph of `grapheme`, if any does. */
 export type FontFinder = (grapheme: string) => Font | undefined;
 
-/** Call it once per document: a variable font retains every outline that it has drawn. */
+/** Call it once per document, so that its variable fonts are freed with it. */
 export const createFontFinders = (): Record<FontWeight, FontFinder> => {
-  const getVariableFont = memoise((file: string) =>
-    openFont(file).getVariation({wght: FALLBACK_WEIGHT}),
-  );
-  const getFont = (file: string): Font =>
-    file.startsWith(VARIABLE_SCOPE)
-      ? getVariableFont(file)
-      : getStaticFont(file);
-  const createFinder = (weight: FontWeight): FontFinder =>
-    memoise(grapheme => {
-      const codePoints = getCodePoints(
-        grapheme.replace(IGNORABLE_CHARACTERS, ''),
+  const variableFonts = new Map<string, Font>();
+
+  const getFont = (file: string): Font | undefined => {
+    if (!file.startsWith(VARIABLE_SCOPE)) {
+      return getStaticFont(file);
+    }
+    if (!variableFonts.has(file) && variableFonts.size < MAX_FALLBACK_FILES) {
+      variableFonts.set(
+        file,
+        openFont(file).getVariation({wght: FALLBACK_WEIGHT}),
       );
-      const match = listCandidateFiles(codePoints[0] ?? 0, weight).find(file =>
-        codePoints.every(codePoint =>
-          getFont(file).hasGlyphForCodePoint(codePoint),
-        ),
-      );
-      return match ? getFont(match) : undefined;
-    });
-  return {400: createFinder(400), 600: createFinder(600)};
+    }
+    return variableFonts.get(file);
+  };
+
+  const findFont = (grapheme: string, weight: FontWeight): Font | undefined => {
+    const codePoints = getCodePoints(
+      grapheme.replace(IGNORABLE_CHARACTERS, ''),
+    );
+    const match = listCandidateFiles(codePoints[0] ?? 0, weight).find(file =>
+      codePoints.every(codePoint =>
+        getFont(file)?.hasGlyphForCodePoint(codePoint),
+      ),
+    );
+    return match ? getFont(match) : undefined;
+  };
+
+  return {
+    400: memoise(grapheme => findFont(grapheme, 400)),
+    600: memoise(grapheme => findFont(grapheme, 600)),
+  };
 };

@@ -8,8 +8,9 @@ const segmenter = new Intl.Segmenter();
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const LEFT_TO_RIGHT_MARK = '\u200e';
-/** Latin without combining marks, dashes, quotes and the three controls above. */
-const SINGLE_UNIT_GRAPHEMES = /^[ -\u024f\u2010-\u2027\u200e\u2068\u2069]*$/;
+/** Marks, joiners, Hangul jamo, the Thai vowel AM and surrogate pairs. */
+const GRAPHEME_CLUSTER_PART =
+  /\p{Mark}|\p{Join_Control}|[\u1100-\u11ff\u0e33\u{10000}-\u{10ffff}]/u;
 /** U+2800 is the blank Braille pattern. */
 const BLANK_TEXT = /^[\s\u2800\p{Default_Ignorable_Code_Point}]*$/u;
 /** fontkit reverses a run in these scripts, whatever its bidi level. */
@@ -22,9 +23,9 @@ export type TextRun = {text: string; font: Font};
 export const splitGraphemes = (
   text: string,
 ): {segment: string; index: number}[] =>
-  SINGLE_UNIT_GRAPHEMES.test(text)
-    ? Array.from(text, (segment, index) => ({segment, index}))
-    : Array.from(segmenter.segment(text));
+  GRAPHEME_CLUSTER_PART.test(text)
+    ? Array.from(segmenter.segment(text))
+    : Array.from(text, (segment, index) => ({segment, index}));
 
 const formatCodePoints = (text: string): string =>
   getCodePoints(text)

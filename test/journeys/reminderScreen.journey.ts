@@ -95,7 +95,8 @@ test.describe('the reminder of a group', () => {
     await expect
       .poll(getMorningStates)
       .toEqual(['Metformin taken', 'Warfarin pending']);
-    await expect(toast(page)).toBeVisible();
+    await button(page, 'The rest taken').hover();
+    expect(await toast(page).count()).toBe(0);
     await phone.screenshot('reminder-partial');
     await tap(page, `Skip: ${WARFARIN}`);
     await expect

@@ -27,7 +27,7 @@ export const ReminderScreen = ({
   const accountId = useAccountId();
   const {view, error} = usePatientView(accountId);
   const {doseIds} = route.params;
-  const leave = (): void => {
+  const closeScreen = (): void => {
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -52,12 +52,17 @@ export const ReminderScreen = ({
           label={t('common.close')}
           icon={X}
           color="onGradient"
-          onPress={leave}
+          onPress={closeScreen}
         />
       </View>
-      <DoseFlow key={doseIds.join()} patientId={accountId}>
+      <DoseFlow
+        key={doseIds.join()}
+        patientId={accountId}
+        // A group's screen stays open, and a toast would cover its buttons.
+        showsSingleDoseToasts={doseIds.length === 1}
+      >
         {view ? (
-          <ReminderBody view={view} doseIds={doseIds} onLeave={leave} />
+          <ReminderBody view={view} doseIds={doseIds} onLeave={closeScreen} />
         ) : (
           <NotLoaded error={error} />
         )}

@@ -11,11 +11,17 @@ import {WarningSheet, type Question} from './WarningSheet';
 
 type OpenSheet = {kind: 'details' | 'intake'; dose: Dose};
 
-type DoseFlowProps = {patientId: string; children: ReactNode};
+type DoseFlowProps = {
+  patientId: string;
+  /** If false, the outcome for one dose is only announced to screen readers. */
+  showsSingleDoseToasts?: boolean;
+  children: ReactNode;
+};
 
-/** The one way that any screen records a dose, with the sheets that it needs. */
+/** Provides `DoseActions` to `children` and renders the sheets that they open. */
 export const DoseFlow = ({
   patientId,
+  showsSingleDoseToasts = true,
   children,
 }: DoseFlowProps): ReactElement => {
   const runtime = useRuntime();
@@ -25,11 +31,17 @@ export const DoseFlow = ({
 
   const actions = useMemo((): DoseActions => {
     const {clock, haptics} = runtime.services;
-    const recorder = createRecorder(runtime, patientId, () => {
+    const closeSheetsAndGuard = (): Promise<void> => {
       setQuestion(null);
       setSheet(null);
       return raise();
-    });
+    };
+    const recorder = createRecorder(
+      runtime,
+      patientId,
+      closeSheetsAndGuard,
+      showsSingleDoseToasts,
+    );
     return {
       ...recorder,
       take: (doses, intake) => {
@@ -53,7 +65,7 @@ export const DoseFlow = ({
       showDetails: dose => setSheet({kind: 'details', dose}),
       chooseIntake: dose => setSheet({kind: 'intake', dose}),
     };
-  }, [runtime, patientId, raise]);
+  }, [runtime, patientId, raise, showsSingleDoseToasts]);
 
   const sheetProps = {actions, onClose: () => setSheet(null)};
   return (

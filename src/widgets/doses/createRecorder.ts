@@ -1,4 +1,5 @@
 import type {Dose, Intake} from '@dosewren/domain';
+import {AccessibilityInfo} from 'react-native';
 import type {Runtime} from '../../features/runtime/createRuntime';
 import {hideToast, showToast} from '../../shared/ui/toasts/showToast';
 import type {DoseActions} from './doseActions';
@@ -11,6 +12,7 @@ export const createRecorder = (
   {commandsFor, localisation, services, views}: Runtime,
   patientId: string,
   startTapGuard: () => Promise<void>,
+  showsSingleDoseToasts: boolean,
 ): Recorder => {
   const commands = commandsFor(patientId);
 
@@ -21,6 +23,10 @@ export const createRecorder = (
       count: doses.length,
       medicine: format.list(doses.map(format.medicine)),
     });
+    if (doses.length === 1 && !showsSingleDoseToasts) {
+      AccessibilityInfo.announceForAccessibility(result);
+      return;
+    }
     // A scheduled dose's row has its own Undo. One in the toast could cover the
     // next row's Taken button and receive that tap.
     const offersUndo =

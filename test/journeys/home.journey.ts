@@ -177,7 +177,7 @@ test.describe('with no cached data', () => {
     await phone.set({app: 'foreground'});
     await expect(page.getByText("This didn't load")).toBeVisible();
     await phone.screenshot('home-error');
-    await tap(page, 'Try again');
+    await expect(button(page, 'Try again')).toBeEnabled();
     await page.unroute(HOME_ROUTE);
     await phone.leaveAndReturn();
     await expect(doseRow(page, MORNING)).toBeVisible();

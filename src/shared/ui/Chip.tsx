@@ -10,16 +10,27 @@ type ChipProps = {
   label: string;
   icon: LucideIcon;
   tone: Tone;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
 /** A state, as an icon and a word, so that colour never carries it alone. */
-export const Chip = ({label, icon, tone, style}: ChipProps): ReactElement => (
+export const Chip = ({
+  label,
+  icon,
+  tone,
+  maxFontSizeMultiplier,
+  style,
+}: ChipProps): ReactElement => (
   <View
     style={[styles.chip, {backgroundColor: useTheme().tones[tone].tint}, style]}
   >
     <Icon icon={icon} color={tone} size={16} />
-    <AppText variant="captionStrong" color={tone}>
+    <AppText
+      variant="captionStrong"
+      color={tone}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    >
       {label}
     </AppText>
   </View>

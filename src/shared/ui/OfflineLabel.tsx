@@ -12,6 +12,7 @@ export const OfflineLabel = (): ReactElement => {
       label={t('common.offline')}
       icon={WifiOff}
       tone="neutral"
+      maxFontSizeMultiplier={1.2}
       style={styles.label}
     />
   );

@@ -6,7 +6,11 @@ import {
   type Envelope,
 } from '../alerts/deliveries';
 import type {Dependencies} from '../dependencies';
-import type {AttemptResult, StoredAlert} from '../store/alertStore';
+import type {
+  AttemptResult,
+  FinishedAttempt,
+  StoredAlert,
+} from '../store/alertStore';
 
 /** Also the maximum number of concurrent sends from one copy of the server. */
 export const ALERTS_PER_BATCH = 50;
@@ -70,6 +74,32 @@ const attemptDelivery = async (
 };
 
 /**
+ * Stores each result without waiting for slower sends. Results that arrive
+ * together share one write, so a batch uses one pool connection at a time.
+ */
+const deliverBatch = async (
+  dependencies: Dependencies,
+  deliveries: Delivery[],
+): Promise<void> => {
+  const {store, clock} = dependencies;
+  const unsavedAttempts: FinishedAttempt[] = [];
+  const saveAttempts = (): Promise<void> =>
+    store.alerts.finishAttempts(unsavedAttempts.splice(0), clock.now());
+  let lastWrite = Promise.resolve();
+
+  await Promise.all(
+    deliveries.map(async delivery => {
+      const result = await attemptDelivery(dependencies, delivery);
+      for (const {id, updatedAt} of delivery.claimed) {
+        unsavedAttempts.push({id, updatedAt, ...result});
+      }
+      lastWrite = lastWrite.then(saveAttempts, saveAttempts);
+      await lastWrite;
+    }),
+  );
+};
+
+/**
  * Sends alerts until none is due or `signal` aborts. It holds no lock and no
  * connection while sending: if this process dies, its leases expire and another
  * worker claims those alerts. So an alert is sent at least once.
@@ -90,11 +120,6 @@ export const deliverAlerts = async (
       return;
     }
     const deliveries = await prepareDeliveries(store, claimedAlerts);
-    await Promise.all(
-      deliveries.map(async delivery => {
-        const result = await attemptDelivery(dependencies, delivery);
-        await store.alerts.finishAttempt(delivery.claimed, result, clock.now());
-      }),
-    );
+    await deliverBatch(dependencies, deliveries);
   }
 };

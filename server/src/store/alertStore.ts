@@ -41,6 +41,9 @@ export type StoredAlert<Content = AlertContent> = AlertVersion &
 
 export type AttemptResult = Pick<DeliveryState, 'nextAttemptAt' | 'wasSent'>;
 
+/** The version of an alert that was claimed, with the result of sending it. */
+export type FinishedAttempt = AlertVersion & AttemptResult;
+
 export type AlertStore = {
   add(alerts: StoredAlert[]): Promise<void>;
   /** Replaces alerts locked by `lockByDose`. */
@@ -68,12 +71,8 @@ export type AlertStore = {
     leaseEndsAt: Instant,
     limit: number,
   ): Promise<StoredAlert[]>;
-  /** Ends the lease. An alert that changed since its claim is due at `now`. */
-  finishAttempt(
-    claimed: AlertVersion[],
-    result: AttemptResult,
-    now: Instant,
-  ): Promise<void>;
+  /** Ends the leases. An alert that changed since its claim is due at `now`. */
+  finishAttempts(attempts: FinishedAttempt[], now: Instant): Promise<void>;
   /** Removes the recipient's alerts of these kinds about one person. */
   removeByPerson(
     recipientId: string,

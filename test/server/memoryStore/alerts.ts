@@ -59,8 +59,8 @@ export const createAlertStore = ({alerts}: Rows): AlertStore => {
       await save(claimed);
       return claimed;
     },
-    finishAttempt: async (claimed, result, now) =>
-      claimed.forEach(({id, updatedAt}) =>
+    finishAttempts: async (attempts, now) =>
+      attempts.forEach(({id, updatedAt, ...result}) =>
         update(alerts, id, alert => ({
           wasSent: alert.wasSent || result.wasSent,
           nextAttemptAt:

@@ -1,20 +1,17 @@
-import type {AlertVersion} from '@dosewren/domain';
 import {sql} from 'drizzle-orm';
 import type {AlertStore, MissedDosesContent, StoredAlert} from '../alertStore';
 import type {Database} from './connection';
 import {alerts, isLowPriority} from './schema/alerts';
-import {fieldsOf, orReplace, param, prepare, prepareInsert} from './statements';
+import {
+  fieldsOf,
+  orReplace,
+  param,
+  prepare,
+  prepareInsert,
+  prepareUncached,
+} from './statements';
 
 const FIRST_PAGE_CURSOR = {updatedAt: Number.MAX_SAFE_INTEGER, id: ''};
-
-const givenVersions = sql`
-  unnest(${param('ids')}::text[], ${param('updateTimes')}::bigint[])
-    as given(id, updated_at)`;
-
-const toVersionParams = (versions: AlertVersion[]) => ({
-  ids: versions.map(({id}) => id),
-  updateTimes: versions.map(({updatedAt}) => updatedAt),
-});
 
 const add = prepareInsert('add', alerts);
 
@@ -36,7 +33,9 @@ const countUnread = prepare<{count: number}>(
 
 const markRead = prepare(
   'mark_alerts_read',
-  sql`update alerts set is_read = true from ${givenVersions}
+  sql`update alerts set is_read = true
+      from unnest(${param('ids')}::text[], ${param('updateTimes')}::bigint[])
+        as given(id, updated_at)
       where alerts.id = given.id and alerts.updated_at = given.updated_at
         and recipient_id = ${param('recipientId')}`,
 );
@@ -48,8 +47,7 @@ const lockByDose = prepare<StoredAlert<MissedDosesContent>>(
       order by id for update`,
 );
 
-const claimDue = prepare<StoredAlert>(
-  'claim_due_alerts',
+const claimDue = prepareUncached<StoredAlert>(
   sql`update alerts set next_attempt_at = ${param('leaseEndsAt')},
         attempt_count = attempt_count + 1
       where id = any(array(
@@ -60,12 +58,17 @@ const claimDue = prepare<StoredAlert>(
       returning ${fieldsOf(alerts)}`,
 );
 
-const finishAttempt = prepare(
-  'finish_alert_attempt',
-  sql`update alerts set was_sent = was_sent or ${param('wasSent')},
-        next_attempt_at = case when alerts.updated_at = given.updated_at
-          then ${param('nextAttemptAt')}::bigint else ${param('now')} end
-      from ${givenVersions} where alerts.id = given.id`,
+// Locks in the same order as `lockByDose`, so that the two cannot deadlock.
+const finishAttempts = prepareUncached(
+  sql`with attempts as (
+        select given.* from json_to_recordset(${param('attempts')})
+          as given(id text, "updatedAt" bigint, "wasSent" boolean, "nextAttemptAt" bigint)
+        join alerts using (id) order by id for update of alerts
+      )
+      update alerts set was_sent = was_sent or "wasSent",
+        next_attempt_at = case when updated_at = "updatedAt"
+          then "nextAttemptAt" else ${param('now')} end
+      from attempts where alerts.id = attempts.id`,
 );
 
 const removeByPerson = prepare(
@@ -89,14 +92,20 @@ export const createAlertStore = (db: Database): AlertStore => ({
   countUnread: async recipientId =>
     (await countUnread(db, {recipientId}))[0]?.count ?? 0,
   markRead: async (recipientId, versions) => {
-    await markRead(db, {recipientId, ...toVersionParams(versions)});
+    await markRead(db, {
+      recipientId,
+      ids: versions.map(({id}) => id),
+      updateTimes: versions.map(({updatedAt}) => updatedAt),
+    });
   },
   lockByDose: (patientId, doseId) =>
     lockByDose(db, {patientId, pattern: {doses: [{id: doseId}]}}),
   claimDue: (now, leaseEndsAt, limit) =>
     claimDue(db, {now, leaseEndsAt, limit}),
-  finishAttempt: async (claimed, result, now) => {
-    await finishAttempt(db, {...toVersionParams(claimed), ...result, now});
+  finishAttempts: async (attempts, now) => {
+    if (attempts.length > 0) {
+      await finishAttempts(db, {attempts: JSON.stringify(attempts), now});
+    }
   },
   removeByPerson: async (recipientId, personId, kinds) => {
     await removeByPerson(db, {recipientId, personId, kinds});

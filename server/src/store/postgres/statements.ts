@@ -40,6 +40,14 @@ export const prepare = <Row extends QueryResultRow = never>(
   };
 };
 
+/**
+ * An unnamed statement, which PostgreSQL plans on each call. It suits a table
+ * that grows in bursts: a plan cached while it was small would scan all of it.
+ */
+export const prepareUncached = <Row extends QueryResultRow = never>(
+  query: SQL,
+): ReturnType<typeof prepare<Row>> => prepare<Row>('', query);
+
 const listOf = (items: SQL[]): SQL => sql.join(items, sql`, `);
 
 const nameOf = (column: PgColumn): SQL =>

@@ -19,7 +19,6 @@ import {createTypesetter} from './typesetter';
 const PRODUCT_NAME = 'Dosewren';
 const A4 = {width: 595.28, height: 841.89};
 const LETTER = {width: 612, height: 792};
-/** From CLDR's measurement data. */
 const LETTER_REGIONS = new Set(
   'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' '),
 );

@@ -33,7 +33,7 @@ const formatCodePoints = (text: string): string =>
     .join('');
 
 /**
- * Makes user input safe to embed in a line: it is visible, has no line breaks,
+ * Makes user input safe to embed in a line: it is never blank,
  * and cannot change the direction of the text around it.
  */
 export const isolateUserText = (text: string): string => {

@@ -129,12 +129,14 @@ test('a 403 on a caretaker write shows the read-only message', async ({
 });
 
 test("a caretaker in another zone sees the patient's times, labelled", async ({
+  patient,
   newAccount,
   openPhone,
 }) => {
   const timeZone = 'America/New_York';
-  const linkedCaretaker = await newAccount('Cara', {timeZone});
-  const {page} = await openPhone({account: linkedCaretaker, timeZone});
+  const caretaker = await newAccount('Cara', {timeZone});
+  await patient.addCaretaker(caretaker);
+  const {page} = await openPhone({account: caretaker, timeZone});
 
   await expect(doseRow(page, MORNING)).toBeVisible();
   for (const tab of ['Home', 'Medicines', 'History', 'Care']) {

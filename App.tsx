@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {StatusBar, useColorScheme} from 'react-native';
+import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
@@ -30,9 +30,6 @@ export const App = ({runtime}: AppProps): ReactElement => {
               <GestureHandlerRootView>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                   <KeyboardProvider>
-                    <StatusBar
-                      barStyle={theme.isDark ? 'light-content' : 'dark-content'}
-                    />
                     <ErrorBoundary>
                       <RootNavigator />
                     </ErrorBoundary>

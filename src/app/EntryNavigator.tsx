@@ -7,7 +7,7 @@ import {FirstRunScreen} from '../screens/auth/FirstRunScreen';
 import {FirstRunZoneScreen} from '../screens/auth/FirstRunZoneScreen';
 import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
 import type {EntryRoutes} from '../shared/navigation/routes';
-import {useStackOptions} from './useStackOptions';
+import {gradientScreenOptions, useStackOptions} from './useStackOptions';
 
 const Stack = createNativeStackNavigator<EntryRoutes>();
 
@@ -22,7 +22,11 @@ export const EntryNavigator = (): ReactElement => {
         </>
       ) : (
         <>
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen
+            name="Welcome"
+            component={WelcomeScreen}
+            options={gradientScreenOptions}
+          />
           <Stack.Screen name="Email" component={EmailScreen} />
           <Stack.Screen name="Code" component={CodeScreen} />
         </>

@@ -1,7 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar} from 'react-native';
 import {useRuntime} from '../../features/runtime/RuntimeProvider';
 import {BrandHero} from '../../widgets/auth/BrandHero';
 import {FailureScreen} from './FailureScreen';
@@ -20,9 +19,6 @@ export const StartScreen = ({failed}: StartScreenProps): ReactElement => {
       busy={start.isPending}
     />
   ) : (
-    <>
-      <StatusBar barStyle="light-content" />
-      <BrandHero />
-    </>
+    <BrandHero />
   );
 };

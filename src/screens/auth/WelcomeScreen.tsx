@@ -10,7 +10,6 @@ import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {Gutter} from '../../shared/ui/layout';
-import {LightStatusBar} from '../../shared/ui/LightStatusBar';
 import {BrandHero} from '../../widgets/auth/BrandHero';
 import {SignOutSheet} from '../../widgets/settings/SignOutSheet';
 
@@ -24,7 +23,6 @@ export const WelcomeScreen = ({
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <View style={styles.screen}>
-      <LightStatusBar />
       <ScrollView
         tabIndex={0}
         bounces={false}

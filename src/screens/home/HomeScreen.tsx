@@ -7,7 +7,6 @@ import {useSelectedPatient} from '../../features/view/useSelectedPatient';
 import {sizes} from '../../shared/theme/theme';
 import {themedStyles, useTheme} from '../../shared/theme/useTheme';
 import {GradientFill} from '../../shared/ui/GradientFill';
-import {LightStatusBar} from '../../shared/ui/LightStatusBar';
 import {useRefreshControl} from '../../shared/ui/useRefreshControl';
 import {NotLoaded} from '../../widgets/common/NotLoaded';
 import {DoseFlow} from '../../widgets/doses/DoseFlow';
@@ -43,7 +42,6 @@ export const HomeScreen = (): ReactElement => {
 
   return (
     <View style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
-      <LightStatusBar />
       <View style={{paddingTop: top}}>
         <View style={[styles.backdrop, {bottom: -heroHeight - PULL_ROOM}]}>
           <GradientFill colors={gradients.header} direction="falling" />

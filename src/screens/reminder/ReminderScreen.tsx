@@ -11,7 +11,6 @@ import {themedStyles, useTheme} from '../../shared/theme/useTheme';
 import {AppText} from '../../shared/ui/AppText';
 import {GradientFill} from '../../shared/ui/GradientFill';
 import {IconButton} from '../../shared/ui/IconButton';
-import {LightStatusBar} from '../../shared/ui/LightStatusBar';
 import {NotLoaded} from '../../widgets/common/NotLoaded';
 import {DoseFlow} from '../../widgets/doses/DoseFlow';
 import {ReminderBody} from '../../widgets/reminder/ReminderBody';
@@ -35,7 +34,6 @@ export const ReminderScreen = ({
 
   return (
     <SafeAreaView style={styles.screen}>
-      <LightStatusBar />
       <GradientFill colors={gradients.hero} direction="rising" />
       <View style={styles.bar}>
         <AppText

@@ -55,6 +55,10 @@ test('the scene delegate named in Info.plist is compiled', () => {
   );
 });
 
+test('view controllers style the status bar, as `statusBarStyle` requires', () => {
+  expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+});
+
 test('the storage directory is excluded from backup at launch', () => {
   const delegate = ios.text('Dosewren/AppDelegate.swift');
   expect(delegate).toMatch(/^ +excludeStorageFromBackup\(\)$/m);

@@ -1,4 +1,5 @@
-import {MINUTE} from '@dosewren/domain';
+import {HOUR, MINUTE} from '@dosewren/domain';
+import {createAlert} from '../../server/src/alerts/alertRecords';
 import {SEND_TIMEOUTS} from '../../server/src/alerts/channels';
 import {
   deliverAlerts,
@@ -16,6 +17,7 @@ import {
 import {describeEachStore} from './eachStore';
 import {createMemoryServer} from './memoryServer';
 import {newPatient} from './patient';
+import {waitForCondition} from './waitForCondition';
 
 let server, pushSender, log, ann, ben;
 
@@ -211,6 +213,18 @@ describeEachStore(start => {
         {title: 'Ann took the dose after all'},
       ]);
     });
+
+    test('of a resolution may have arrived, so an undo still sends a correction', async () => {
+      await ann.waitUntil('09:00');
+      pushSender.send.mockRejectedValueOnce(new Error('Connection reset'));
+      await ann.take('08:00');
+      await server.runJobs();
+      await ann.undo('08:00');
+      await ann.waitUntil('09:05');
+      expect(pushSender.listMessages(ben).slice(2)).toMatchObject([
+        {title: 'Ann missed a dose'},
+      ]);
+    });
   });
 
   describe('mail', () => {
@@ -271,6 +285,39 @@ describeEachStore(start => {
       {title: 'Ann missed a dose'},
       {title: 'Ann took the dose after all'},
     ]);
+  });
+
+  test('an alert that cannot be composed does not stop the rest of its batch', async () => {
+    const corruptAlert = createAlert(
+      {recipientId: ben.id, personId: ann.id, content: {kind: 'refillDue'}},
+      server.clock.now(),
+    );
+    await server.store.alerts.add([corruptAlert]);
+    await ann.waitUntil('09:00');
+    expect(pushSender.listMessages(ben)).toMatchObject([
+      {title: 'Ann missed a dose'},
+    ]);
+    expect(JSON.parse(log)).toMatchObject({alertId: corruptAlert.id});
+  });
+
+  test('an alert stored during a hanging send does not wait for that send', async () => {
+    // A timeout would end the hanging send, and hide a loop that waits for it.
+    const timeout = jest.replaceProperty(SEND_TIMEOUTS, 'push', HOUR);
+    let finishSend;
+    pushSender.send.mockImplementationOnce(
+      () => new Promise(resolve => (finishSend = resolve)),
+    );
+    await storeAlerts();
+    const delivery = deliverAlerts(server.dependencies);
+    await waitForCondition(() => finishSend);
+
+    await addCaretaker(server, ann, 'Cy');
+    const mail = await waitForCondition(() => listAlertMails(server, ann)[0]);
+    finishSend();
+    await delivery;
+    timeout.restore();
+
+    expect(mail.subject).toBe('Cy is now your caretaker');
   });
 
   test('a missed dose is claimed before older alerts of other kinds', async () => {

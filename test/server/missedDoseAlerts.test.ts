@@ -230,20 +230,6 @@ describeEachStore(start => {
       ]);
     });
 
-    test('is reopened by an undo, without a second notification of the miss', async () => {
-      await ann.waitUntil('09:00');
-      await ann.take('08:00');
-      await ann.waitUntil('09:10');
-      await ann.undo('08:00');
-      await ann.waitUntil('09:30');
-      expect(await ann.day()).toContain('08:00 missed');
-      expect(await listAlerts(ben)).toMatchObject([{isResolved: false}]);
-      expect(listPushTitles()).toEqual([
-        'Ann missed a dose',
-        'Ann took the dose after all',
-      ]);
-    });
-
     test('sends no update for a Taken that was undone before delivery', async () => {
       await ann.waitUntil('09:00');
       await ann.take('08:00');
@@ -280,6 +266,71 @@ describeEachStore(start => {
         Array(3).fill({isResolved: true}),
       );
       expect(listPushTitles().slice(3)).toEqual(['Ann took 3 doses after all']);
+    });
+  });
+
+  describe('undoing a Taken that the caretaker was told of', () => {
+    beforeEach(async () => {
+      await ann.waitUntil('09:00');
+      await ann.take('08:00');
+      await ann.waitUntil('09:10');
+      pushSender.send.mockClear();
+      await ann.undo('08:00');
+    });
+
+    test('reopens the alert at once', async () => {
+      expect(await listAlerts(ben)).toMatchObject([{isResolved: false}]);
+    });
+
+    test('sends nothing while the dose is pending', async () => {
+      await ann.waitUntil('09:14');
+      expect(listPushTitles()).toEqual([]);
+    });
+
+    test('sends a correction of the same alert when the dose is missed again', async () => {
+      await ann.waitUntil('09:15');
+      const alerts = await listAlerts(ben);
+      expect(alerts).toHaveLength(1);
+      expect(pushSender.listMessages(ben)).toMatchObject([
+        {
+          alertId: alerts[0].id,
+          title: 'Ann missed a dose',
+          body: expect.stringContaining('was undone'),
+        },
+      ]);
+    });
+
+    test('sends one correction however often it is repeated', async () => {
+      for (const action of ['take', 'undo', 'take', 'undo']) {
+        await ann[action]('08:00');
+        await server.runJobs();
+      }
+      await ann.waitUntil('09:15');
+      await ann.waitUntil('10:00');
+      expect(listPushTitles()).toEqual(['Ann missed a dose']);
+    });
+
+    test('sends nothing if the dose is taken again in time', async () => {
+      await ann.waitUntil('09:14');
+      await ann.take('08:00');
+      await ann.waitUntil('09:30');
+      expect(listPushTitles()).toEqual([]);
+    });
+
+    test('sends an update at once if the dose is then skipped', async () => {
+      await ann.skip('08:00');
+      await server.runJobs();
+      expect(listPushTitles()).toEqual(["Ann's dose was marked as skipped"]);
+    });
+
+    test('sends the resolution again if the dose is taken after the correction', async () => {
+      await ann.waitUntil('09:15');
+      await ann.take('08:00');
+      await server.runJobs();
+      expect(pushSender.listMessages(ben).at(-1)).toMatchObject({
+        title: 'Ann took the dose after all',
+        body: expect.not.stringContaining('was undone'),
+      });
     });
   });
 });

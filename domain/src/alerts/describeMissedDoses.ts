@@ -78,6 +78,9 @@ export const describeMissedDoses = (
     describeDueTime(alert, recipient, wording),
     ...describeRecordedDoses(alert, wording),
   ];
+  if (alert.doses.some(dose => dose.wasUndone)) {
+    sentences.push(t('alert.missedDoses.undone'));
+  }
   const medicineLines = alert.doses.map(dose => {
     const medicine = formatMedicineName(dose);
     return commonState

@@ -26,6 +26,8 @@ const alertDoseSchema = medicineNameSchema.extend({
   scheduledAt: instantSchema,
   state: z.enum(['missed', 'taken', 'skipped']),
   takenAt: instantSchema.nullable(),
+  /** True if it is missed again because its Taken or Skip was undone. */
+  wasUndone: z.boolean().optional(),
 });
 export type AlertDose = z.infer<typeof alertDoseSchema>;
 

@@ -61,7 +61,8 @@ const summariseMissedDoses = (content: MissedDosesContent) => {
     counts[state] += 1;
   }
   return {
-    ...content,
+    kind: content.kind,
+    timeZone: content.timeZone,
     firstDueAt: doses[0]?.scheduledAt ?? 0,
     lastDueAt: doses.at(-1)?.scheduledAt ?? 0,
     counts,

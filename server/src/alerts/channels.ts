@@ -1,4 +1,5 @@
 import type {Dependencies} from '../dependencies';
+import {waitWithTimeout} from '../waitWithTimeout';
 import type {Envelope} from './deliveries';
 
 export const SEND_TIMEOUTS = {push: 10_000, mail: 20_000};
@@ -9,19 +10,13 @@ const trySend = async (
   {channel, alertId}: {channel: keyof typeof SEND_TIMEOUTS; alertId: string},
   send: () => Promise<void>,
 ): Promise<boolean> => {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<'timeout'>(resolve => {
-    timer = setTimeout(() => resolve('timeout'), SEND_TIMEOUTS[channel]);
-  });
   try {
-    if ((await Promise.race([send(), timeout])) !== 'timeout') {
+    if (await waitWithTimeout(send(), SEND_TIMEOUTS[channel])) {
       return true;
     }
     logger.warn({channel, alertId}, 'Sending an alert timed out');
   } catch (err) {
     logger.warn({err, channel, alertId}, 'Sending an alert failed');
-  } finally {
-    clearTimeout(timer);
   }
   return false;
 };

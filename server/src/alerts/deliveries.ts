@@ -14,26 +14,30 @@ export type Delivery = {
   claimed: StoredAlert[];
   /** Those alerts merged into one. */
   alert: StoredAlert;
-  /** Null if nothing is to be sent. */
-  envelope: Envelope | null;
+  /** Returns null if nothing is to be sent. */
+  createEnvelope(): Envelope | null;
 };
-
-const hasRecordedDose = ({content}: StoredAlert): boolean =>
-  content.kind === 'missedDoses' &&
-  content.doses.some(({state}) => state !== 'missed');
-
-/** True if the dose that queued an update was undone before it was sent. */
-const isUpdateObsolete = (alert: StoredAlert): boolean =>
-  alert.wasSent && !hasRecordedDose(alert);
 
 /**
  * A recipient's missed-dose alerts about one patient share a message, so that a
- * mail outage, or a phone that syncs after days offline, sends one summary.
+ * mail outage, or a phone that syncs after days offline, sends one summary. A
+ * correction is sent alone, because it must replace its own notification.
  */
-const getGroupKey = (alert: StoredAlert): string =>
-  alert.content.kind === 'missedDoses' && !isUpdateObsolete(alert)
-    ? `${alert.recipientId} ${alert.personId} ${hasRecordedDose(alert)}`
-    : alert.id;
+const getGroupKey = ({
+  id,
+  recipientId,
+  personId,
+  content,
+}: StoredAlert): string => {
+  if (
+    content.kind !== 'missedDoses' ||
+    content.doses.some(dose => dose.wasUndone)
+  ) {
+    return id;
+  }
+  const hasRecordedDose = content.doses.some(({state}) => state !== 'missed');
+  return `${recipientId} ${personId} ${hasRecordedDose}`;
+};
 
 const mergeAlerts = (a: StoredAlert, b: StoredAlert): StoredAlert => {
   if (a.content.kind !== 'missedDoses' || b.content.kind !== 'missedDoses') {
@@ -65,16 +69,13 @@ export const prepareDeliveries = async (
     const patientId = getPatientId(alert);
     const hasAccess =
       patientId === null || canReadPatient(alert.recipientId, patientId, links);
-    return contact &&
-      recipient?.notificationsEnabled &&
-      hasAccess &&
-      !isUpdateObsolete(alert)
+    return contact && recipient?.notificationsEnabled && hasAccess
       ? {...composeMessages(alert, recipient, profiles), contact}
       : null;
   };
 
   return [...groupBy(claimedAlerts, getGroupKey).values()].map(claimed => {
     const alert = claimed.reduce(mergeAlerts);
-    return {claimed, alert, envelope: createEnvelope(alert)};
+    return {claimed, alert, createEnvelope: () => createEnvelope(alert)};
   });
 };

@@ -1,4 +1,6 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
+  isOpen,
   MINUTE,
   type AlertDose,
   type Dose,
@@ -13,6 +15,7 @@ import {createAlert} from './alertRecords';
 
 type MissedDosesAlert = StoredAlert<MissedDosesContent>;
 type DoseOutcome = Pick<AlertDose, 'id' | 'state' | 'takenAt'>;
+type UpdateTimes = {now: Instant; unresolvedDueAt: Instant};
 
 // Lets a patient record the other doses of the alert before anything is sent.
 const PARTIAL_UPDATE_DELAY = MINUTE;
@@ -53,22 +56,39 @@ export const createMissedDoseAlerts = (
   });
 };
 
+const listDoseStates = ({content}: MissedDosesAlert): AlertDose['state'][] =>
+  content.doses.map(({state}) => state);
+
+/**
+ * Queues `updated` for `now` if it is resolved, else for `unresolvedDueAt`.
+ * Queues nothing if the recipient's last message already shows its states.
+ */
 const queueUpdate = (
-  alert: MissedDosesAlert,
-  now: Instant,
+  previous: MissedDosesAlert,
+  updated: MissedDosesAlert,
+  {now, unresolvedDueAt}: UpdateTimes,
 ): MissedDosesAlert => {
-  // Keeping the lease or back-off stops the update overtaking an earlier send.
-  const isDeliveryInProgress =
-    alert.nextAttemptAt !== null && alert.attemptCount > 0;
-  if (isDeliveryInProgress) {
-    return alert;
+  const {nextAttemptAt, attemptCount, wasSent} = previous;
+  const isQueued = nextAttemptAt !== null;
+  // The first send is not postponed, and an update does not overtake an attempt.
+  if (isQueued && (!wasSent || attemptCount > 0)) {
+    return updated;
   }
-  const isResolved = alert.content.doses.every(({state}) => state !== 'missed');
-  const dueAt = isResolved ? now : now + PARTIAL_UPDATE_DELAY;
+  const states = listDoseStates(updated);
+  const sentStates = isQueued
+    ? previous.content.sentStates
+    : listDoseStates(previous);
+  if (wasSent && isDeepStrictEqual(states, sentStates)) {
+    return {...updated, nextAttemptAt: null};
+  }
+  const dueAt = states.includes('missed')
+    ? Math.max(nextAttemptAt ?? now, unresolvedDueAt)
+    : now;
   return {
-    ...alert,
-    queuedAt: now,
-    nextAttemptAt: Math.min(alert.nextAttemptAt ?? dueAt, dueAt),
+    ...updated,
+    content: {...updated.content, sentStates},
+    queuedAt: dueAt,
+    nextAttemptAt: dueAt,
     attemptCount: 0,
   };
 };
@@ -76,22 +96,25 @@ const queueUpdate = (
 const applyDoseOutcome = (
   alert: MissedDosesAlert,
   outcome: DoseOutcome,
-  now: Instant,
+  times: UpdateTimes,
 ): MissedDosesAlert => {
   const previous = alert.content.doses.find(({id}) => id === outcome.id);
-  const content = {
+  const updateDose = (changes: Partial<AlertDose>): MissedDosesContent => ({
     ...alert.content,
     doses: alert.content.doses.map(dose =>
-      dose === previous ? {...dose, ...outcome} : dose,
+      dose === previous ? {...dose, ...changes} : dose,
     ),
-  };
+  });
   if (previous?.state === outcome.state) {
-    return {...alert, content};
+    return {...alert, content: updateDose(outcome)};
   }
-  const updatedAt = Math.max(now, alert.updatedAt + 1);
-  const updated = {...alert, content, updatedAt, isRead: false};
-  // A dose alerts at most once, so an undo changes the alert but sends nothing.
-  return outcome.state === 'missed' ? updated : queueUpdate(updated, now);
+  const updated = {
+    ...alert,
+    content: updateDose({...outcome, wasUndone: outcome.state === 'missed'}),
+    updatedAt: Math.max(times.now, alert.updatedAt + 1),
+    isRead: false,
+  };
+  return queueUpdate(alert, updated, times);
 };
 
 /**
@@ -109,8 +132,13 @@ export const updateMissedDoseAlerts = async (
     state: dose && dose.state !== 'pending' ? dose.state : 'missed',
     takenAt: dose?.takenAt ?? null,
   };
+  // An undone dose is pending until `missedAt`, so its correction waits too.
+  const missedAt = dose && isOpen(dose) ? dose.missedAt : now;
+  const unresolvedDueAt = Math.max(missedAt, now + PARTIAL_UPDATE_DELAY);
   const alerts = await tx.alerts.lockByDose(patientId, doseId);
   await tx.alerts.save(
-    alerts.map(alert => applyDoseOutcome(alert, outcome, now)),
+    alerts.map(alert =>
+      applyDoseOutcome(alert, outcome, {now, unresolvedDueAt}),
+    ),
   );
 };

@@ -11,9 +11,11 @@ import type {
   FinishedAttempt,
   StoredAlert,
 } from '../store/alertStore';
+import {waitWithTimeout} from '../waitWithTimeout';
 
-/** Also the maximum number of concurrent sends from one copy of the server. */
 export const ALERTS_PER_BATCH = 50;
+/** How long a batch can delay the next claim. Its slower sends go on meanwhile. */
+const MAX_BATCH_WAIT_MS = 1_000;
 /** Must exceed the sum of `SEND_TIMEOUTS`. */
 export const LEASE_DURATION = MINUTE;
 
@@ -57,14 +59,19 @@ const getRetryTime = (
 
 const attemptDelivery = async (
   dependencies: Dependencies,
-  {alert, envelope}: Delivery,
+  {alert, createEnvelope}: Delivery,
 ): Promise<AttemptResult> => {
   const {clock, logger} = dependencies;
-  if (!envelope) {
-    return {wasSent: false, nextAttemptAt: null};
-  }
-  if (await sendAlert(dependencies, alert, envelope)) {
-    return {wasSent: true, nextAttemptAt: null};
+  try {
+    const envelope = createEnvelope();
+    if (!envelope) {
+      return {wasSent: false, nextAttemptAt: null};
+    }
+    if (await sendAlert(dependencies, alert, envelope)) {
+      return {wasSent: true, nextAttemptAt: null};
+    }
+  } catch (err) {
+    logger.error({err, alertId: alert.id}, 'Sending an alert failed');
   }
   if (alert.attemptCount >= MAX_ATTEMPTS) {
     logger.error({alertId: alert.id}, 'An alert reached its retry limit');
@@ -76,15 +83,18 @@ const attemptDelivery = async (
 /**
  * Stores each result without waiting for slower sends. Results that arrive
  * together share one write, so a batch uses one pool connection at a time.
+ * Never rejects: an alert whose result is not stored is due when its lease ends.
  */
 const deliverBatch = async (
   dependencies: Dependencies,
   deliveries: Delivery[],
 ): Promise<void> => {
-  const {store, clock} = dependencies;
+  const {store, clock, logger} = dependencies;
   const unsavedAttempts: FinishedAttempt[] = [];
   const saveAttempts = (): Promise<void> =>
-    store.alerts.finishAttempts(unsavedAttempts.splice(0), clock.now());
+    store.alerts
+      .finishAttempts(unsavedAttempts.splice(0), clock.now())
+      .catch(err => logger.error({err, job: 'deliverAlerts'}, 'A job failed'));
   let lastWrite = Promise.resolve();
 
   await Promise.all(
@@ -93,7 +103,7 @@ const deliverBatch = async (
       for (const {id, updatedAt} of delivery.claimed) {
         unsavedAttempts.push({id, updatedAt, ...result});
       }
-      lastWrite = lastWrite.then(saveAttempts, saveAttempts);
+      lastWrite = lastWrite.then(saveAttempts);
       await lastWrite;
     }),
   );
@@ -109,17 +119,31 @@ export const deliverAlerts = async (
   signal?: AbortSignal,
 ): Promise<void> => {
   const {store, clock} = dependencies;
-  while (!signal?.aborted) {
-    const now = clock.now();
-    const claimedAlerts = await store.alerts.claimDue(
-      now,
-      now + LEASE_DURATION,
-      ALERTS_PER_BATCH,
-    );
-    if (claimedAlerts.length === 0) {
-      return;
+  const activeBatches = new Set<Promise<unknown>>();
+  try {
+    while (!signal?.aborted) {
+      const now = clock.now();
+      const isIdle = activeBatches.size === 0;
+      const claimedAlerts = await store.alerts.claimDue(
+        now,
+        now + LEASE_DURATION,
+        ALERTS_PER_BATCH,
+      );
+      if (claimedAlerts.length > 0) {
+        const deliveries = await prepareDeliveries(store, claimedAlerts);
+        const batch: Promise<unknown> = deliverBatch(
+          dependencies,
+          deliveries,
+        ).then(() => activeBatches.delete(batch));
+        activeBatches.add(batch);
+        await waitWithTimeout(batch, MAX_BATCH_WAIT_MS);
+      } else if (isIdle) {
+        return;
+      } else {
+        await waitWithTimeout(Promise.all(activeBatches), MAX_BATCH_WAIT_MS);
+      }
     }
-    const deliveries = await prepareDeliveries(store, claimedAlerts);
-    await deliverBatch(dependencies, deliveries);
+  } finally {
+    await Promise.all(activeBatches);
   }
 };

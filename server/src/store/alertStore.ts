@@ -10,6 +10,8 @@ export type MissedDosesContent = {
   kind: 'missedDoses';
   timeZone: string;
   doses: AlertDose[];
+  /** While an update is queued, the states of `doses` in the last message sent. */
+  sentStates?: AlertDose['state'][];
 };
 
 export type AlertContent =

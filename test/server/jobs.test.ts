@@ -1,6 +1,7 @@
-import {runJobs} from '../../server/src/jobs/runJobs';
+import {jobs, runJobs} from '../../server/src/jobs/runJobs';
 import {createLogger} from '../../server/src/logger';
-import {describeEachStore} from './eachStore';
+import {StoreUnavailable} from '../../server/src/store/store';
+import {describeEachStore, withPostgres} from './eachStore';
 import {daily, newPatient} from './patient';
 
 describeEachStore(start => {
@@ -81,5 +82,55 @@ describeEachStore(start => {
       .mockRejectedValue(new Error('broken'));
     await expect(ann.waitUntil('09:00')).rejects.toThrow('broken');
     expect((await ann.dose('08:00')).state).toBe('missed');
+  });
+
+  test('a batch is not retried per patient while the store is unavailable', async () => {
+    await (await newPatient(server, 'Kai')).add();
+    const transaction = jest
+      .spyOn(server.store, 'transaction')
+      .mockRejectedValue(new StoreUnavailable());
+    await expect(
+      jobs.markMissedDoses({...server.dependencies, now: ann.time('09:00')}),
+    ).rejects.toThrow(StoreUnavailable);
+    expect(transaction).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a patient whose row cannot be written', () => {
+  const postgres = withPostgres();
+  let server, logEntries, ann, kai;
+
+  beforeEach(async () => {
+    logEntries = [];
+    server = postgres.start({
+      logger: createLogger('error', {
+        write: line => logEntries.push(JSON.parse(line)),
+      }),
+    });
+    ann = await newPatient(server);
+    kai = await newPatient(server, 'Kai');
+    await ann.add();
+    await kai.add();
+    await postgres.query(
+      `alter table patients add check (id <> '${ann.id}') not valid`,
+    );
+    await kai.waitUntil('2027-01-05 09:00');
+  });
+
+  test("does not stop another patient's doses being marked as missed", async () => {
+    expect(await kai.day()).toEqual(['08:00 missed', '20:00 pending']);
+  });
+
+  test("does not stop another patient's notices or generation", async () => {
+    expect(await server.store.patients.find(kai.id)).toMatchObject({
+      noticeAt: kai.time('2027-01-06 09:00'),
+      generatedThrough: '2027-01-12',
+    });
+  });
+
+  test('is logged by id, once for each job', () => {
+    expect(logEntries).toMatchObject(
+      Array(3).fill({msg: 'A job failed for a patient', patientId: ann.id}),
+    );
   });
 });

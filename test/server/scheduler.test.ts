@@ -2,9 +2,19 @@ import {EventEmitter, once} from 'node:events';
 import {HOUR} from '@dosewren/domain';
 import {runMigrations} from 'graphile-worker';
 import {SEND_TIMEOUTS} from '../../server/src/alerts/channels';
-import {scheduleJobs} from '../../server/src/jobs/scheduleJobs';
+import {jobs} from '../../server/src/jobs/runJobs';
+import {
+  CRON_CONCURRENCY,
+  POLL_INTERVALS,
+  scheduleJobs,
+} from '../../server/src/jobs/scheduleJobs';
 import {createLogger} from '../../server/src/logger';
-import {addCaretaker, createPushSenderMock, registerPush} from './care';
+import {
+  addCaretaker,
+  createPushSenderMock,
+  listAlertMails,
+  registerPush,
+} from './care';
 import {withPostgres} from './eachStore';
 import {createMemoryServer} from './memoryServer';
 import {newPatient} from './patient';
@@ -88,4 +98,34 @@ test('doses are marked as missed while every push send hangs', async () => {
   timeout.restore();
 
   expect(doses).toMatchObject(Array(6).fill({state: 'missed'}));
+});
+
+test('a caretaker is alerted while dose generation blocks every cron worker', async () => {
+  const server = createMemoryServer();
+  const ann = await newPatient(server);
+  await ann.add();
+  const ben = await addCaretaker(server, ann);
+  const stopping = new AbortController();
+  const generation = jest
+    .spyOn(jobs, 'keepDosesGenerated')
+    .mockReturnValue(once(stopping.signal, 'abort'));
+  jest.replaceProperty(POLL_INTERVALS, 'missedDoses', 50);
+  await runMigrations({connectionString: postgres.url()});
+  await Promise.all(Array.from({length: CRON_CONCURRENCY}, enqueueRun));
+
+  const scheduled = scheduleJobs(
+    server.dependencies,
+    postgres.url(),
+    stopping.signal,
+  );
+  await waitForCondition(
+    () => generation.mock.calls.length === CRON_CONCURRENCY,
+  );
+  server.clock.moveTo(ann.time('09:00'));
+  const mail = await waitForCondition(() => listAlertMails(server, ben)[0]);
+  stopping.abort();
+  await scheduled;
+  jest.restoreAllMocks();
+
+  expect(mail.subject).toBe('Ann missed a dose');
 });

@@ -1,12 +1,8 @@
 import {errorStatuses, Refusal, type ErrorReply} from '@dosewren/domain';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {StoreUnavailable} from '../store/store';
+import {isStoreUnavailable} from '../store/store';
 
-const isOutage = (error: unknown): boolean =>
-  error instanceof StoreUnavailable ||
-  (error instanceof Error && isOutage(error.cause));
-
-const describe = (error: FastifyError): ErrorReply => {
+const describeError = (error: FastifyError): ErrorReply => {
   if (error instanceof Refusal) {
     return {code: error.code, message: error.message, field: error.field};
   }
@@ -24,7 +20,7 @@ const describe = (error: FastifyError): ErrorReply => {
   if (error.statusCode && error.statusCode < 500) {
     return {code: 'invalid_input', message: error.message};
   }
-  return isOutage(error)
+  return isStoreUnavailable(error)
     ? {code: 'unavailable', message: 'The database is unavailable. Try again.'}
     : {code: 'internal', message: 'The server failed.'};
 };
@@ -34,7 +30,7 @@ export const replyWithError = (
   request: FastifyRequest,
   reply: FastifyReply,
 ): void => {
-  const body = describe(error);
+  const body = describeError(error);
   const status = errorStatuses[body.code];
   if (status >= 500) {
     request.log.error({err: error}, 'A request failed');

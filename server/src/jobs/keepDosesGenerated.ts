@@ -1,25 +1,30 @@
 import {DAY, DAYS_AHEAD, type Instant} from '@dosewren/domain';
 import type {Context} from '../services/context';
 import {generateDoses} from '../services/generation';
-import {inBatches} from './inBatches';
+import {processPatients} from './processPatients';
 
 const PATIENTS_PER_BATCH = 250;
 const FAR_BEHIND_PER_BATCH = 25;
 
-const generateForThoseDueBy = (
-  {store, now}: Context,
+const generateDueDoses = (
+  context: Context,
   dueBy: Instant,
   batchSize: number,
 ): Promise<void> =>
-  inBatches(
-    store,
-    () => store.patients.listDueForGeneration(dueBy, batchSize),
-    (tx, patients) => generateDoses(tx, patients, now),
+  processPatients(
+    context,
+    excludedIds =>
+      context.store.patients.listDueForGeneration(
+        dueBy,
+        batchSize,
+        excludedIds,
+      ),
+    (tx, patients) => generateDoses(tx, patients, context.now),
   );
 
 /** After downtime of about a week, doses that are already past are lacking. */
 export const catchUpAfterDowntime = (context: Context): Promise<void> =>
-  generateForThoseDueBy(
+  generateDueDoses(
     context,
     context.now - (DAYS_AHEAD - 1) * DAY,
     FAR_BEHIND_PER_BATCH,
@@ -27,4 +32,4 @@ export const catchUpAfterDowntime = (context: Context): Promise<void> =>
 
 /** Adds a day for each patient whose local midnight has passed. */
 export const keepDosesGenerated = (context: Context): Promise<void> =>
-  generateForThoseDueBy(context, context.now, PATIENTS_PER_BATCH);
+  generateDueDoses(context, context.now, PATIENTS_PER_BATCH);

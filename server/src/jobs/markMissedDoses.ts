@@ -3,7 +3,7 @@ import {createMissedDoseAlerts} from '../alerts/missedDoseAlerts';
 import type {Context} from '../services/context';
 import type {StoredPatient} from '../store/patientStore';
 import type {Tables} from '../store/store';
-import {inBatches} from './inBatches';
+import {processPatients} from './processPatients';
 
 const DOSES_PER_BATCH = 1_000;
 
@@ -26,9 +26,12 @@ const markBatch = async (
   ]);
 };
 
-export const markMissedDoses = ({store, now}: Context): Promise<void> =>
-  inBatches(
-    store,
-    () => store.doses.listOverduePatients(now, DOSES_PER_BATCH),
+export const markMissedDoses = (context: Context): Promise<void> => {
+  const {store, now} = context;
+  return processPatients(
+    context,
+    excludedIds =>
+      store.doses.listOverduePatients(now, DOSES_PER_BATCH, excludedIds),
     (tx, patients) => markBatch(tx, patients, now),
   );
+};

@@ -5,10 +5,11 @@ import {markMissedDoses} from './markMissedDoses';
 import {storeDailyNotices} from './storeDailyNotices';
 import {sweepExpired} from './sweepExpired';
 
-/** In this order, so that next week's doses never hold up a missed one. */
+export const missedDoseJobs = {catchUpAfterDowntime, markMissedDoses};
+
+/** They run in this order, so that no other job delays a missed dose. */
 export const jobs = {
-  catchUpAfterDowntime,
-  markMissedDoses,
+  ...missedDoseJobs,
   storeDailyNotices,
   keepDosesGenerated,
   sweepExpired,
@@ -22,11 +23,12 @@ export const jobs = {
 export const runJobs = async (
   dependencies: Dependencies,
   now: Instant,
+  selectedJobs: Partial<typeof jobs> = jobs,
 ): Promise<void> => {
   const failures: unknown[] = [];
-  for (const [job, run] of Object.entries(jobs)) {
+  for (const [job, runJob] of Object.entries(selectedJobs)) {
     try {
-      await run({...dependencies, now});
+      await runJob({...dependencies, now});
     } catch (err) {
       dependencies.logger.error({err, job}, 'A job failed');
       failures.push(err);

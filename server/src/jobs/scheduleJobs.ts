@@ -3,10 +3,12 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {Logger, run, type Runner} from 'graphile-worker';
 import type {Dependencies} from '../dependencies';
 import {deliverAlerts} from './deliverAlerts';
-import {runJobs} from './runJobs';
+import {missedDoseJobs, runJobs} from './runJobs';
 
+/** Above 1, so that a slow run does not delay the next minute's. */
+export const CRON_CONCURRENCY = 3;
 const RESTART_DELAY = 2_000;
-const DELIVERY_POLL_INTERVAL = 2_000;
+export const POLL_INTERVALS = {missedDoses: 15_000, alerts: 2_000};
 
 const startWorker = (
   dependencies: Dependencies,
@@ -15,8 +17,7 @@ const startWorker = (
   const {clock, logger} = dependencies;
   return run({
     connectionString: databaseUrl,
-    // A slow run does not hold up the next minute's.
-    concurrency: 3,
+    concurrency: CRON_CONCURRENCY,
     maxPoolSize: 4,
     noHandleSignals: true,
     crontab: '* * * * * run_jobs ?max=1&jobKey=run_jobs',
@@ -57,31 +58,41 @@ const runCronWorker = async (
   }
 };
 
-const pollAlertQueue = async (
-  dependencies: Dependencies,
+const repeatUntilAborted = async (
+  task: () => Promise<void>,
+  intervalMs: number,
   signal: AbortSignal,
 ): Promise<void> => {
   while (!signal.aborted) {
-    try {
-      await deliverAlerts(dependencies, signal);
-    } catch (err) {
-      dependencies.logger.error({err, job: 'deliverAlerts'}, 'A job failed');
-    }
-    await sleep(DELIVERY_POLL_INTERVAL);
+    await task();
+    // Rejects only when `signal` aborts.
+    await sleep(intervalMs, undefined, {signal}).catch(() => {});
   }
 };
 
 /**
  * Runs the jobs and sends alerts until `signal` aborts. Sending has its own
  * loop, so a slow push or mail server cannot delay marking doses as missed.
+ * Missed doses are polled too, for those that the cron would mark late: a grace
+ * period can end between two runs, and a run can be blocked or killed.
  */
 export const scheduleJobs = async (
   dependencies: Dependencies,
   databaseUrl: string,
   signal: AbortSignal,
 ): Promise<void> => {
+  const {clock, logger} = dependencies;
+  // `runJobs` logs its own failures.
+  const pollMissedDoses = (): Promise<void> =>
+    runJobs(dependencies, clock.now(), missedDoseJobs).catch(() => {});
+  const pollAlerts = (): Promise<void> =>
+    deliverAlerts(dependencies, signal).catch(err =>
+      logger.error({err, job: 'deliverAlerts'}, 'A job failed'),
+    );
+
   await Promise.all([
     runCronWorker(dependencies, databaseUrl, signal),
-    pollAlertQueue(dependencies, signal),
+    repeatUntilAborted(pollMissedDoses, POLL_INTERVALS.missedDoses, signal),
+    repeatUntilAborted(pollAlerts, POLL_INTERVALS.alerts, signal),
   ]);
 };

@@ -14,7 +14,7 @@ import {readPatientDays, type PatientDay} from '../services/patientDays';
 import type {AlertContent, StoredAlert} from '../store/alertStore';
 import type {StoredPatient} from '../store/patientStore';
 import type {Tables} from '../store/store';
-import {inBatches} from './inBatches';
+import {processPatients} from './processPatients';
 
 const PEOPLE_PER_BATCH = 250;
 
@@ -116,9 +116,12 @@ const storeBatch = async (
 };
 
 /** Stores the refill and pause notices of everyone whose local 09:00 has come. */
-export const storeDailyNotices = ({store, now}: Context): Promise<void> =>
-  inBatches(
-    store,
-    () => store.patients.listDueForNotices(now, PEOPLE_PER_BATCH),
+export const storeDailyNotices = (context: Context): Promise<void> => {
+  const {store, now} = context;
+  return processPatients(
+    context,
+    excludedIds =>
+      store.patients.listDueForNotices(now, PEOPLE_PER_BATCH, excludedIds),
     (tx, people) => storeBatch(tx, people, now),
   );
+};

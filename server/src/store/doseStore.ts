@@ -38,7 +38,11 @@ export type DoseStore = {
   save(patientId: string, doses: Dose[]): Promise<void>;
   remove(patientId: string, ids: string[]): Promise<void>;
   /** The patients of the first `limit` pending doses that are past `missedAt`. */
-  listOverduePatients(now: Instant, limit: number): Promise<string[]>;
+  listOverduePatients(
+    now: Instant,
+    limit: number,
+    excludedIds: string[],
+  ): Promise<string[]>;
   /** Marks every such dose of these patients, and sets `alerted` where it alerts. */
   markMissed(patientIds: string[], now: Instant): Promise<MarkedDose[]>;
 };

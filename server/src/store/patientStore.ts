@@ -23,9 +23,17 @@ export type PatientStore = {
   /** Locks in one fixed order, until the transaction ends. */
   lock(ids: string[]): Promise<StoredPatient[]>;
   /** The first `limit` patients whose `generateAt` has come. */
-  listDueForGeneration(now: Instant, limit: number): Promise<string[]>;
+  listDueForGeneration(
+    now: Instant,
+    limit: number,
+    excludedIds: string[],
+  ): Promise<string[]>;
   /** The first `limit` people whose `noticeAt` has come. */
-  listDueForNotices(now: Instant, limit: number): Promise<string[]>;
+  listDueForNotices(
+    now: Instant,
+    limit: number,
+    excludedIds: string[],
+  ): Promise<string[]>;
   /** Leaves a patient who is already stored as they are. */
   addNew(patient: StoredPatient): Promise<void>;
   /** Replaces locked patients. */

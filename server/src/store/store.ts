@@ -40,3 +40,8 @@ export type Store = Tables & {
 
 /** The store failed in a way that trying again later may mend. */
 export class StoreUnavailable extends Error {}
+
+/** Follows `cause`, because Drizzle wraps the driver's errors. */
+export const isStoreUnavailable = (error: unknown): boolean =>
+  error instanceof StoreUnavailable ||
+  (error instanceof Error && isStoreUnavailable(error.cause));

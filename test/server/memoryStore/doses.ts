@@ -62,9 +62,9 @@ export const createDoseStore = (rows: Rows): DoseStore => {
     save: async (patientId, doses) => save(patientId, doses),
     remove: async (patientId, ids) =>
       ids.forEach(id => rows.of(patientId).doses.delete(id)),
-    listOverduePatients: async (now, limit) =>
+    listOverduePatients: async (now, limit, excludedIds) =>
       Array.from(rows.patients.keys())
-        .filter(id => overdue(id, now).length > 0)
+        .filter(id => !excludedIds.includes(id) && overdue(id, now).length > 0)
         .slice(0, limit),
     markMissed: async (patientIds, now) =>
       patientIds.flatMap(patientId =>

@@ -5,12 +5,14 @@ export const createPatientStore = ({patients}: Rows): PatientStore => ({
   find: async id => patients.get(id),
   findAll: async ids => where(patients, ({id}) => ids.includes(id)),
   lock: async ids => where(patients, ({id}) => ids.includes(id)),
-  listDueForGeneration: async (now, limit) =>
+  listDueForGeneration: async (now, limit, excludedIds) =>
     where(patients, ({generateAt}) => generateAt <= now)
+      .filter(({id}) => !excludedIds.includes(id))
       .slice(0, limit)
       .map(({id}) => id),
-  listDueForNotices: async (now, limit) =>
+  listDueForNotices: async (now, limit, excludedIds) =>
     where(patients, ({noticeAt}) => noticeAt <= now)
+      .filter(({id}) => !excludedIds.includes(id))
       .slice(0, limit)
       .map(({id}) => id),
   addNew: async patient => {

@@ -74,7 +74,8 @@ const isOverdue = sql`state = 'pending' and missed_at <= ${param('now')}`;
 const listOverduePatients = prepare<{id: string}>(
   'list_overdue_patients',
   sql`select distinct patient_id as id from (
-        select patient_id from doses where ${isOverdue}
+        select patient_id from doses
+        where ${isOverdue} and patient_id <> all(${param('excludedIds')})
         order by missed_at limit ${param('limit')}
       ) overdue`,
 );
@@ -121,7 +122,9 @@ export const createDoseStore = (db: Database): DoseStore => ({
       await remove(db, {patientId, ids});
     }
   },
-  listOverduePatients: async (now, limit) =>
-    (await listOverduePatients(db, {now, limit})).map(({id}) => id),
+  listOverduePatients: async (now, limit, excludedIds) =>
+    (await listOverduePatients(db, {now, limit, excludedIds})).map(
+      ({id}) => id,
+    ),
   markMissed: (patientIds, now) => markMissed(db, {patientIds, now}),
 });

@@ -26,12 +26,14 @@ const lock = prepare<Row>(
 const listDueForGeneration = prepare<{id: string}>(
   'list_patients_due_for_generation',
   sql`select id from patients where generate_at <= ${param('now')}
+        and id <> all(${param('excludedIds')})
       order by generate_at limit ${param('limit')}`,
 );
 
 const listDueForNotices = prepare<{id: string}>(
   'list_patients_due_for_notices',
   sql`select id from patients where notice_at <= ${param('now')}
+        and id <> all(${param('excludedIds')})
       order by notice_at limit ${param('limit')}`,
 );
 
@@ -58,10 +60,12 @@ export const createPatientStore = (db: Database): PatientStore => ({
   find: async id => (await find(db, {id}))[0],
   findAll: async ids => (ids.length > 0 ? findAll(db, {ids}) : []),
   lock: ids => lock(db, {ids}),
-  listDueForGeneration: async (now, limit) =>
-    (await listDueForGeneration(db, {now, limit})).map(({id}) => id),
-  listDueForNotices: async (now, limit) =>
-    (await listDueForNotices(db, {now, limit})).map(({id}) => id),
+  listDueForGeneration: async (now, limit, excludedIds) =>
+    (await listDueForGeneration(db, {now, limit, excludedIds})).map(
+      ({id}) => id,
+    ),
+  listDueForNotices: async (now, limit, excludedIds) =>
+    (await listDueForNotices(db, {now, limit, excludedIds})).map(({id}) => id),
   addNew: async patient => {
     await db.insert(patients).values(patient).onConflictDoNothing();
   },

@@ -1,3 +1,4 @@
+import {listAlerts} from '../server/care';
 import {metformin} from '../server/patient';
 import {createHousehold} from './household';
 
@@ -187,4 +188,20 @@ test('the profile follows the phone that last changed its language, and two phon
   await phone.setForeground(true);
   await spanish.sync();
   expect((await ann.home()).patient.language).toBe('en');
+});
+
+test('Taken, undo and Taken resolve the alert when they sync after the medicine was archived', async () => {
+  await phone.setOnline(false);
+  await phone.take('08:00');
+  await ann.waitUntil('07:01');
+  await phone.undo('08:00');
+  await ann.waitUntil('08:00');
+  await phone.take('08:00');
+
+  await ann.waitUntil('09:00');
+  await ann.setStatus('archived');
+  await phone.setOnline(true);
+  expect(await listAlerts(ben, 'missedDoses')).toMatchObject([
+    {isResolved: true},
+  ]);
 });

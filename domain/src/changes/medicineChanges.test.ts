@@ -293,3 +293,10 @@ test('an edit creates no dose that is already past its grace', () => {
   story.reschedule(daily('04:00', '08:00', '20:00'));
   expect(story.day()).toEqual(['08:00 pending', '20:00 pending']);
 });
+
+test('a dose moved into the past is due, though an older one was just undone', () => {
+  const story = monday(daily('08:00', '20:00')).takeAt('08:00');
+  story.at('18:00').undo(story.dose('08:00'));
+  story.reschedule(daily('08:00', '17:00'));
+  expect(story.day()).toEqual(['08:00 pending', '18:00 pending']);
+});

@@ -1,5 +1,5 @@
 import {plannedDoses} from '../doses/generate';
-import {stateAt} from '../doses/state';
+import {isDoseDue} from '../doses/state';
 import type {Dose} from '../model/dose';
 import type {Medicine} from '../model/medicine';
 import type {Instant} from '../model/primitives';
@@ -95,11 +95,8 @@ export const replan = ({
 
   // Of the doses moved into the past, only the last is due now, and none is
   // while another is due: two at once would invite a double dose.
-  const isAnotherDue = [...own, ...addedDoses].some(
-    dose =>
-      dose.kind === 'scheduled' &&
-      dose.scheduledAt <= now &&
-      stateAt(dose, now) === 'pending',
+  const isAnotherDue = [...own, ...addedDoses].some(dose =>
+    isDoseDue(dose, now),
   );
   const dueNow = isAnotherDue ? undefined : movedIntoPast.pop();
   changedDoses.push(...movedIntoPast.map(makeQuiet));

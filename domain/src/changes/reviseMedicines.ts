@@ -1,5 +1,5 @@
 import {plannedDoseById} from '../doses/generate';
-import {stateAt} from '../doses/state';
+import {isDoseDue} from '../doses/state';
 import type {Dose} from '../model/dose';
 import type {Medicine, StockChange} from '../model/medicine';
 import type {Instant} from '../model/primitives';
@@ -44,9 +44,7 @@ const getDoseChanges = (
     .filter(
       dose =>
         dose.medicineId === medicine.id &&
-        dose.kind === 'scheduled' &&
-        dose.scheduledAt <= now &&
-        stateAt(dose, now) === 'pending' &&
+        isDoseDue(dose, now) &&
         (isPausedNow || !isPlannedBy(medicine, dose)),
     )
     .map((dose): Dose => ({...dose, kind: 'quiet'}));

@@ -70,7 +70,8 @@ const reopenDose = (
   if (dose.kind === 'asNeeded' || dose.kind === 'withdrawn') {
     return null;
   }
-  const isFuture = dose.scheduledAt > undoneAt;
+  // An undo can sync late. A dose that has alerted is past, and is never moved or removed.
+  const isFuture = dose.scheduledAt > undoneAt && !dose.alerted;
   if (isFuture && planned && planned.scheduledAt > undoneAt) {
     return planned;
   }

@@ -20,6 +20,13 @@ export const withStateAt = (dose: Dose, now: Instant): Dose =>
 export const isOpen = ({state}: Pick<Dose, 'state'>): boolean =>
   state === 'pending' || state === 'missed';
 
+/** A dose that an undo made pending after its grace period is not due. */
+export const isDoseDue = (dose: Dose, now: Instant): boolean =>
+  dose.kind === 'scheduled' &&
+  dose.state === 'pending' &&
+  dose.scheduledAt <= now &&
+  now < dose.graceEndsAt;
+
 export const canUndo = (dose: Dose, now: Instant): boolean =>
   dose.recordedAt !== null && now - dose.recordedAt <= UNDO_WINDOW;
 

@@ -208,7 +208,7 @@ export const createReminderChecker = (world: World, device: Device) => {
         const medicine = model.medicines.get(shown.medicineId)!;
         const dose = findDose(medicine, shown.id);
         // A snooze replaces the repeat.
-        logRing(shown, 'snoozed');
+        findRingLog(shown.id, shown.scheduledAt)?.kinds.push('snoozed');
         if (
           dose?.dueAt === shown.scheduledAt &&
           !dose.isQuiet &&

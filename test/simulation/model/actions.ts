@@ -61,7 +61,7 @@ const reopenDose = (
   undoneAt: number,
 ) => {
   const occurrence = findOccurrence(model, medicine, dose.key);
-  const isFuture = dose.dueAt > undoneAt;
+  const isFuture = dose.dueAt > undoneAt && !model.alertedDoseIds.has(dose.id);
   if (isFuture && !occurrence) {
     medicine.doses.delete(dose.key);
   } else if (isFuture && occurrence!.dueAt > undoneAt) {

@@ -34,7 +34,7 @@ export const findDose = (medicine: ModelMedicine, doseId: string) =>
 /** Whether `dose` is unanswered, rings, and is within its grace period. */
 export const isDue = (model: Model, dose: ModelDose, now: number) =>
   dose.dueAt <= now &&
-  now < dose.missedAt &&
+  now < dose.graceEndsAt &&
   !dose.isQuiet &&
   !isAnswered(model, dose);
 

@@ -11,9 +11,9 @@ const startWithNoScreen = phone => {
 
 const storedOutbox = (phone, patient) => {
   const text = phone.native.RNAsyncStorage.rows.get(
-    accountKey(patient.id, 'outbox'),
+    accountKey(patient.id, 'outbox/0'),
   );
-  return JSON.parse(text).data.entries;
+  return text ? JSON.parse(text).data.entries : [];
 };
 
 let warn;

@@ -68,6 +68,13 @@ describe('across the date line', () => {
     expect(story.day('2027-01-11')).toEqual(['08:00 taken']);
   });
 
+  test('a weekly dose split over two days gains no third part', () => {
+    const story = mondayIn(AUCKLAND, onWeekdays([1, 2])).takeAt('08:00');
+    story.at('21:00').settings({timeZone: HONOLULU});
+    expect(story.day('2027-01-11')).toEqual(['08:00 taken']);
+    expect(story.day('2027-01-12')).toEqual(['08:00 pending']);
+  });
+
   test('a weekly dose is not lost with a skipped date', () => {
     const story = mondayIn(HONOLULU, onWeekdays([2])).at('21:00');
     story.settings({timeZone: AUCKLAND});

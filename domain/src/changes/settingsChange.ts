@@ -1,7 +1,7 @@
 import {lastDateToGenerate} from '../doses/generate';
 import type {Medicine} from '../model/medicine';
 import type {Instant, LocalDate} from '../model/primitives';
-import {allWeekdays} from '../model/schedule';
+import {allWeekdays, weekdaysOf, type Schedule} from '../model/schedule';
 import type {Patient, Settings} from '../model/user';
 import {dayPlanOf} from '../schedule/pattern';
 import {assignSlots} from '../schedule/slots';
@@ -27,18 +27,36 @@ const datesRepeated = (from: string, to: string, now: Instant): number => {
   return Math.abs(minutesBack) > HALF_DAY_MINUTES ? Math.sign(minutesBack) : 0;
 };
 
+const hasDosesOnMostDays = (schedule: Schedule): boolean => {
+  switch (schedule.kind) {
+    case 'weekly':
+      return new Set(schedule.times.flatMap(weekdaysOf)).size >= 4;
+    case 'cycle':
+      return schedule.daysOn > schedule.daysOff;
+    case 'interval':
+      return schedule.period === 'days' && schedule.every === 1;
+    default:
+      return schedule.kind === 'taper';
+  }
+};
+
 /**
  * Across the date line a daily medicine keeps its rhythm, so its identities
- * shift by a day. A weekly one keeps its date, or it would come twice.
+ * shift by a day. Any other keeps its dates, even if it has doses on two
+ * consecutive days, or it would gain or lose a dose.
  */
-const acrossDateLine = (
+const shiftAcrossDateLine = (
   medicine: Medicine,
   shift: number,
   departure: LocalDate,
 ): Medicine => {
   const plan = dayPlanOf(medicine);
   const day = dayNumberOf(departure);
-  if (shift === 0 || plan(day).length === 0 || plan(day + 1).length === 0) {
+  const isDaily =
+    hasDosesOnMostDays(medicine.schedule) &&
+    plan(day).length > 0 &&
+    plan(day + 1).length > 0;
+  if (shift === 0 || !isDaily) {
     return medicine;
   }
   const slots = allWeekdays.map(
@@ -80,7 +98,7 @@ export const changeSettings = (
     const shift = datesRepeated(from, to, now);
     const medicines = current.medicines.map(medicine =>
       begunBy(
-        acrossDateLine(medicine, shift, localDateOf(now, from)),
+        shiftAcrossDateLine(medicine, shift, localDateOf(now, from)),
         localDateOf(now, to),
       ),
     );

@@ -1,7 +1,12 @@
 import type {MedicineDetails, MedicineStatus} from '@dosewren/domain';
 import {getUtcOffset, HOUR, parseTimeOfDay} from './calendar';
 import {DAYS_AHEAD, getToday, isDue, rescheduleDoses} from './doses';
-import {findOccurrence, isPausedOn, listOccurrences} from './schedule';
+import {
+  findOccurrence,
+  hasDosesOnMostDays,
+  isPausedOn,
+  listOccurrences,
+} from './schedule';
 import {
   incrementVersion,
   toHundredths,
@@ -147,9 +152,11 @@ export const updateSettings = (
   model.lastGeneratedDay = arrivalDay + DAYS_AHEAD;
 
   for (const medicine of model.medicines.values()) {
-    const isDaily = [departureDay, departureDay + 1].every(
-      day => listOccurrences(model, medicine, day).length > 0,
-    );
+    const isDaily =
+      hasDosesOnMostDays(medicine.details, departureDay) &&
+      [departureDay, departureDay + 1].every(
+        day => listOccurrences(model, medicine, day).length > 0,
+      );
     if (isDaily && Math.abs(offsetDecrease) > 12 * HOUR) {
       medicine.dayShift += Math.sign(offsetDecrease);
     }

@@ -37,6 +37,20 @@ const listTimes = ({schedule, startDate}: MedicineDetails, day: number) => {
   }
 };
 
+/** Counts the days of one cycle, or of two weeks, from `firstDay`. */
+export const hasDosesOnMostDays = (
+  details: MedicineDetails,
+  firstDay: number,
+) => {
+  const {schedule} = details;
+  const dayCount =
+    schedule.kind === 'cycle' ? schedule.daysOn + schedule.daysOff : 14;
+  const days = Array.from({length: dayCount}, (_, index) => firstDay + index);
+  return (
+    days.filter(day => listTimes(details, day).length > 0).length > dayCount / 2
+  );
+};
+
 export const isPausedOn = ({pause}: ModelMedicine, day: number) =>
   pause !== null && day >= pause.firstDay && day < pause.resumeDay;
 

@@ -1,5 +1,7 @@
 import {addMonths} from '@dosewren/domain';
 import {historyMonthQuery} from '../../src/features/cache/queries';
+import {queryKeys} from '../../src/features/cache/queryKeys';
+import {isDateCached} from '../../src/features/history/cacheCoverage';
 import {daily} from '../server/patient';
 import {createHousehold} from './household';
 
@@ -110,7 +112,7 @@ test('browsing years of history keeps three months on disk and twelve in memory'
   expect(storedMonths()).toEqual(['2027-01-01']);
 });
 
-test('a very large snapshot is stored without its later days, and reads back the same', async () => {
+const syncLargeSnapshot = async () => {
   await ann.changeSettings({notificationsEnabled: false});
   const schedule = daily(
     ...[8, 10, 12, 14, 16, 18, 20, 22].map(hour =>
@@ -121,6 +123,10 @@ test('a very large snapshot is stored without its later days, and reads back the
     await ann.add({id: `medicine${count}`, schedule});
   }
   await phone.sync();
+};
+
+test('a very large snapshot is stored without its later days, and reads back the same', async () => {
+  await syncLargeSnapshot();
   const {doses} = phone.view();
   expect(phone.disk.values.get(homeKey()).length).toBeLessThan(
     JSON.stringify(doses).length / 2,
@@ -129,6 +135,16 @@ test('a very large snapshot is stored without its later days, and reads back the
   await phone.setOnline(false);
   await phone.launch();
   expect(phone.view().doses).toEqual(doses);
+});
+
+test('a very large snapshot read from disk covers no day before yesterday', async () => {
+  await reopenAt('2027-01-20 07:00');
+  await syncLargeSnapshot();
+  await phone.setOnline(false);
+  await phone.launch();
+  const home = phone.runtime.queryClient.getQueryData(queryKeys.home(ann.id));
+  expect(isDateCached('2027-01-19', home, undefined)).toBe(true);
+  expect(isDateCached('2027-01-18', home, undefined)).toBe(false);
 });
 
 test('the phone follows a server that was restored from a backup', async () => {

@@ -1,10 +1,12 @@
-import type {Dose, Medicine, Snapshot} from '@dosewren/domain';
+import type {Dose, LocalDate, Medicine, Snapshot} from '@dosewren/domain';
 
 export type CachedHome = {
   /** Whole at its own revision, then patched by the replies to our actions. */
   snapshot: Snapshot;
   /** The revision of the last patch. An older snapshot would undo it. */
   newestRevision: number;
+  /** The original `generatedThrough`, if later days were omitted on disk. */
+  serverGeneratedThrough?: LocalDate;
 };
 
 export type CachedMonth = {revision: number; doses: Dose[]};
@@ -25,6 +27,7 @@ export const patchHome = (home: CachedHome, patch: Patch): CachedHome =>
   patch.revision < home.newestRevision
     ? home
     : {
+        ...home,
         newestRevision: patch.revision,
         snapshot: {
           ...home.snapshot,

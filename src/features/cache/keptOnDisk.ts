@@ -14,7 +14,7 @@ const MOST_STORED_DOSES = 2_000;
 const PAST_MONTHS = 2;
 
 /** A very large snapshot leaves out its later days, which the view derives again. */
-const slimHome = (home: CachedHome, now: Instant): CachedHome => {
+const truncateHome = (home: CachedHome, now: Instant): CachedHome => {
   const {patient, doses} = home.snapshot;
   if (doses.length <= MOST_STORED_DOSES) {
     return home;
@@ -25,6 +25,8 @@ const slimHome = (home: CachedHome, now: Instant): CachedHome => {
   );
   return {
     ...home,
+    serverGeneratedThrough:
+      home.serverGeneratedThrough ?? patient.generatedThrough,
     snapshot: {
       ...home.snapshot,
       patient: {...patient, generatedThrough},
@@ -51,7 +53,7 @@ export const keptOnDisk = (
       return {data, isSpare: false};
     case 'home':
       return {
-        data: slimHome(data as CachedHome, now),
+        data: truncateHome(data as CachedHome, now),
         isSpare: patientId !== accountId,
       };
     case 'labels':

@@ -12,10 +12,13 @@ import type {CachedHome, CachedMonth} from '../cache/cachedData';
  */
 export const isDateCached = (
   date: LocalDate,
-  {snapshot: {patient}, newestRevision}: CachedHome,
+  {snapshot: {patient}, newestRevision, serverGeneratedThrough}: CachedHome,
   month: CachedMonth | undefined,
 ): boolean => {
-  const snapshotStart = addDays(patient.generatedThrough, -DAYS_AHEAD - 1);
+  const snapshotStart = addDays(
+    serverGeneratedThrough ?? patient.generatedThrough,
+    -DAYS_AHEAD - 1,
+  );
   const accountStart = localDateOf(patient.createdAt, patient.timeZone);
   if (date >= snapshotStart || date < accountStart) {
     return true;

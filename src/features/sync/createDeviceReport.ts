@@ -14,7 +14,10 @@ import {pushRegistered} from './syncSlice';
 export type DeviceReport = {
   restore(): Promise<void>;
   sendLocale(): Promise<void>;
-  /** Once a launch, and again after a new sign-in: the token belongs to the session. */
+  /**
+   * Registers the token once per launch and session. Clears it while this phone
+   * cannot show a push, so that the server mails the alerts instead.
+   */
   sendPushToken(): Promise<void>;
 };
 
@@ -23,7 +26,7 @@ type Reported = Partial<Pick<Settings, 'language' | 'uses24HourClock'>> & {
 };
 
 type DeviceReportOptions = {
-  services: Pick<Services, 'storage' | 'push'>;
+  services: Pick<Services, 'storage' | 'push' | 'notifier'>;
   api: Api;
   store: Store;
   localisation: Localisation;
@@ -34,7 +37,7 @@ type DeviceReportOptions = {
 const format = storedFormat<Reported>();
 
 export const createDeviceReport = ({
-  services: {storage, push},
+  services: {storage, push, notifier},
   api,
   store,
   localisation,
@@ -78,17 +81,22 @@ export const createDeviceReport = ({
     },
 
     sendPushToken: coalesced(async () => {
+      const canShowPush =
+        push && (await notifier.status()).permission === 'granted';
       const {session} = store.getState();
-      if (
-        push &&
-        session !== registeredSession &&
-        session.account?.id === accountId
-      ) {
+      if (session.account?.id !== accountId) {
+        return;
+      }
+      if (canShowPush && session !== registeredSession) {
         const pushToken = await push.register();
         await api.call('setPushToken', {body: {pushToken}});
         registeredSession = session;
         store.dispatch(pushRegistered());
         await remember({hasPush: true});
+      } else if (!canShowPush && reported.hasPush) {
+        registeredSession = undefined;
+        await api.call('setPushToken', {body: {pushToken: null}});
+        await remember({hasPush: false});
       }
     }),
   };

@@ -1,4 +1,6 @@
 import {addDays} from '@dosewren/domain';
+import {Client} from 'pg';
+import {createAlert} from '../../server/src/alerts/alertRecords';
 import {addCaretaker, linkPeople, listAlerts, redeemCode} from './care';
 import {outcomeOf, signUp} from './client';
 import {withPostgres} from './eachStore';
@@ -89,3 +91,34 @@ test('a Taken that races the job leaves no unresolved alert', async () => {
   const alerts = await listAlerts(ben, 'missedDoses');
   expect(alerts.filter(({isResolved}) => !isResolved)).toEqual([]);
 });
+
+test.each(['markAlertsRead', 'endCareLink', 'deleteAccount'])(
+  '%s locks alerts in id order, so it cannot deadlock with delivery',
+  async route => {
+    const ben = await addCaretaker(server, ann);
+    const content = {kind: 'refillDue', medicines: []};
+    const alert = createAlert(
+      {recipientId: ben.id, personId: ann.id, content},
+      server.clock.now(),
+    );
+    const alerts = ['b', 'a'].map(id => ({...alert, id}));
+    await server.store.alerts.add(alerts);
+    const requests = {
+      markAlertsRead: {body: {alerts}},
+      endCareLink: {params: ben.linkParams},
+    };
+
+    const blocker = new Client(postgres.url());
+    await blocker.connect();
+    await blocker.query(`begin; select from alerts where id = 'a' for update`);
+    const response = ben.call(route, requests[route]);
+    await postgres.waitForBlockedConnections(1);
+    const unlockedRows = await postgres.query(
+      `select id from alerts where id = 'b' for update skip locked`,
+    );
+    await blocker.end();
+    await response;
+
+    expect(unlockedRows).toEqual([{id: 'b'}]);
+  },
+);

@@ -13,6 +13,7 @@ import {
   type TestServer,
   type TestServerOptions,
 } from './testServer';
+import {waitForCondition} from './waitForCondition';
 
 /** Gives the enclosing suite a database of its own, emptied after each test. */
 export const withPostgres = () => {
@@ -53,6 +54,13 @@ export const withPostgres = () => {
         select pg_terminate_backend(pid, 10000) from pg_stat_activity
         where datname = current_database() and pid <> pg_backend_pid()
           and backend_type = 'client backend'`),
+    waitForBlockedConnections: (count: number) =>
+      waitForCondition(async () => {
+        const blocked = await query(`
+          select distinct pid from pg_locks join pg_database on database = pg_database.oid
+          where datname = current_database() and pg_blocking_pids(pid) <> '{}'`);
+        return blocked.length >= count;
+      }),
     /** Each call starts another copy of the server on the same database. */
     start: (options?: TestServerOptions) => {
       const store = createPostgresStore(

@@ -9,7 +9,6 @@ import {createPushSenderMock, registerPush} from './care';
 import {signUp} from './client';
 import {withPostgres} from './eachStore';
 import {newPatient, setLink} from './patient';
-import {waitForCondition} from './waitForCondition';
 
 // More than the batch size of any job.
 const PATIENT_COUNT = 1_101;
@@ -56,14 +55,6 @@ const startHangingWorker = () => {
   };
   return worker;
 };
-
-const waitForBlockedConnections = count =>
-  waitForCondition(async () => {
-    const blocked = await postgres.query(`
-      select distinct pid from pg_locks join pg_database on database = pg_database.oid
-      where datname = current_database() and pg_blocking_pids(pid) <> '{}'`);
-    return blocked.length >= count;
-  });
 
 const expectOneAlertPerPatient = async () => {
   const stored = await postgres.query('select id, person_id from alerts');
@@ -142,9 +133,9 @@ describe('no alert is lost or duplicated when a worker is killed', () => {
     await blocker.connect();
     await blocker.query('begin; lock table alerts in share mode');
     startHangingWorker();
-    await waitForBlockedConnections(1);
+    await postgres.waitForBlockedConnections(1);
     const survivingRun = server.runJobs();
-    await waitForBlockedConnections(2);
+    await postgres.waitForBlockedConnections(2);
 
     await killWorker();
     await blocker.end();

@@ -52,11 +52,11 @@ export const canReadPatient = (
 export const withLockedPatient = async <Result>(
   {store, caller}: CallerContext,
   patientId: string,
-  need: Access,
-  work: (tx: Tables, patient: StoredPatient) => Promise<Result>,
+  requiredAccess: Access,
+  work: (tx: Tables, patient: StoredPatient, access: Access) => Promise<Result>,
 ): Promise<Result> => {
-  // Whoever has no right to write has none to make the patient wait.
-  authorise(caller, patientId, need);
+  // An unauthorised caller must not take the patient's lock.
+  authorise(caller, patientId, requiredAccess);
   const {accountId} = caller;
   return store.transaction(async tx => {
     const [patient = null] = await tx.patients.lock([patientId]);
@@ -64,7 +64,11 @@ export const withLockedPatient = async <Result>(
       accountId === patientId
         ? undefined
         : await tx.careLinks.findActive(patientId, accountId);
-    const standing = {accountId, patient, canRecord: link?.canRecord ?? null};
-    return work(tx, authorise(standing, patientId, need).patient);
+    const authorised = authorise(
+      {accountId, patient, canRecord: link?.canRecord ?? null},
+      patientId,
+      requiredAccess,
+    );
+    return work(tx, authorised.patient, authorised.access);
   });
 };

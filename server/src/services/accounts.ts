@@ -42,7 +42,7 @@ export const createProfile = async (
   await store.patients.addNew(patient);
   const withProfile = {...context, caller: {...caller, patient}};
   return withLockedPatient(withProfile, patient.id, 'owner', (tx, stored) =>
-    readLockedSnapshot(withProfile, tx, stored),
+    readLockedSnapshot(withProfile, tx, stored, 'owner'),
   );
 };
 

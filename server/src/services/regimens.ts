@@ -33,7 +33,7 @@ export const changeRegimen = (
       tx,
     );
     if (!change) {
-      return readLockedSnapshot(context, tx, before);
+      return readLockedSnapshot(context, tx, before, 'owner');
     }
 
     const after = {
@@ -50,5 +50,5 @@ export const changeRegimen = (
       tx.doses.save(patientId, change.changedDoses),
       tx.doses.addNew(change.addedDoses.map(dose => ({...dose, patientId}))),
     ]);
-    return readLockedSnapshot(context, tx, after);
+    return readLockedSnapshot(context, tx, after, 'owner');
   });

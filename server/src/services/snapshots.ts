@@ -1,6 +1,7 @@
 import {
   addDays,
   localDateOf,
+  type Access,
   type Dose,
   type Instant,
   type Patient,
@@ -48,36 +49,42 @@ const readContents = async (
   return {medicines, doses};
 };
 
-const snapshotOf = (
-  {caller}: CallerContext,
+const toSnapshot = (
   patient: StoredPatient,
+  access: Access,
   contents: Contents,
 ): Snapshot => ({
   revision: patient.revision,
-  access: authorise(caller, patient.id, 'read').access,
+  access,
   patient: profileOf(patient),
   ...contents,
 });
 
 export const readLockedSnapshot = async (
-  context: CallerContext,
+  {now}: CallerContext,
   tx: Tables,
   patient: StoredPatient,
+  access: Access,
 ): Promise<Snapshot> =>
-  snapshotOf(context, patient, await readContents(tx, patient, context.now));
+  toSnapshot(patient, access, await readContents(tx, patient, now));
 
-/** Needs the lock only if a write came between its reads, which the revision shows. */
+/** Takes the lock only if the revision changed between its reads. */
 const readSnapshot = async (
   context: CallerContext,
   before: Located & {revision: number},
+  access: Access,
 ): Promise<Snapshot> => {
   const {store, now} = context;
   const contents = await readContents(store, before, now);
   const after = await store.patients.find(before.id);
   return after?.revision === before.revision
-    ? snapshotOf(context, after, contents)
-    : withLockedPatient(context, before.id, 'read', (tx, patient) =>
-        readLockedSnapshot(context, tx, patient),
+    ? toSnapshot(after, access, contents)
+    : withLockedPatient(
+        context,
+        before.id,
+        'read',
+        (tx, patient, currentAccess) =>
+          readLockedSnapshot(context, tx, patient, currentAccess),
       );
 };
 
@@ -90,7 +97,7 @@ export const readHome = async (
   const snapshot =
     patient.revision === knownRevision
       ? undefined
-      : await readSnapshot(context, patient);
+      : await readSnapshot(context, patient, access);
   if (access === 'owner') {
     await noteOwnRead(context, patient, (snapshot ?? patient).revision);
   }

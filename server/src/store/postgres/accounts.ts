@@ -1,5 +1,6 @@
 import {eq, sql} from 'drizzle-orm';
 import type {AccountStore, Contact} from '../accountStore';
+import {lockAlertIds} from './alerts';
 import type {Database} from './connection';
 import {accounts} from './schema/accounts';
 import {param, prepare} from './statements';
@@ -26,6 +27,8 @@ export const createAccountStore = (db: Database): AccountStore => ({
   },
   listContacts: ids => listContacts(db, {ids}),
   remove: async id => {
+    // The cascade would lock these rows in no particular order.
+    await db.execute(lockAlertIds(sql`${id} in (recipient_id, person_id)`));
     await db.delete(accounts).where(eq(accounts.id, id));
   },
 });

@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import type {AlertStore, MissedDosesContent, StoredAlert} from '../alertStore';
 import type {Database} from './connection';
 import {alerts, isLowPriority} from './schema/alerts';
@@ -12,6 +12,10 @@ import {
 } from './statements';
 
 const FIRST_PAGE_CURSOR = {updatedAt: Number.MAX_SAFE_INTEGER, id: ''};
+
+/** Every statement that waits for several alerts locks them by id, to avoid deadlocks. */
+export const lockAlertIds = (condition: SQL): SQL =>
+  sql`select id from alerts where ${condition} order by id for update`;
 
 const add = prepareInsert('add', alerts);
 
@@ -31,13 +35,15 @@ const countUnread = prepare<{count: number}>(
       where recipient_id = ${param('recipientId')} and not is_read`,
 );
 
+const isGivenVersion = sql`recipient_id = ${param('recipientId')}
+  and (id, updated_at) in (
+    select * from unnest(${param('ids')}::text[], ${param('updateTimes')}::bigint[])
+  )`;
+
 const markRead = prepare(
   'mark_alerts_read',
   sql`update alerts set is_read = true
-      from unnest(${param('ids')}::text[], ${param('updateTimes')}::bigint[])
-        as given(id, updated_at)
-      where alerts.id = given.id and alerts.updated_at = given.updated_at
-        and recipient_id = ${param('recipientId')}`,
+      where id = any(array(${lockAlertIds(isGivenVersion)}))`,
 );
 
 const lockByDose = prepare<StoredAlert<MissedDosesContent>>(
@@ -58,7 +64,6 @@ const claimDue = prepareUncached<StoredAlert>(
       returning ${fieldsOf(alerts)}`,
 );
 
-// Locks in the same order as `lockByDose`, so that the two cannot deadlock.
 const finishAttempts = prepareUncached(
   sql`with attempts as (
         select given.* from json_to_recordset(${param('attempts')})
@@ -71,12 +76,13 @@ const finishAttempts = prepareUncached(
       from attempts where alerts.id = attempts.id`,
 );
 
+const isAboutPerson = sql`recipient_id = ${param('recipientId')}
+  and person_id = ${param('personId')}
+  and content->>'kind' = any(${param('kinds')})`;
+
 const removeByPerson = prepare(
   'remove_alerts_by_person',
-  sql`delete from alerts
-      where recipient_id = ${param('recipientId')}
-        and person_id = ${param('personId')}
-        and content->>'kind' = any(${param('kinds')})`,
+  sql`delete from alerts where id = any(array(${lockAlertIds(isAboutPerson)}))`,
 );
 
 const removeUpdatedBefore = prepare(

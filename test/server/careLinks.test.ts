@@ -42,12 +42,30 @@ describeEachStore(start => {
       ).toMatchObject({access: 'record'});
     });
 
+    test('is in a snapshot whose read it interrupts', async () => {
+      const {listKept} = server.store.medicines;
+      jest
+        .spyOn(server.store.medicines, 'listKept')
+        .mockImplementationOnce(async patientId => {
+          await setCanRecord(true);
+          return listKept(patientId);
+        });
+      expect(await ann.home(ben)).toMatchObject({access: 'record'});
+    });
+
     test("does not make the patient's phone look out of sync", async () => {
       await setCanRecord(true);
       expect(await listPatients()).toMatchObject([
         {canRecord: true, phoneIsBehind: false},
       ]);
     });
+  });
+
+  test('a patient sees that a caretaker has switched notifications off', async () => {
+    await ben.changeSettings({notificationsEnabled: false});
+    expect((await ann.call('getCareCircle')).caretakers).toMatchObject([
+      {notificationsEnabled: false},
+    ]);
   });
 
   describe('ending a link', () => {
@@ -148,12 +166,13 @@ describeEachStore(start => {
   });
 
   describe('the care circle', () => {
-    test('lists a caretaker by name only', async () => {
+    test('lists a caretaker without their address or health data', async () => {
       expect(await ann.call('getCareCircle')).toEqual({
         caretakers: [
           {
             id: ben.linkParams.linkId,
             person: {id: ben.id, name: 'Ben'},
+            notificationsEnabled: true,
             canRecord: false,
             createdAt: server.clock.now(),
           },

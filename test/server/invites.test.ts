@@ -37,6 +37,7 @@ describeEachStore(start => {
     expect(await redeemCode(ben, code)).toEqual({
       id: expect.any(String),
       person: {id: ann.id, name: 'Ann'},
+      notificationsEnabled: true,
       canRecord: false,
       createdAt: server.clock.now(),
     });

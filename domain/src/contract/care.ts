@@ -27,6 +27,8 @@ const careLinkSchema = z.object({
   id: idSchema,
   /** The other side of the link. */
   person: personSchema,
+  /** That person's setting. While it is off they get no reminder or alert. */
+  notificationsEnabled: z.boolean(),
   canRecord: z.boolean(),
   createdAt: instantSchema,
 });
@@ -34,7 +36,6 @@ export type CareLink = z.infer<typeof careLinkSchema>;
 
 const followedPatientSchema = careLinkSchema.extend({
   timeZone: timeZoneSchema,
-  notificationsEnabled: z.boolean(),
   /** When one of the patient's own phones last read their snapshot. */
   lastSyncedAt: instantSchema.nullable(),
   /** True while none of those phones has read the latest revision. */

@@ -23,7 +23,6 @@ const toFollowedPatient = (
   return {
     ...toApiLink(link, patient),
     timeZone: patient.timeZone,
-    notificationsEnabled: patient.notificationsEnabled,
     lastSyncedAt: patient.syncedAt,
     phoneIsBehind: patient.syncedRevision < patient.revision,
     today: {

@@ -14,7 +14,13 @@ import {reviseForAccessChange} from './revisions';
 export const toApiLink = (
   {id, canRecord, createdAt}: StoredCareLink,
   otherPerson: Patient,
-): CareLink => ({id, person: toPerson(otherPerson), canRecord, createdAt});
+): CareLink => ({
+  id,
+  person: toPerson(otherPerson),
+  notificationsEnabled: otherPerson.notificationsEnabled,
+  canRecord,
+  createdAt,
+});
 
 /** The recipient and content of the alert for the side that did not end `link`. */
 export const describeLinkEnd = (

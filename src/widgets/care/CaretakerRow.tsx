@@ -1,13 +1,14 @@
 import {localDateOf, type CareLink} from '@dosewren/domain';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSetCanRecord} from '../../features/care/useCareMutations';
 import {useLocalisation} from '../../features/localisation/useFormat';
 import {useIsOnline} from '../../features/sync/useSync';
-import {ErrorBanner} from '../../shared/ui/Banner';
+import {Banner, ErrorBanner} from '../../shared/ui/Banner';
 import {Divider} from '../../shared/ui/layout';
 import {SwitchRow} from '../../shared/ui/SwitchRow';
-import {useIsCramped} from '../doses/useIsCramped';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 import {EndLinkButton} from './EndLinkButton';
 import {PersonHeader} from './PersonHeader';
 
@@ -36,6 +37,13 @@ export const CaretakerRow = ({link}: CaretakerRowProps): ReactElement => {
         caption={t('care.caretakers.since', {date: linkDate})}
         trailing={!isCramped && removeButton}
       />
+      {!link.notificationsEnabled && (
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          message={t('care.caretakers.notificationsOff')}
+        />
+      )}
       <SwitchRow
         label={t('care.caretakers.canRecord')}
         aria-label={t('care.caretakers.canRecordLabel', {name})}

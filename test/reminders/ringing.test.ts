@@ -155,22 +155,44 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(rig.heard()).toEqual([`08:10 ${FIRST}`]);
   });
 
-  test('a trigger that is still listed after its time is rung by the app', async () => {
-    const rig = await withMetformin();
-    rig.kill();
-    const {notifier} = rig;
-    const {pendingIds, cancelPending} = notifier;
-    let lost = [rig.pending('due')[0].id];
-    await cancelPending(lost);
-    notifier.pendingIds = async () => [...lost, ...(await pendingIds())];
-    notifier.cancelPending = ids => {
-      lost = lost.filter(id => !ids.includes(id));
-      return cancelPending(ids);
+  describe('a trigger that is still listed after its time', () => {
+    const createRigWithOverdueTrigger = async () => {
+      const rig = await withMetformin();
+      rig.kill();
+      const {notifier} = rig;
+      const {pendingIds, cancelPending} = notifier;
+      let overdueIds = [rig.pending('due')[0].id];
+      await cancelPending(overdueIds);
+      notifier.pendingIds = async () => [
+        ...overdueIds,
+        ...(await pendingIds()),
+      ];
+      notifier.cancelPending = ids => {
+        overdueIds = overdueIds.filter(id => !ids.includes(id));
+        return cancelPending(ids);
+      };
+      return rig;
     };
-    await rig.until('08:10');
-    await rig.run();
-    await rig.until('08:20');
-    expect(rig.heard()).toEqual([`08:10 ${FIRST}`]);
+    const listFirstRings = rig =>
+      rig.heard().filter(ring => ring.endsWith(FIRST));
+
+    test.each([
+      ['within the grace period', '08:10'],
+      ['after the grace period', '09:05'],
+    ])('is rung once by an app that runs %s', async (_, time) => {
+      const rig = await createRigWithOverdueTrigger();
+      await rig.until(time);
+      await rig.run();
+      await rig.run();
+      expect(listFirstRings(rig)).toEqual([`${time} ${FIRST}`]);
+    });
+
+    test('is not rung two hours late', async () => {
+      const rig = await createRigWithOverdueTrigger();
+      await rig.until('10:00');
+      await rig.run();
+      expect(listFirstRings(rig)).toEqual([]);
+    });
   });
 
   test('an undo does not ring the dose a second time', async () => {

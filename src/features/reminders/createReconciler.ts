@@ -8,7 +8,7 @@ import {withRung} from './memory';
 import {readReminder} from './notificationData';
 import {planReminders} from './plan/planReminders';
 import type {Situation} from './plan/situation';
-import {PATIENCE} from './plan/triage';
+import {DELIVERY_TIMEOUT} from './plan/triage';
 import type {ReminderParts} from './reminderParts';
 
 export type Reconciler = {
@@ -102,7 +102,7 @@ export const createReconciler = (
     }
     // While the app runs, it rings whatever the phone fails to.
     const [next] = plan.schedule;
-    return next && next.notification.at + PATIENCE;
+    return next && next.notification.at + DELIVERY_TIMEOUT;
   };
 
   const run = coalesced(async () => {

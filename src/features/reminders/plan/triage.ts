@@ -1,11 +1,14 @@
-import {MINUTE, type Dose} from '@dosewren/domain';
+import {HOUR, MINUTE, type Dose} from '@dosewren/domain';
 import {bookingOf} from '../memory';
 import type {MorningNotice} from './morningNotices';
 import {snoozedUntil, type Ring} from './rings';
 import {SCHEDULING_MARGIN, type Situation} from './situation';
 
 /** How late the phone may be with a notification before the app rings it. */
-export const PATIENCE = MINUTE;
+export const DELIVERY_TIMEOUT = MINUTE;
+
+/** Android can defer an inexact alarm by an hour or more, which exceeds a grace period. */
+const MAX_ALARM_DELAY = 2 * HOUR;
 
 type Triage = {
   ahead: Ring[];
@@ -20,7 +23,7 @@ const isImminent = (
   {now, phone}: Situation,
 ): boolean =>
   at <= now + SCHEDULING_MARGIN &&
-  now < at + PATIENCE &&
+  now < at + DELIVERY_TIMEOUT &&
   phone.pendingIds.has(id);
 
 const isShown = (ring: Ring, {phone}: Situation): boolean =>
@@ -33,19 +36,25 @@ const shouldRingNow = (
 ): boolean => {
   const {memory, phone, now} = situation;
   // Android goes on listing a trigger whose alarm was lost or deferred.
-  const isStuck = phone.pendingIds.has(ring.id) && !isShown(ring, situation);
-  const hasRung = !isStuck && bookingOf(memory, ring.id, dose.id) !== undefined;
+  const isStillPending =
+    phone.pendingIds.has(ring.id) && !isShown(ring, situation);
+  const hasRung =
+    !isStillPending && bookingOf(memory, ring.id, dose.id) !== undefined;
   // An undo makes an old dose pending again. Ringing it would invite a double dose.
   const isWithinGrace = now < dose.graceEndsAt;
+  // The plan cancels an overdue trigger, so the app must ring in its place.
+  const isDeferred = isStillPending && now < ring.at + MAX_ALARM_DELAY;
   switch (ring.kind) {
     case 'due':
       return (
-        !hasRung && isWithinGrace && snoozedUntil(memory, dose) === undefined
+        !hasRung &&
+        (isWithinGrace || isDeferred) &&
+        snoozedUntil(memory, dose) === undefined
       );
     case 'snooze':
       return !hasRung;
     case 'repeat':
-      return isStuck && isWithinGrace;
+      return isStillPending && isWithinGrace;
   }
 };
 

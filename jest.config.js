@@ -14,6 +14,7 @@ const esmPackages = [
   'immer',
   'lucide-react-native',
   'nanoid',
+  'react-freeze',
   'react-redux',
   // PDFKit's dependencies
   'brotli',
@@ -35,7 +36,7 @@ const phoneProject = platform => ({
   // The preset's environment, plus `node` for the in-memory server's libraries.
   testEnvironment: 'node',
   testEnvironmentOptions: {customExportConditions: ['react-native', 'node']},
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/test/phone/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

@@ -9,3 +9,16 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 setUpTests();
+
+const bottomSheetWarnings = [
+  // It passes dependency arrays to Reanimated's hooks for its web build.
+  '[Reanimated] Dependencies should only be used on the web',
+  // The preset's ScrollView mock has no native tag.
+  "Couldn't find the scrollable node handle id!",
+];
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!bottomSheetWarnings.some(text => String(message).startsWith(text))) {
+    printWarning(message, ...details);
+  }
+};

@@ -124,8 +124,8 @@ test.each([
   [
     'As needed',
     {
-      'Least hours between doses (optional)': 'decimal',
-      'Most tablets in 24 hours (optional)': 'decimal',
+      'Minimum hours between doses (optional)': 'decimal',
+      'Maximum tablets in 24 hours (optional)': 'decimal',
     },
   ],
 ])(

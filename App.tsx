@@ -15,6 +15,7 @@ import {RuntimeProvider} from './src/features/runtime/RuntimeProvider';
 import {ServicesContext} from './src/shared/ports/ServicesContext';
 import {darkTheme, lightTheme} from './src/shared/theme/theme';
 import {ThemeContext} from './src/shared/theme/useTheme';
+import {DoubleTapShield} from './src/shared/ui/DoubleTapShield';
 import {ToastHost} from './src/shared/ui/toasts/ToastHost';
 
 type AppProps = {runtime: Runtime};
@@ -30,10 +31,12 @@ export const App = ({runtime}: AppProps): ReactElement => {
               <GestureHandlerRootView>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                   <KeyboardProvider>
-                    <ErrorBoundary>
-                      <RootNavigator />
-                    </ErrorBoundary>
-                    <ToastHost />
+                    <DoubleTapShield>
+                      <ErrorBoundary>
+                        <RootNavigator />
+                      </ErrorBoundary>
+                      <ToastHost />
+                    </DoubleTapShield>
                   </KeyboardProvider>
                 </SafeAreaProvider>
               </GestureHandlerRootView>

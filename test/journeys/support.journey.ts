@@ -96,6 +96,16 @@ test("a build with no CallService opens the dialler, under hours in the user's z
   expect(await resultsOn(server)()).toEqual([]);
 });
 
+test('a double tap on Call support does not hang up', async ({
+  account,
+  openPhone,
+}) => {
+  const {page} = await openPhone({account});
+  await openSettings(page, /^Support/);
+  await button(page, 'Call support').dblclick();
+  await expect(heading(page, 'In call')).toBeVisible();
+});
+
 for (const [look, options] of looks) {
   test(`accessibility: Support, ${look}`, async ({account, openPhone}) => {
     const phone = await openPhone({account, ...options});

@@ -20,6 +20,7 @@ export const createScreenServices = () =>
       SheetInput: TextInput,
       DateTimePicker: () => null,
       pickerPresentation: 'inline',
+      moveScreenReaderFocus: jest.fn(),
     },
   }) satisfies Partial<Services>;
 

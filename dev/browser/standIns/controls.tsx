@@ -83,9 +83,22 @@ const SheetInput = ({
   return <TextInput {...props} ref={input} />;
 };
 
+/** A browser has one focus, so a text input that holds it keeps it. */
+const moveScreenReaderFocus = (target: unknown): void => {
+  if (
+    target instanceof HTMLElement &&
+    !document.activeElement?.matches('input, textarea')
+  ) {
+    target.tabIndex = -1;
+    target.style.outline = 'none';
+    target.focus({preventScroll: true});
+  }
+};
+
 export const controls: Controls = {
   Gradient,
   SheetInput,
   DateTimePicker,
   pickerPresentation: 'inline',
+  moveScreenReaderFocus,
 };

@@ -1,5 +1,10 @@
 import type {ComponentType, ReactNode} from 'react';
-import type {StyleProp, TextInputProps, ViewStyle} from 'react-native';
+import type {
+  HostInstance,
+  StyleProp,
+  TextInputProps,
+  ViewStyle,
+} from 'react-native';
 
 export type GradientProps = {
   colors: readonly string[];
@@ -25,7 +30,7 @@ export type DateTimePickerProps = {
   onClose: () => void;
 };
 
-/** The components that only a platform can draw. */
+/** The UI components and calls that differ by platform. */
 export interface Controls {
   Gradient: ComponentType<GradientProps>;
   /** A text input that keeps its bottom sheet above the keyboard. */
@@ -33,4 +38,5 @@ export interface Controls {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** An inline picker draws in place; a dialog opens above the app. */
   pickerPresentation: 'inline' | 'dialog';
+  moveScreenReaderFocus(target: HostInstance): void;
 }

@@ -14,11 +14,7 @@ type AddButtonProps = {label: string; onPress: () => void};
 
 /** Floats at the bottom right of its parent. */
 export const AddButton = ({label, onPress}: AddButtonProps): ReactElement => (
-  <Touchable
-    aria-label={label}
-    onPress={() => onPress()}
-    style={useStyles().button}
-  >
+  <Touchable aria-label={label} onPress={onPress} style={useStyles().button}>
     <Icon icon={Plus} color="onGradient" size={28} />
   </Touchable>
 );

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {typography, type Theme, type Tone} from '../theme/theme';
 import {useTheme} from '../theme/useTheme';
@@ -17,6 +17,7 @@ type AppTextProps = TextProps & {
   variant?: keyof typeof typography;
   color?: TextColor;
   centered?: boolean;
+  ref?: Ref<Text>;
 };
 
 export const AppText = ({

@@ -50,7 +50,7 @@ export const Banner = ({
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -54,7 +54,7 @@ export const Button = ({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], style]}
     >
       {variant === 'primary' && (

@@ -39,7 +39,7 @@ export const ChoiceChip = ({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, styles[ground]]}
     >
       <AppText variant="bodyStrong" color={color} centered>

@@ -16,6 +16,7 @@ type IconButtonProps = {
   /** A dot for something new. Say so in the label too. */
   marked?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
 };
 
 export const IconButton = ({
@@ -25,13 +26,15 @@ export const IconButton = ({
   color = 'ink',
   marked,
   disabled,
+  repeatable,
 }: IconButtonProps): ReactElement => {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeatable={repeatable}
+      onPress={onPress}
       style={[styles.button, color === 'onGradient' && styles.disc]}
     >
       <Icon icon={icon} color={color} />

@@ -55,7 +55,7 @@ export const Row = ({
     <Touchable
       {...accessibility}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

@@ -12,9 +12,11 @@ import {
 } from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {createStillClock} from '../../../dev/standIns/adjustableClock';
 import {createTranslator} from '../../features/localisation/createTranslator';
 import {ServicesContext} from '../ports/ServicesContext';
 import {Button} from './Button';
+import {DOUBLE_TAP_MS, DoubleTapShield} from './DoubleTapShield';
 import {PickerField} from './fields/PickerField';
 import {SelectField} from './fields/SelectField';
 import {TextField} from './fields/TextField';
@@ -22,6 +24,7 @@ import {ConfirmSheet} from './sheets/ConfirmSheet';
 import {SheetHost} from './sheets/SheetHost';
 import {showToast} from './toasts/showToast';
 import {ToastHost} from './toasts/ToastHost';
+import {Touchable} from './Touchable';
 
 const controls = {
   Gradient: View,
@@ -30,16 +33,20 @@ const controls = {
     <Text onPress={() => onChange('09:30')}>picker</Text>
   ),
   pickerPresentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
+  moveScreenReaderFocus: jest.fn(),
 };
+const clock = createStillClock(0);
 const translator = createTranslator('en');
 
 const show = element =>
   render(
-    <ServicesContext value={{controls}}>
+    <ServicesContext value={{clock, controls}}>
       <I18nextProvider i18n={translator}>
         <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
           <GestureHandlerRootView>
-            <SheetHost>{element}</SheetHost>
+            <DoubleTapShield>
+              <SheetHost>{element}</SheetHost>
+            </DoubleTapShield>
             <ToastHost />
           </GestureHandlerRootView>
         </SafeAreaInsetsContext>
@@ -84,6 +91,44 @@ test('a sheet hides the app from screen readers, and uses the sheet input', asyn
   expect(screen.getByLabelText('Quantity')).toHaveProp('testID', 'sheet input');
   await press('Cancel');
   expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
+});
+
+test("screen-reader focus moves to a sheet's title once it is presented", async () => {
+  show(<Refill />);
+  await press('Open');
+  expect(controls.moveScreenReaderFocus).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByProps({stackBehavior: 'push'}), 'change', 0);
+
+  const [target] = controls.moveScreenReaderFocus.mock.lastCall;
+  expect(target.props.children).toBe('Refill');
+});
+
+describe('DoubleTapShield', () => {
+  const queryShield = () => screen.queryByTestId('double-tap-shield');
+  const firePress = nativeEvent =>
+    fireEvent.press(screen.getByRole('button'), {nativeEvent});
+
+  test('covers the point of a press for DOUBLE_TAP_MS', () => {
+    show(<Touchable />);
+    firePress({pageX: 120, pageY: 300});
+    act(() => clock.advance(DOUBLE_TAP_MS - 1));
+    expect(queryShield()).toHaveStyle({left: 120, top: 300});
+    act(() => clock.advance(1));
+    expect(queryShield()).toBeNull();
+  });
+
+  test('does not cover a repeatable target', () => {
+    show(<Touchable repeatable />);
+    firePress({pageX: 120, pageY: 300});
+    expect(queryShield()).toBeNull();
+  });
+
+  test('ignores a press without coordinates', () => {
+    show(<Touchable />);
+    firePress({});
+    expect(queryShield()).toBeNull();
+  });
 });
 
 test('a second tap on a closing sheet does nothing', async () => {

@@ -22,7 +22,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {Chip} from '../../shared/ui/Chip';
 import {Icon} from '../../shared/ui/Icon';
 import {Touchable} from '../../shared/ui/Touchable';
-import {useIsCramped} from '../doses/useIsCramped';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 
 type AlertAppearance = {icon: LucideIcon; tone: Tone};
 

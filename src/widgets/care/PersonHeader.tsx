@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../shared/ui/AppText';
-import {useIsCramped} from '../doses/useIsCramped';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 import {PersonAvatar} from './PersonAvatar';
 
 type PersonHeaderProps = {name: string; caption: string; trailing?: ReactNode};

@@ -7,7 +7,7 @@ import {useAccountId} from '../../features/session/useSession';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
 import {useAppNavigation} from '../../shared/navigation/routes';
 import {sizes} from '../../shared/theme/theme';
-import {useIsCramped} from '../doses/useIsCramped';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 import {PersonChip} from './PersonChip';
 
 /** The row never scrolls, so the selected patient's name is always visible. */

@@ -7,9 +7,9 @@ import {sizes} from '../../shared/theme/theme';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
 import {Icon} from '../../shared/ui/Icon';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 import {useDoseActions} from './doseActions';
 import {statusLooks} from './DoseChips';
-import {useIsCramped} from './useIsCramped';
 
 type DoseButtonsProps = {
   dose: Dose;

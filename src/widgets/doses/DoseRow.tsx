@@ -8,10 +8,10 @@ import {themedStyles} from '../../shared/theme/useTheme';
 import {AppText} from '../../shared/ui/AppText';
 import {MedicineBadge} from '../../shared/ui/MedicineBadge';
 import {Touchable} from '../../shared/ui/Touchable';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 import {useDoseActions} from './doseActions';
 import {DoseButtons} from './DoseButtons';
 import {DoseChips} from './DoseChips';
-import {useIsCramped} from './useIsCramped';
 
 /** Besides the dose, only plain values: a row renders again only when it looks different. */
 export type DoseRowProps = {

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../features/localisation/useFormat';
 import {AppText} from '../../shared/ui/AppText';
 import {MedicineBadge} from '../../shared/ui/MedicineBadge';
-import {useIsCramped} from './useIsCramped';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 
 type MedicineLineProps = {
   label: Pick<Medicine, 'name' | 'strength'>;

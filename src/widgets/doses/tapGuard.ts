@@ -1,10 +1,7 @@
 import {createContext, useCallback, useContext, useState} from 'react';
 import {StyleSheet, type ViewStyle} from 'react-native';
 import {useServices} from '../../shared/ports/ServicesContext';
-
-// An answer moves things: banners come and go, sheets and screens close.
-// Whatever lands under the finger must not take a shaky second tap.
-const GUARD_MS = 700;
+import {DOUBLE_TAP_MS} from '../../shared/ui/DoubleTapShield';
 
 type TapGuard = {
   isRaised: boolean;
@@ -12,12 +9,13 @@ type TapGuard = {
   raise(): Promise<void>;
 };
 
+/** Blocks a whole dose list after an answer, because its rows can shift then. */
 export const useTapGuard = (): TapGuard => {
   const {clock} = useServices();
   const [raised, setRaised] = useState(0);
   const raise = useCallback(async () => {
     setRaised(count => count + 1);
-    await new Promise<void>(resolve => clock.after(GUARD_MS, resolve));
+    await new Promise<void>(resolve => clock.after(DOUBLE_TAP_MS, resolve));
     setRaised(count => count - 1);
   }, [clock]);
   return {isRaised: raised > 0, raise};

@@ -25,7 +25,7 @@ export const MonthBar = (choice: DayChoice): ReactElement => {
   const title = format.date(day, 'month');
 
   /** A month opens on its latest day. */
-  const open = (month: LocalDate): void => {
+  const openMonth = (month: LocalDate): void => {
     setIsChoosing(false);
     choice.onChoose(earlierDate(endOfMonth(month), today));
     AccessibilityInfo.announceForAccessibility(format.date(month, 'month'));
@@ -36,7 +36,8 @@ export const MonthBar = (choice: DayChoice): ReactElement => {
       <IconButton
         label={t('history.previousMonth')}
         icon={ChevronLeft}
-        onPress={() => open(addMonths(day, -1))}
+        repeatable
+        onPress={() => openMonth(addMonths(day, -1))}
       />
       <Touchable
         aria-label={`${t('history.chooseMonth')}: ${title}`}
@@ -51,13 +52,14 @@ export const MonthBar = (choice: DayChoice): ReactElement => {
       <IconButton
         label={t('history.nextMonth')}
         icon={ChevronRight}
+        repeatable
         disabled={endOfMonth(day) >= today}
-        onPress={() => open(addMonths(day, 1))}
+        onPress={() => openMonth(addMonths(day, 1))}
       />
       <MonthSheet
         {...choice}
         visible={isChoosing}
-        onChoose={open}
+        onChoose={openMonth}
         onClose={() => setIsChoosing(false)}
       />
     </View>

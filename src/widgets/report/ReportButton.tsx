@@ -6,7 +6,7 @@ import type {PatientView} from '../../features/view/patientView';
 import {Button} from '../../shared/ui/Button';
 import {IconButton} from '../../shared/ui/IconButton';
 import {Sheet} from '../../shared/ui/sheets/Sheet';
-import {useIsCramped} from '../doses/useIsCramped';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 import {ReportForm} from './ReportForm';
 
 type ReportButtonProps = {view: PatientView};

@@ -1,5 +1,5 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {Platform} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type {Controls} from '../../ports/controls';
 import {DialogPicker} from './DialogPicker';
@@ -10,6 +10,8 @@ export const controls: Controls = {
     <LinearGradient {...props} colors={[...colors]} />
   ),
   SheetInput: BottomSheetTextInput,
+  moveScreenReaderFocus: target =>
+    AccessibilityInfo.sendAccessibilityEvent(target, 'focus'),
   ...(Platform.OS === 'android'
     ? {DateTimePicker: DialogPicker, pickerPresentation: 'dialog'}
     : {DateTimePicker: InlinePicker, pickerPresentation: 'inline'}),

@@ -10,6 +10,7 @@ import {
   useEffectEvent,
   useId,
   useRef,
+  useState,
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +19,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes} from '../../theme/theme';
 import {themedStyles} from '../../theme/useTheme';
 import {hideToast} from '../toasts/showToast';
-import {useAnnouncement} from '../useAnnouncement';
 import {SheetBody, type SheetContent} from './SheetBody';
 import {SetOpenSheetsContext} from './SheetHost';
 
@@ -53,11 +53,11 @@ const OpenSheet = (content: SheetContent): ReactElement => {
   const insets = useSafeAreaInsets();
   const setOpenSheets = useContext(SetOpenSheetsContext);
   const modal = useRef<BottomSheetModal>(null);
+  const [isPresented, setIsPresented] = useState(false);
   const closeOnBack = useEffectEvent(() => {
     content.onClose();
     return true;
   });
-  useAnnouncement(content.title);
 
   useEffect(() => {
     const sheet = modal.current;
@@ -92,10 +92,11 @@ const OpenSheet = (content: SheetContent): ReactElement => {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      // The ref is empty when it was the owner who closed it.
+      onChange={index => setIsPresented(index >= 0)}
+      // `modal.current` is null if the parent closed the sheet by unmounting it.
       onDismiss={() => modal.current && content.onClose()}
     >
-      <SheetBody id={id} {...content} />
+      <SheetBody id={id} isPresented={isPresented} {...content} />
     </BottomSheetModal>
   );
 };

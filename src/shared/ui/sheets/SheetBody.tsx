@@ -3,15 +3,19 @@ import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   useContext,
+  useEffect,
+  useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type Text} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useServices} from '../../ports/ServicesContext';
 import {sizes} from '../../theme/theme';
 import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
+import {useIsCramped} from '../useIsCramped';
 import {FrontSheetContext} from './SheetHost';
 
 export const InSheetContext = createContext(false);
@@ -23,10 +27,15 @@ export type SheetContent = {
   children?: ReactNode;
 };
 
-type SheetBodyProps = SheetContent & {id: string};
+type SheetBodyProps = SheetContent & {
+  id: string;
+  /** True once the opening animation has finished. */
+  isPresented: boolean;
+};
 
 export const SheetBody = ({
   id,
+  isPresented,
   title,
   onClose,
   children,
@@ -35,6 +44,16 @@ export const SheetBody = ({
   const insets = useSafeAreaInsets();
   // A sheet that is sliding away takes no taps, or a double tap would save twice.
   const isInert = useContext(FrontSheetContext) !== id;
+  const isCramped = useIsCramped();
+  const {controls} = useServices();
+  const heading = useRef<Text>(null);
+
+  useEffect(() => {
+    if (isPresented && !isInert && heading.current) {
+      controls.moveScreenReaderFocus(heading.current);
+    }
+  }, [controls, isPresented, isInert, title]);
+
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
       <View
@@ -53,12 +72,13 @@ export const SheetBody = ({
           isInert && styles.inert,
         ]}
       >
-        <View style={styles.header}>
+        <View style={[styles.header, !isCramped && styles.centeredHeader]}>
           <AppText
+            ref={heading}
             role="heading"
             variant="heading"
             centered
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={1.8}
             style={styles.title}
           >
             {title}
@@ -83,7 +103,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: -4,
-    paddingLeft: sizes.target,
   },
+  centeredHeader: {paddingLeft: sizes.target},
   title: {flex: 1, minWidth: 0},
 });

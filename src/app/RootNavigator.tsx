@@ -44,11 +44,7 @@ const Navigation = ({isSignedIn}: NavigationProps): ReactElement => {
     [isDark, colors, tones],
   );
   return (
-    <NavigationContainer
-      theme={theme}
-      documentTitle={{enabled: false}}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
       <SheetHost>
         {isSignedIn ? <AppNavigator /> : <EntryNavigator />}
         {isSignedIn && isReady && <SignedInEffects />}

@@ -16,6 +16,22 @@ body,
   display: flex;
 }
 
+/* Yoga has no automatic minimum size. */
+:where(#app *) {
+  min-width: 0;
+}
+
+/* Native inputs have none of a browser's default decoration. */
+#app :is(input, textarea):not(.date-time-picker) {
+  outline: none;
+}
+
+#app select {
+  border: 0;
+  background: none;
+  font-size: 16px;
+}
+
 #app:empty::before {
   content: 'The app is closed';
   margin: auto;

@@ -23,11 +23,7 @@ export const WelcomeScreen = ({
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <View style={styles.screen}>
-      <ScrollView
-        tabIndex={0}
-        bounces={false}
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <BrandHero />
         <Card style={styles.card}>
           <AppText role="heading" variant="title" centered>

@@ -52,7 +52,7 @@ export const HomeScreen = (): ReactElement => {
         {view && view.medicines.length > 0 ? (
           <TodayList view={view} above={above} />
         ) : (
-          <ScrollView tabIndex={0} refreshControl={refreshControl}>
+          <ScrollView refreshControl={refreshControl}>
             {above}
             <View style={styles.page}>
               {view ? <NoMedicines view={view} /> : <NotLoaded error={error} />}

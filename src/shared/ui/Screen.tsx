@@ -11,6 +11,8 @@ import {useRefreshControl} from './useRefreshControl';
 export type ScreenProps = {
   title: string;
   subtitle?: string;
+  /** Shows the Offline label beside the title. */
+  isOffline?: boolean;
   /** At the right of the header. */
   actions?: ReactNode;
   /** Fixed between the header and the content. */
@@ -52,7 +54,6 @@ export const Screen = ({
       {subheader}
       {scrolls ? (
         <ScrollView
-          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={styles.content}

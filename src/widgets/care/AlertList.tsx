@@ -108,7 +108,6 @@ export const AlertList = ({query}: AlertListProps): ReactElement => {
 
   return (
     <FlashList
-      tabIndex={0}
       data={items}
       keyExtractor={item => item.alert.id}
       renderItem={({item}) => <AlertListItem {...item} />}

@@ -22,10 +22,5 @@ export const BareInput = ({style, ...props}: BareInputProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  // Its pill shows the focus.
-  input: {
-    fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: {fontSize: typography.body.fontSize},
 });

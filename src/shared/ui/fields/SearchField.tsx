@@ -53,5 +53,5 @@ export const SearchField = ({
 
 const styles = StyleSheet.create({
   pill: {flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 0},
-  input: {flex: 1, minWidth: 0, minHeight: sizes.target},
+  input: {flex: 1, minHeight: sizes.target},
 });

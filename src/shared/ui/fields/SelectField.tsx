@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, View} from 'react-native';
-import {sizes, typography} from '../../theme/theme';
+import {sizes} from '../../theme/theme';
 import {themedStyles, useTheme} from '../../theme/useTheme';
 import {Button} from '../Button';
 import type {ChoiceProps} from '../Segmented';
@@ -72,12 +72,5 @@ export const SelectField = <Value extends string | number>({
 };
 
 const useStyles = themedStyles(({colors}) => ({
-  picker: {
-    minHeight: sizes.target,
-    marginVertical: -2,
-    borderWidth: 0,
-    fontSize: typography.body.fontSize,
-    color: colors.ink,
-    backgroundColor: 'transparent',
-  },
+  picker: {minHeight: sizes.target, marginVertical: -2, color: colors.ink},
 }));

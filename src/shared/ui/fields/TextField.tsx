@@ -39,7 +39,6 @@ export const TextField = ({
 };
 
 const styles = StyleSheet.create({
-  // As wide as its place, whatever is typed, so that two fit side by side.
-  input: {width: 0, minWidth: '100%', paddingVertical: 11},
+  input: {paddingVertical: 11},
   multiline: {minHeight: 88, textAlignVertical: 'top'},
 });

@@ -84,5 +84,5 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: sizes.cardRadius,
     backgroundColor: colors.ink,
   },
-  message: {flexGrow: 1, flexBasis: '45%', minWidth: 0, paddingVertical: 8},
+  message: {flexGrow: 1, flexBasis: '45%', paddingVertical: 8},
 }));

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAlerts} from '../../features/care/useAlerts';
 import {useConnection} from '../../features/sync/useSync';
-import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
 import {AlertList} from '../../widgets/care/AlertList';
 
@@ -11,11 +10,7 @@ export const AlertsScreen = (): ReactElement => {
   const query = useAlerts();
   const isOnline = useConnection() === 'online';
   return (
-    <Screen
-      title={t('alerts.title')}
-      actions={!isOnline && <OfflineLabel />}
-      scrolls={false}
-    >
+    <Screen title={t('alerts.title')} isOffline={!isOnline} scrolls={false}>
       <AlertList query={query} />
     </Screen>
   );

@@ -7,7 +7,6 @@ import {useIsOnline} from '../../features/sync/useSync';
 import {useViewValue} from '../../features/view/usePatientView';
 import {FormScreen} from '../../shared/ui/FormScreen';
 import {Gutter} from '../../shared/ui/layout';
-import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {CaretakersCard} from '../../widgets/care/CaretakersCard';
 import {PatientsCard} from '../../widgets/care/PatientsCard';
 import {NeedsInternet} from '../../widgets/common/NeedsInternet';
@@ -46,7 +45,7 @@ export const CareScreen = (): ReactElement => {
     <FormScreen
       title={t('common.tabs.Care')}
       onRefresh={refresh}
-      actions={isStale && <OfflineLabel />}
+      isOffline={isStale}
     >
       {!isOnline && (
         <Gutter>

@@ -5,7 +5,6 @@ import {useFormat} from '../../features/localisation/useFormat';
 import {useConnection} from '../../features/sync/useSync';
 import {usePatientView} from '../../features/view/usePatientView';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
-import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
 import {SelectedPatientBar} from '../../widgets/care/SelectedPatientBar';
 import {NotLoaded} from '../../widgets/common/NotLoaded';
@@ -29,12 +28,8 @@ const PatientHistory = (): ReactElement => {
       title={t('common.tabs.History')}
       subtitle={selectedMedicine && format.medicine(selectedMedicine)}
       subheader={followed && <SelectedPatientBar patient={followed} />}
-      actions={
-        <>
-          {!isOnline && <OfflineLabel />}
-          {view && <ReportButton view={view} />}
-        </>
-      }
+      isOffline={!isOnline}
+      actions={view && <ReportButton view={view} />}
       scrolls={!view}
     >
       {view ? (

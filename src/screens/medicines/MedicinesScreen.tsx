@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useConnection} from '../../features/sync/useSync';
 import {usePatientView} from '../../features/view/usePatientView';
 import {useSelectedPatient} from '../../features/view/useSelectedPatient';
-import {OfflineLabel} from '../../shared/ui/OfflineLabel';
 import {Screen} from '../../shared/ui/Screen';
 import {SelectedPatientBar} from '../../widgets/care/SelectedPatientBar';
 import {MedicineList} from '../../widgets/medicines/MedicineList';
@@ -17,7 +16,7 @@ export const MedicinesScreen = (): ReactElement => {
     <Screen
       title={t('common.tabs.Medicines')}
       subheader={followed && <SelectedPatientBar patient={followed} />}
-      actions={useConnection() !== 'online' && <OfflineLabel />}
+      isOffline={useConnection() !== 'online'}
       scrolls={!view}
     >
       {view ? (

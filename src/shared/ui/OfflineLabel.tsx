@@ -12,12 +12,12 @@ export const OfflineLabel = (): ReactElement => {
       label={t('common.offline')}
       icon={WifiOff}
       tone="neutral"
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={1.6}
       style={styles.label}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  label: {alignSelf: 'center', marginHorizontal: 8},
+  label: {alignSelf: 'center'},
 });

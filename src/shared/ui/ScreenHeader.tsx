@@ -4,10 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {OfflineLabel} from './OfflineLabel';
 
 type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
+  isOffline?: boolean;
   onBack?: () => void;
   actions?: ReactNode;
 };
@@ -15,6 +17,7 @@ type ScreenHeaderProps = {
 export const ScreenHeader = ({
   title,
   subtitle,
+  isOffline,
   onBack,
   actions,
 }: ScreenHeaderProps): ReactElement => {
@@ -29,14 +32,17 @@ export const ScreenHeader = ({
         />
       )}
       <View style={[styles.titles, !onBack && styles.leading]}>
-        {/* The header never scrolls away, so a long name must leave room below. */}
-        <AppText
-          role="heading"
-          variant={onBack ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          {/* The header is fixed, so an uncapped 80-character title would fill the window. */}
+          <AppText
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+          {isOffline && <OfflineLabel />}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
             {subtitle}
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   titles: {flex: 1, paddingRight: 8},
+  titleRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
   leading: {paddingLeft: 12},
 });

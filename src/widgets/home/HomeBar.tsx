@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     rowGap: 4,
+    columnGap: 8,
   },
   appName: {paddingHorizontal: 4},
 });

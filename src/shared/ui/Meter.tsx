@@ -27,9 +27,14 @@ export const Meter = ({
       aria-label={`${label}: ${value}`}
       style={styles.pill}
     >
-      <View style={[styles.ground, {backgroundColor: tint}]} />
-      <View style={[styles.level, {width: `${Math.min(fraction, 1) * 100}%`}]}>
-        <GradientFill colors={[tint, shade]} direction="across" />
+      {/* Unpadded, because Yoga excludes a parent's padding from a percentage width. */}
+      <View style={StyleSheet.absoluteFill}>
+        <View style={[styles.ground, {backgroundColor: tint}]} />
+        <View
+          style={[styles.level, {width: `${Math.min(fraction, 1) * 100}%`}]}
+        >
+          <GradientFill colors={[tint, shade]} direction="across" />
+        </View>
       </View>
       <AppText variant="caption" color="muted">
         {label}

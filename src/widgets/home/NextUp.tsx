@@ -63,9 +63,10 @@ export const NextUp = ({view}: NextUpProps): ReactElement | null => {
     otherNames.length > 0 && view.access === 'owner' && isDueSoon(first, now);
 
   return (
-    <View role="group" aria-label={title} style={styles.card}>
+    <View style={styles.card}>
       <GradientFill colors={gradients.header} direction="falling" />
-      <Panel>
+      {/* On the clipping view above, the label would hide the text from TalkBack. */}
+      <Panel role="group" aria-label={title}>
         <View style={styles.when}>
           <View style={styles.title}>
             <AppText color="onGradient">{title}</AppText>

@@ -129,5 +129,8 @@ for (const [look, options] of looks) {
       await inspect(phone, `${look}-settings-${row}`);
       await tap(page, 'Cancel');
     }
+    await tap(page, 'Time zone');
+    await expect(page.getByRole('radio', {name: /^London/})).toBeChecked();
+    await inspect(phone, `${look}-time-zone`);
   });
 }

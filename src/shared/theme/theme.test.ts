@@ -54,6 +54,7 @@ test.each([
       ...hues.flatMap(hue => each([hue.text, colors.muted], [hue.shade])),
       ...badges.flatMap(hue => each([hue.text], [hue.tint, hue.shade])),
       ...each([colors.onGradient], gradients.button),
+      [colors.onSolid, colors.onGradient],
       ...[...gradients.header, ...gradients.hero].map(stop => [
         colors.onGradient,
         colors.panel,

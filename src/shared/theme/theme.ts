@@ -17,6 +17,8 @@ export type Theme = {
     /** Under small text on a gradient. */
     panel: string;
     onGradient: string;
+    /** Text on a button whose background is `onGradient`. */
+    onSolid: string;
   };
   tones: Record<Tone, Hue & {fill: string}>;
   badges: readonly [Hue, ...Hue[]];
@@ -59,6 +61,7 @@ export const lightTheme: Theme = {
     backdrop: '#1D1A49',
     panel: '#1D1A498C',
     onGradient: '#FFFFFF',
+    onSolid: '#3F6B00',
   },
   tones: {
     neutral: {
@@ -121,6 +124,7 @@ export const darkTheme: Theme = {
     backdrop: '#000000',
     panel: '#100E248C',
     onGradient: '#FFFFFF',
+    onSolid: '#3F6B00',
   },
   tones: {
     neutral: {

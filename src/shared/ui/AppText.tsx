@@ -3,7 +3,8 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {typography, type Theme, type Tone} from '../theme/theme';
 import {useTheme} from '../theme/useTheme';
 
-export type TextColor = 'ink' | 'muted' | 'card' | 'onGradient' | Tone;
+export type TextColor =
+  'ink' | 'muted' | 'card' | 'onGradient' | 'onSolid' | Tone;
 
 export const textColorOf = (
   {colors, tones}: Theme,

@@ -16,7 +16,7 @@ const textColors = {
   danger: 'card',
   dangerTinted: 'danger',
   onGradient: 'onGradient',
-  onGradientSolid: 'success',
+  onGradientSolid: 'onSolid',
 } as const satisfies Record<string, TextColor>;
 
 type ButtonProps = {
@@ -90,5 +90,5 @@ const useStyles = themedStyles(({colors, tones, gradients}) => ({
   danger: {backgroundColor: tones.danger.text},
   dangerTinted: {backgroundColor: tones.danger.tint},
   onGradient: {backgroundColor: colors.panel},
-  onGradientSolid: {backgroundColor: colors.card},
+  onGradientSolid: {backgroundColor: colors.onGradient},
 }));

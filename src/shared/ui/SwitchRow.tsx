@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {themedStyles} from '../theme/useTheme';
 import {Row, type RowProps} from './Row';
+import {useIsCramped} from './useIsCramped';
 
 const THUMB_TRAVEL = 20;
 
@@ -18,10 +19,12 @@ type SwitchRowProps = Pick<
 export const SwitchRow = ({
   value,
   onChange,
+  icon,
   ...row
 }: SwitchRowProps): ReactElement => {
   const styles = useStyles();
-  const slide = useAnimatedStyle(() => ({
+  const isCramped = useIsCramped();
+  const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {translateX: withTiming(value ? THUMB_TRAVEL : 0, {duration: 150})},
     ],
@@ -33,10 +36,11 @@ export const SwitchRow = ({
       aria-label={row.label}
       accessibilityHint={row.hint}
       {...row}
+      icon={isCramped ? undefined : icon}
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.on]}>
-          <Animated.View style={[styles.thumb, slide]} />
+          <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
       }
     />

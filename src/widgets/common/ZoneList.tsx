@@ -15,6 +15,7 @@ import {SearchField} from '../../shared/ui/fields/SearchField';
 import {Icon} from '../../shared/ui/Icon';
 import {Gutter} from '../../shared/ui/layout';
 import {Row} from '../../shared/ui/Row';
+import {useIsCramped} from '../../shared/ui/useIsCramped';
 
 type ZoneListProps = {value: string; onChoose: (timeZone: string) => void};
 
@@ -22,11 +23,20 @@ export const ZoneList = ({value, onChoose}: ZoneListProps): ReactElement => {
   const {t} = useTranslation();
   const {format, settings} = useLocalisation();
   const now = useNow();
+  const isCramped = useIsCramped();
   const [query, setQuery] = useState('');
   const zones = useMemo(
     () => searchZones(query, [value, settings.timeZone]),
     [query, value, settings.timeZone],
   );
+
+  const getHint = (zone: string): string =>
+    [
+      isCramped ? format.timeAt(now, zone) : format.zoneOffset(zone, now),
+      zone === settings.timeZone
+        ? t('common.zones.onPhone')
+        : zone.split('/')[0],
+    ].join(' · ');
 
   const renderZone = ({item: zone}: {item: string}): ReactElement => (
     <View style={styles.row}>
@@ -34,15 +44,15 @@ export const ZoneList = ({value, onChoose}: ZoneListProps): ReactElement => {
         role="radio"
         aria-checked={zone === value}
         label={format.zone(zone)}
-        hint={`${format.zoneOffset(zone, now)} · ${zone === settings.timeZone ? t('common.zones.onPhone') : zone.split('/')[0]}`}
+        hint={getHint(zone)}
         tone={zone === value ? 'accent' : undefined}
         onPress={() => onChoose(zone)}
         trailing={
           <>
             {zone === value && <Icon icon={Check} color="accent" />}
-            <AppText color="muted" maxFontSizeMultiplier={1.3}>
-              {format.timeAt(now, zone)}
-            </AppText>
+            {!isCramped && (
+              <AppText color="muted">{format.timeAt(now, zone)}</AppText>
+            )}
           </>
         }
       />

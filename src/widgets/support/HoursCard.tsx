@@ -57,10 +57,10 @@ export const HoursCard = ({desk}: HoursCardProps): ReactElement => {
           value={format.dayAndTime(opensAt, timeZone, now)}
         />
       )}
-      <Row label={t('support.hours.number')} value={desk.phoneNumber} />
       <AppText variant="caption" color="muted">
         {t('support.hours.zone', {zone: format.zone(timeZone)})}
       </AppText>
+      <Row label={t('support.hours.number')} value={desk.phoneNumber} />
     </Card>
   );
 };

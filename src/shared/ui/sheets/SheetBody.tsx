@@ -55,13 +55,15 @@ export const SheetBody = ({
   }, [controls, isPresented, isInert, title]);
 
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      onAccessibilityEscape={onClose}
+    >
       <View
         role="dialog"
         aria-modal
         aria-label={title}
         aria-hidden={isInert}
-        onAccessibilityEscape={onClose}
         style={[
           styles.body,
           {
@@ -105,5 +107,5 @@ const styles = StyleSheet.create({
     marginBottom: -4,
   },
   centeredHeader: {paddingLeft: sizes.target},
-  title: {flex: 1, minWidth: 0},
+  title: {flex: 1},
 });

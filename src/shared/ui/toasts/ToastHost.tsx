@@ -16,6 +16,8 @@ import {hideToast, type ToastContent} from './showToast';
 
 /** Clears the tab bar, and a form's Save button. */
 const BOTTOM_OFFSET = 80;
+/** A toast cannot scroll, and a longer message overflows a small phone at 200% text. */
+const MAX_FULL_SCALE_LENGTH = 80;
 
 const ToastCard = ({
   message,
@@ -32,7 +34,11 @@ const ToastCard = ({
   return (
     <View role="alert" style={[styles.card, margins]}>
       <Icon icon={toneIcons[tone]} color="card" />
-      <AppText color="card" maxFontSizeMultiplier={1.4} style={styles.message}>
+      <AppText
+        color="card"
+        maxFontSizeMultiplier={message.length > MAX_FULL_SCALE_LENGTH ? 1.4 : 2}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action ? (

@@ -8,7 +8,7 @@ const LONG_NAME =
 
 const english = {
   take: 'Taken',
-  takeLate: 'Take late',
+  takeLate: 'Mark as taken',
   close: 'Close',
   history: 'History',
   month: 'Choose a month',
@@ -16,11 +16,11 @@ const english = {
 };
 const spanish = {
   take: 'Tomada',
-  takeLate: 'Tomar con retraso',
+  takeLate: 'Marcar como tomada',
   close: 'Cerrar',
   history: 'Historial',
   month: 'Elige un mes',
-  filter: 'Filtrar por medicamento',
+  filter: 'Filtrar por medicina',
 };
 
 /** A few days of history, up to 12:35 on Saturday 13 February. */

@@ -52,7 +52,7 @@ test.describe('an as-needed medicine with a 4-hour gap and 2 tablets a day, take
     await clock.advanceTo('10:00');
     await tap(page, TAKE_AS_NEEDED);
     await expect(getWarningSheet(page)).toContainText(
-      'was taken (Today, 08:00). Recorded by you. The least gap set for it is 4 hours.',
+      'was taken (Today, 08:00). Recorded by you. The minimum gap set for it is 4 hours.',
     );
     await tap(page, 'Record anyway');
     await expect.poll(account.medicine).toMatchObject({stockQty: 28});

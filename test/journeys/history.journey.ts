@@ -99,7 +99,7 @@ test.describe('ten days with four of twenty doses taken', () => {
     const phone = await openHistory(openPhone, {account});
     const {page} = phone;
     await getDay(page, '12 February, None').click();
-    await tap(page, /^Take late: .*08:00/, 'Record as taken');
+    await tap(page, /^Mark as taken: .*08:00/, 'Record as taken');
 
     await expect
       .poll(() => account.day('2027-02-12'))
@@ -240,7 +240,7 @@ test('a dose missed in an earlier month is taken while offline', async ({
   await tap(page, 'Previous month');
   await expect(getDay(page, '28 February, None')).toBeChecked();
   await phone.goOffline();
-  await tap(page, /^Take late: .*08:00/, 'Record as taken');
+  await tap(page, /^Mark as taken: .*08:00/, 'Record as taken');
   await expect(getDay(page, '28 February, Partial')).toBeVisible();
 
   await phone.goOnline();

@@ -95,7 +95,7 @@ test.describe("yesterday's 23:30 dose", () => {
   }) => {
     await clock.advanceTo('00:45', '2027-02-11');
     const {page} = await openPhone({account});
-    await tap(page, `Take late: ${YESTERDAY}`, 'Record as taken');
+    await tap(page, `Mark as taken: ${YESTERDAY}`, 'Record as taken');
     await expect(doseRow(page, `${YESTERDAY}, Taken late`)).toBeVisible();
   });
 });

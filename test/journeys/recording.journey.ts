@@ -109,7 +109,7 @@ test.describe('a missed dose', () => {
     openPhone,
   }) => {
     const {page} = await openPhone({account});
-    await tap(page, `Take late: ${MORNING}`);
+    await tap(page, `Mark as taken: ${MORNING}`);
     await pick(page, 'Time', '10:15');
     await getTextField(page, 'Amount').fill('1/2');
     await tap(page, 'Record as taken');
@@ -128,7 +128,7 @@ test.describe('a missed dose', () => {
     openPhone,
   }) => {
     const {page} = await openPhone({account});
-    await tap(page, `Take late: ${MORNING}`);
+    await tap(page, `Mark as taken: ${MORNING}`);
     await selectRadio(page, 'When it was due');
     await tap(page, 'Record as taken');
     await expect(
@@ -141,7 +141,7 @@ test.describe('a missed dose', () => {
     openPhone,
   }) => {
     const {page} = await openPhone({account});
-    await tap(page, `Take late: ${MORNING}`);
+    await tap(page, `Mark as taken: ${MORNING}`);
     await pick(page, 'Time', '15:00');
     await getTextField(page, 'Amount').fill('500 mg');
     await tap(page, 'Record as taken');

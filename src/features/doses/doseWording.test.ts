@@ -20,7 +20,7 @@ test.each([
 });
 
 test.each([
-  ['1 tablet, with food', createDose('08:00')],
+  ['1 tablet · with food', createDose('08:00')],
   ['2 tablets, at 08:04', createTakenDose('08:00', '08:04', {takenAmount: 2})],
   [
     '1 tablet, on 11 Feb at 00:10',

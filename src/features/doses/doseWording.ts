@@ -22,7 +22,7 @@ export type DoseWording = {
   status(dose: Dose): string;
   /** Metformin 500 mg, 08:00. It names the day unless that is `onDay`. */
   name(dose: Dose, onDay: LocalDate): string;
-  /** 1 tablet, with food; or, once recorded: 1 tablet, at 08:04 */
+  /** 1 tablet · with food; or, once recorded: 1 tablet, at 08:04 */
   summary(dose: Dose, instructions?: string | null): string;
   recorder(dose: Dose): string;
   /** The recorder, followed by `recordedAt` if its minute differs from `takenAt`. Null for an open dose. */
@@ -79,7 +79,7 @@ export const createDoseWording = (
       const amount = format.amount(dose.takenAmount ?? dose.amount, dose.unit);
       const at = dose.takenAt ?? dose.recordedAt;
       if (at === null) {
-        return instructions ? `${amount}, ${instructions}` : amount;
+        return instructions ? `${amount} · ${instructions}` : amount;
       }
       if (dose.kind === 'asNeeded') {
         return t('doses.summary.asNeeded', {amount});

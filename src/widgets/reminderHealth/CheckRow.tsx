@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReminderProblem} from '../../features/reminders/health/reminderProblems';
-import {Row} from '../../shared/ui/Row';
+import {Row, type RowProps} from '../../shared/ui/Row';
 import {toneIcons} from '../../shared/ui/toneIcons';
 import {toneOf} from './problemLook';
 import {useRemedy} from './useRemedy';
@@ -24,6 +24,22 @@ export const CheckRow = ({check, problems}: CheckRowProps): ReactElement => {
   const problem = problemsByCheck[check].find(each => problems.includes(each));
   const tone = toneOf(problem);
 
+  const getActionProps = (): Pick<RowProps, 'hint' | 'onPress'> => {
+    if (problem) {
+      return {
+        hint: t(`reminderCheck.problems.${problem}.advice`),
+        onPress: () => remedy(problem),
+      };
+    }
+    // Some makers add a battery restriction that the app cannot read.
+    return check === 'battery'
+      ? {
+          hint: t('reminderCheck.checks.battery.makerLimits'),
+          onPress: () => remedy('battery'),
+        }
+      : {};
+  };
+
   return (
     <Row
       icon={toneIcons[tone]}
@@ -34,8 +50,7 @@ export const CheckRow = ({check, problems}: CheckRowProps): ReactElement => {
           ? `reminderCheck.problems.${problem}.state`
           : `reminderCheck.checks.${check}.fine`,
       )}
-      hint={problem && t(`reminderCheck.problems.${problem}.advice`)}
-      onPress={problem && (() => remedy(problem))}
+      {...getActionProps()}
     />
   );
 };

@@ -81,6 +81,18 @@ test('Snooze with no screen and no network rings again in ten minutes', async ()
   expect(Date.now()).toBe(patient.time('08:00') + 10 * MINUTE);
 });
 
+test('the first launch after a reinstall clears the keychain', async () => {
+  const {phone} = await signedInPhone();
+  const {RNAsyncStorage, RNKeychainManager} = phone.native;
+  expect(RNKeychainManager.entries.size).toBe(1);
+
+  RNAsyncStorage.rows.clear();
+  phone.system.isConnected = false;
+  startWithNoScreen(phone);
+
+  await waitUntil(() => expect(RNKeychainManager.entries.size).toBe(0));
+});
+
 test('a tap on a reminder starts the app on its screen', async () => {
   const {phone, patient, ringNext} = await signedInPhone();
   const {detail} = actionOn(ringNext(), 'default');

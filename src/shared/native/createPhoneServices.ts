@@ -10,7 +10,7 @@ import {locale} from './locale';
 import {createNetwork} from './network';
 import {createNotifier} from './notifee/notifier';
 import {systemSettings} from './notifee/systemSettings';
-import {createSecretStore} from './secrets';
+import {secrets} from './secrets';
 import {createSharing} from './sharing';
 import {storage} from './storage';
 
@@ -19,7 +19,7 @@ export const createPhoneServices = (apiUrl: string): Services => ({
   apiUrl,
   clock,
   storage,
-  secrets: createSecretStore(storage),
+  secrets,
   network: createNetwork(apiUrl, lifecycle),
   lifecycle,
   notifier: createNotifier(),

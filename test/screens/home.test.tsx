@@ -80,6 +80,22 @@ test('Taken and its sync render no earlier Activity row', async () => {
   expect(getRenderToken()).toBe(tokenBefore);
 });
 
+test("Taken on the evening dose asks first just after the morning's was missed", async () => {
+  await renderHome();
+  await advanceClock(
+    phone.dose('08:00').missedAt + 60_000 - server.clock.now(),
+  );
+
+  await pressButton(`Taken: ${EVENING}`);
+
+  expect(
+    await screen.findByText(
+      "This dose of Metformin 500 mg isn't due yet (Today, 20:00). To record the missed one (Today, 08:00), cancel and tap Mark as taken.",
+    ),
+  ).toBeOnTheScreen();
+  expect(phone.dose('20:00').state).toBe('pending');
+});
+
 test('Undo replaces Skip after Taken', async () => {
   await renderHome();
 

@@ -8,6 +8,7 @@ import {
   type LocalDate,
 } from '@dosewren/domain';
 import type {Localisation} from '../localisation/createLocalisation';
+import type {IntakeWarning} from './getIntakeWarnings';
 
 export type DoseStatus = Dose['state'] | 'late' | 'unasked';
 
@@ -29,7 +30,7 @@ export type DoseWording = {
   describeRecord(dose: Dose): string | null;
   /** The recorder, when it was someone on the patient's behalf. */
   proxy(dose: Dose, patientId: string): string | null;
-  warning(warning: DosingWarning, now: Instant): string;
+  warning(warning: IntakeWarning, now: Instant): string;
   zone(timeZone: string): string;
 };
 
@@ -111,6 +112,16 @@ export const createDoseWording = (
         ? null
         : recorder(dose),
     warning: (warning, now) => {
+      if (warning.kind === 'nearerMissedDose') {
+        const formatDueTime = ({scheduledAt, timeZone}: Dose): string =>
+          format.dayAndTime(scheduledAt, timeZone, now);
+        return t('doses.warning.nearerMissedDose', {
+          medicine: format.medicine(warning.dose),
+          due: formatDueTime(warning.dose),
+          missed: formatDueTime(warning.other),
+          button: t('doses.actions.takeLate'),
+        });
+      }
       const {other} = warning;
       return t('doses.warning.message', {
         medicine: format.medicine(other),

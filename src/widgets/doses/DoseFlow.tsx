@@ -1,6 +1,6 @@
 import type {Dose} from '@dosewren/domain';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
-import {warningsBefore} from '../../features/doses/warningsBefore';
+import {getIntakeWarnings} from '../../features/doses/getIntakeWarnings';
 import {useRuntime} from '../../features/runtime/RuntimeProvider';
 import {createRecorder} from './createRecorder';
 import {DoseActionsContext, type DoseActions} from './doseActions';
@@ -47,7 +47,7 @@ export const DoseFlow = ({
       take: (doses, intake) => {
         const record = (): void => recorder.take(doses, intake);
         const warnings = doses.flatMap(dose =>
-          warningsBefore(
+          getIntakeWarnings(
             runtime.views,
             patientId,
             dose,

@@ -1,10 +1,10 @@
-import type {DosingWarning} from '@dosewren/domain';
 import type {ReactElement} from 'react';
+import type {IntakeWarning} from '../../features/doses/getIntakeWarnings';
 import {useDoseWording} from '../../features/doses/useDoseWording';
 import {useNow} from '../../features/runtime/RuntimeProvider';
 import {Banner} from '../../shared/ui/Banner';
 
-type WarningNotesProps = {warnings: DosingWarning[]};
+type WarningNotesProps = {warnings: IntakeWarning[]};
 
 export const WarningNotes = ({warnings}: WarningNotesProps): ReactElement[] => {
   const wording = useDoseWording();

@@ -1,10 +1,10 @@
-import type {DosingWarning} from '@dosewren/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {IntakeWarning} from '../../features/doses/getIntakeWarnings';
 import {ConfirmSheet} from '../../shared/ui/sheets/ConfirmSheet';
 import {WarningNotes} from './WarningNotes';
 
-export type Question = {warnings: DosingWarning[]; onConfirm: () => void};
+export type Question = {warnings: IntakeWarning[]; onConfirm: () => void};
 
 type WarningSheetProps = Question & {disabled: boolean; onClose: () => void};
 
@@ -13,11 +13,14 @@ export const WarningSheet = ({
   ...sheet
 }: WarningSheetProps): ReactElement => {
   const {t} = useTranslation();
+  const isOnlyEarly = warnings.every(({kind}) => kind === 'nearerMissedDose');
   return (
     <ConfirmSheet
       {...sheet}
       visible
-      title={t('doses.warning.title')}
+      title={t(
+        isOnlyEarly ? 'doses.warning.earlyTitle' : 'doses.warning.title',
+      )}
       confirmLabel={t('doses.warning.confirm')}
     >
       <WarningNotes warnings={warnings} />

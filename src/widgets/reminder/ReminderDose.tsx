@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isAnswerable} from '../../features/doses/answering';
 import {useDoseWording} from '../../features/doses/useDoseWording';
-import {warningsBefore} from '../../features/doses/warningsBefore';
+import {getIntakeWarnings} from '../../features/doses/getIntakeWarnings';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useNow, useRuntime} from '../../features/runtime/RuntimeProvider';
 import type {PatientView} from '../../features/view/patientView';
@@ -45,7 +45,9 @@ export const ReminderDose = ({
     .join('\n');
   const intake = {takenAt: now, amount: dose.amount};
   const warnings = isOpen(dose) && (
-    <WarningNotes warnings={warningsBefore(views, patient.id, dose, intake)} />
+    <WarningNotes
+      warnings={getIntakeWarnings(views, patient.id, dose, intake)}
+    />
   );
 
   if (inGroup) {

@@ -5,7 +5,7 @@ import {
   TODAY,
 } from '../../../test/domain/createDose';
 import {daily, patientStory} from '../../../test/domain/patientStory';
-import {warningsBefore} from './warningsBefore';
+import {getIntakeWarnings} from './getIntakeWarnings';
 
 const {medicine} = patientStory('2027-01-01 07:00').add(
   daily('08:00', '20:00'),
@@ -13,16 +13,16 @@ const {medicine} = patientStory('2027-01-01 07:00').add(
 
 const getWarnings = (
   dueTime,
-  {doses = [], history = [], medicines = [medicine]},
+  {doses = [], history = [], medicines = [medicine], takenTime = dueTime},
 ) =>
-  warningsBefore(
+  getIntakeWarnings(
     {
       of: () => ({today: TODAY, medicines, doses}),
       historyReader: () => () => history,
     },
     'patient',
     createDose(dueTime),
-    {takenAt: parseTime(dueTime), amount: 1},
+    {takenAt: parseTime(takenTime), amount: 1},
   );
 
 test("warns about a dose in Home's data", () => {
@@ -48,4 +48,25 @@ test("ignores a history dose that Home's data shows as undone", () => {
 test('returns no warning for a deleted medicine', () => {
   const doses = [createTakenDose('08:00', '17:00')];
   expect(getWarnings('20:00', {doses, medicines: []})).toEqual([]);
+});
+
+describe('with 08:00 missed and 20:00 pending', () => {
+  const missedDose = createDose('08:00', {state: 'missed'});
+
+  test('warns when 20:00 is taken nearer to 08:00', () => {
+    expect(
+      getWarnings('20:00', {doses: [missedDose], takenTime: '09:01'}),
+    ).toMatchObject([{kind: 'nearerMissedDose', other: missedDose}]);
+  });
+
+  test('returns no warning when 20:00 is taken nearer to 20:00', () => {
+    expect(
+      getWarnings('20:00', {doses: [missedDose], takenTime: '14:01'}),
+    ).toEqual([]);
+  });
+
+  test('ignores a missed dose of another medicine', () => {
+    const doses = [{...missedDose, medicineId: 'other'}];
+    expect(getWarnings('20:00', {doses, takenTime: '09:01'})).toEqual([]);
+  });
 });

@@ -129,7 +129,9 @@ test('an edit that brings the next dose too close asks first', async ({
     onWeekdays([3], ['08:00']),
   );
   await tap(page, 'Save anyway');
-  await expect(getVisibleText(page, 'Fri at 08:00, 1 tablet')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Every week on Friday at 08:00, 1 tablet'),
+  ).toBeVisible();
 });
 
 test('a monthly dose that was taken 10 days ago still counts as too close', async ({

@@ -15,10 +15,8 @@ const wordingIn = (language, firstWeekday = 1) => {
     firstWeekday,
     time: time => time,
     date: date => date.slice(5),
-    weekday: day =>
-      new Date(2023, 0, 1 + day).toLocaleDateString(language, {
-        weekday: 'short',
-      }),
+    weekday: (day, width = 'short') =>
+      new Date(2023, 0, 1 + day).toLocaleDateString(language, {weekday: width}),
     quantity: String,
     amount: (count, unit) => `${count} ${unitName(unit, count, i18n.t)}`,
     list: items => new Intl.ListFormat(language).format(items),
@@ -63,9 +61,14 @@ test.each([
     'Lun, vie, dom a la 01:00',
   ],
   [
-    weekly(at('08:00'), at('20:00', 1, [6])),
-    'Daily at 08:00; Sat at 20:00',
-    'Cada día a las 08:00; Sáb a las 20:00',
+    weekly(at('08:00', 6, [1])),
+    'Every week on Monday at 08:00',
+    'Cada semana, el lunes a las 08:00',
+  ],
+  [
+    weekly(at('08:00'), at('20:00', 1, [6, 0])),
+    'Daily at 08:00; Sat, Sun at 20:00',
+    'Cada día a las 08:00; Sáb, dom a las 20:00',
   ],
   [
     {kind: 'interval', every: 1, period: 'days', times},
@@ -79,8 +82,8 @@ test.each([
   ],
   [
     {kind: 'interval', every: 2, period: 'weeks', times},
-    'Every 2 weeks on Wed at 08:00',
-    'Cada 2 semanas, mié a las 08:00',
+    'Every 2 weeks on Wednesday at 08:00',
+    'Cada 2 semanas, el miércoles a las 08:00',
   ],
   [
     {kind: 'cycle', daysOn: 21, daysOff: 7, times},

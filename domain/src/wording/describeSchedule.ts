@@ -21,30 +21,46 @@ type Prescription = Pick<
 
 const LAST_DAY_OF_MONTH = 31;
 
-const whichDays = (
+/** Spells out the interval and the weekday, since "Mon at 08:00" can be misread as every morning. */
+const describeWeeklyInterval = (
+  weekCount: number,
+  dayOfWeek: number,
+  {t, weekday}: ScheduleWording,
+): string =>
+  t('schedule.onWeekday', {
+    days: t('schedule.every.weeks', {count: weekCount}),
+    weekday: weekday(dayOfWeek, 'long'),
+  });
+
+const describeWeekdays = (
+  weekdays: readonly number[],
+  wording: ScheduleWording,
+): string => {
+  const [firstDay = 0] = weekdays;
+  if (weekdays.length === 1) {
+    return describeWeeklyInterval(1, firstDay, wording);
+  }
+  return weekdays.length === allWeekdays.length
+    ? wording.t('schedule.daily')
+    : weekdays
+        .map(day => wording.weekday(day))
+        .join(', ')
+        .replace(/^./, first => first.toUpperCase());
+};
+
+const describeDays = (
   {schedule, startDate}: Prescription,
   weekdays: readonly number[],
-  {t, weekday}: ScheduleWording,
+  wording: ScheduleWording,
 ): string => {
+  const {t} = wording;
   switch (schedule.kind) {
     case 'weekly':
-      return weekdays.length === allWeekdays.length
-        ? t('schedule.daily')
-        : weekdays
-            .map(day => weekday(day))
-            .join(', ')
-            .replace(/^./, first => first.toUpperCase());
-    case 'interval': {
-      const days = t(`schedule.every.${schedule.period}`, {
-        count: schedule.every,
-      });
+      return describeWeekdays(weekdays, wording);
+    case 'interval':
       return schedule.period === 'weeks'
-        ? t('schedule.onWeekday', {
-            days,
-            weekday: weekday(weekdayOf(startDate)),
-          })
-        : days;
-    }
+        ? describeWeeklyInterval(schedule.every, weekdayOf(startDate), wording)
+        : t('schedule.every.days', {count: schedule.every});
     case 'cycle':
       return t('schedule.cycle', {
         count: schedule.daysOn,
@@ -60,14 +76,14 @@ const whichDays = (
   }
 };
 
-const when = (
+const describeDaysAndTimes = (
   prescription: Prescription,
   group: TimeGroup,
   wording: ScheduleWording,
 ): string => {
   const times = wording.list(group.times.map(time => wording.time(time)));
   return wording.t('schedule.at', {
-    days: whichDays(prescription, group.weekdays, wording),
+    days: describeDays(prescription, group.weekdays, wording),
     times,
     // Spanish agrees with the hour as it is printed: "a la 1:00", "a las 13:00".
     count: Number(/\d+/.exec(times)?.[0]),
@@ -116,7 +132,7 @@ export const summariseSchedule = (
         schedule.times.map(time => ({...time, amount: 0})),
         weekFrom(wording.firstWeekday),
       )
-        .map(group => when(prescription, group, wording))
+        .map(group => describeDaysAndTimes(prescription, group, wording))
         .join('; ');
 };
 
@@ -151,7 +167,7 @@ export const describeSchedule = (
       return groupTimes(schedule.times, weekFrom(wording.firstWeekday)).map(
         group =>
           line(
-            when(prescription, group, wording),
+            describeDaysAndTimes(prescription, group, wording),
             group.amount,
             group.times.length,
           ),

@@ -27,7 +27,7 @@ export type ScheduleWording = {
   time(time: TimeOfDay): string;
   date(date: LocalDate): string;
   /** 0 is Sunday, here and in `firstWeekday`. */
-  weekday(weekday: number): string;
+  weekday(weekday: number, width?: 'narrow' | 'short' | 'long'): string;
   firstWeekday: number;
   quantity(quantity: number): string;
   /** 2 tablets */

@@ -17,10 +17,9 @@ export type ReaderLocale = Pick<Settings, 'language' | 'uses24HourClock'> & {
   firstWeekday?: number;
 };
 
-export type ExportFormatters = Omit<ScheduleWording, 't' | 'weekday'> & {
+export type ExportFormatters = Omit<ScheduleWording, 't'> & {
   t: Translate;
   languageTag: string;
-  weekday(weekday: number, width?: 'short' | 'narrow'): string;
   /** January 2027 */
   month(date: LocalDate): string;
   /** Jan */
@@ -54,6 +53,7 @@ export const createExportFormatters = ({
   const monthFormat = createDateFormat({month: 'long', year: 'numeric'});
   const shortMonthFormat = createDateFormat({month: 'short'});
   const weekdayFormats = {
+    long: createDateFormat({weekday: 'long'}),
     short: createDateFormat({weekday: 'short'}),
     narrow: createDateFormat({weekday: 'narrow'}),
   };

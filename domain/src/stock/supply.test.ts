@@ -52,6 +52,13 @@ test('taking today’s dose does not change the day that stock runs out', () => 
   expect(ask(runsOutOn, story.takeAt('08:00'))).toBe('2027-01-23');
 });
 
+test('tomorrow’s dose is counted once when it is taken before midnight', () => {
+  const story = monday(daily('00:00'), 2, {endDate: '2027-01-13'});
+  story.act(story.dose('00:00'), {kind: 'skip'});
+  story.at('23:00').take(story.dose('2027-01-12 00:00'));
+  expect(ask(runsOutOn, story)).toBeNull();
+});
+
 test('stock that outlasts its course never runs out', () => {
   expect(ask(runsOutOn, monday(taper, 35, {endDate: '2027-01-24'}))).toBeNull();
   expect(ask(runsOutOn, monday(taper, 34, {endDate: '2027-01-24'}))).toBe(

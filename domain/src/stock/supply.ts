@@ -1,14 +1,14 @@
-import type {Dose} from '../model/dose';
+import type {Dose, DoseState} from '../model/dose';
 import type {Medicine} from '../model/medicine';
 import type {LocalDate} from '../model/primitives';
 import {weekdaysOf} from '../model/schedule';
 import {toHundredths} from '../quantity/arithmetic';
 import {dayPlanOf, isCurrent} from '../schedule/pattern';
-import {DAY, dayNumberOf, daysBetween, utcDateOf} from '../time/dates';
+import {DAY, addDays, dayNumberOf, daysBetween, utcDateOf} from '../time/dates';
 
 const LOOK_AHEAD_DAYS = 3660;
 
-/** Of the doses passed to these functions, only today's pending ones matter. */
+/** Of the doses passed to these functions, only today's and tomorrow's matter. */
 export type SupplyDose = Pick<
   Dose,
   'medicineId' | 'localDate' | 'state' | 'amount'
@@ -25,16 +25,23 @@ export const runsOutOn = (
   doses: readonly SupplyDose[],
   today: LocalDate,
 ): LocalDate | null => {
-  let left = toHundredths(medicine.stockQty);
-  for (const {medicineId, localDate, state, amount} of doses) {
-    if (
-      medicineId === medicine.id &&
-      localDate === today &&
-      state === 'pending'
-    ) {
-      left -= toHundredths(amount);
-    }
+  const sumAmounts = (date: LocalDate, states: DoseState[]): number =>
+    doses
+      .filter(
+        dose =>
+          dose.medicineId === medicine.id &&
+          dose.localDate === date &&
+          states.includes(dose.state),
+      )
+      .reduce((sum, dose) => sum + toHundredths(dose.amount), 0);
+
+  let remaining =
+    toHundredths(medicine.stockQty) - sumAmounts(today, ['pending']);
+  if (remaining < 0) {
+    return today;
   }
+  // The plan still lists a dose of tomorrow that was recorded before midnight.
+  remaining += sumAmounts(addDays(today, 1), ['taken', 'skipped']);
 
   const plan = dayPlanOf(medicine);
   let day = dayNumberOf(today);
@@ -42,13 +49,13 @@ export const runsOutOn = (
     day + LOOK_AHEAD_DAYS,
     medicine.endDate ? dayNumberOf(medicine.endDate) : Infinity,
   );
-  while (left >= 0 && day < lastDay) {
+  while (remaining >= 0 && day < lastDay) {
     day += 1;
     for (const {amount} of plan(day)) {
-      left -= toHundredths(amount);
+      remaining -= toHundredths(amount);
     }
   }
-  return left < 0 ? utcDateOf(day * DAY) : null;
+  return remaining < 0 ? utcDateOf(day * DAY) : null;
 };
 
 /** Null when the stock is not due to run out. */

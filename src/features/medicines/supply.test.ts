@@ -1,13 +1,19 @@
 import {createMedicine, TODAY} from '../../../test/domain/createMedicine';
+import {timesAt} from '../../../test/domain/patientStory';
 import {supplyOf} from './supply';
 
 const asNeeded = {kind: 'asNeeded', amount: 2};
+const monthly = {kind: 'monthly', dayOfMonth: 1, times: timesAt('08:00')};
 
 test.each([
   [{stockQty: 500}, {level: 'enough', days: 250, fullness: 1}],
   [{stockQty: 12}, {level: 'enough', days: 6, fullness: 0.1}],
   [{stockQty: 11}, {level: 'low', days: 5}],
   [{stockQty: 0}, {level: 'out', days: 0}],
+  [
+    {stockQty: 0, schedule: monthly},
+    {level: 'out', days: 19},
+  ],
   [
     {stockQty: 0, status: 'archived'},
     {level: 'unused', days: null},

@@ -23,10 +23,10 @@ export const supplyOf = (
   if (!isCurrent(medicine, today)) {
     return {days: null, fullness: 0, level: 'unused'};
   }
-  if (medicine.stockQty === 0) {
-    return {days: 0, fullness: 0, level: 'out'};
-  }
   const days = daysLeft(medicine, doses, today);
+  if (medicine.stockQty === 0) {
+    return {days, fullness: 0, level: 'out'};
+  }
   return {
     days,
     fullness: Math.min((days ?? Infinity) / FULL_SUPPLY_DAYS, 1),

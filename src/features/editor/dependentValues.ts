@@ -1,10 +1,11 @@
 import {
-  laterDate,
+  addDays,
+  daysBetween,
   unitsByForm,
   type LocalDate,
   type MedicineForm,
 } from '@dosewren/domain';
-import type {EditorKind, EditorValues} from './editorValues';
+import type {EditorKind, EditorValues, ScheduleValues} from './editorValues';
 
 const kindsCountedFromStartDate: readonly EditorKind[] = [
   'interval',
@@ -12,19 +13,42 @@ const kindsCountedFromStartDate: readonly EditorKind[] = [
   'taper',
 ];
 
+/** The days after which an interval or a cycle repeats. Null for other kinds. */
+const getRepeatDays = (schedule: ScheduleValues): number | null => {
+  switch (schedule.kind) {
+    case 'interval':
+      return Number(schedule.every) * (schedule.period === 'weeks' ? 7 : 1);
+    case 'cycle':
+      return Number(schedule.daysOn) + Number(schedule.daysOff);
+    default:
+      return null;
+  }
+};
+
 /**
- * The start date to suggest when the schedule kind changes. Counted from an old
- * start date, a new taper would already be over and a new cycle out of phase.
+ * The start date for an edited `schedule`. Counted from the saved start date, a
+ * new taper would already be over, and a new interval or cycle out of phase.
  */
-export const getStartDateForKind = (
-  kind: EditorKind,
-  initialValues: EditorValues,
+export const suggestStartDate = (
+  schedule: ScheduleValues,
+  {schedule: savedSchedule, startDate}: EditorValues,
   today: LocalDate,
-): LocalDate =>
-  kind !== initialValues.schedule.kind &&
-  kindsCountedFromStartDate.includes(kind)
-    ? laterDate(initialValues.startDate, today)
-    : initialValues.startDate;
+): LocalDate => {
+  if (startDate >= today) {
+    return startDate;
+  }
+  if (schedule.kind !== savedSchedule.kind) {
+    return kindsCountedFromStartDate.includes(schedule.kind)
+      ? today
+      : startDate;
+  }
+  const savedRepeatDays = getRepeatDays(savedSchedule);
+  if (savedRepeatDays === null || savedRepeatDays === getRepeatDays(schedule)) {
+    return startDate;
+  }
+  // The latest dose date of the interval, or the first day of the current cycle.
+  return addDays(today, -(daysBetween(startDate, today) % savedRepeatDays));
+};
 
 /** Keeps a unit that the user selected if `nextForm` offers it too. */
 export const getUnitForForm = (

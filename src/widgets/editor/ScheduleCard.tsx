@@ -2,13 +2,13 @@ import type {LocalDate} from '@dosewren/domain';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {getStartDateForKind} from '../../features/editor/dependentValues';
 import {
   editorKinds,
   type EditorKind,
   type EditorValues,
 } from '../../features/editor/editorValues';
 import {useEditorForm} from '../../features/editor/useEditor';
+import {useSuggestedStartDate} from '../../features/editor/useSuggestedStartDate';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
 import {SelectField} from '../../shared/ui/fields/SelectField';
@@ -31,21 +31,15 @@ export const ScheduleCard = ({
   today,
 }: ScheduleCardProps): ReactElement => {
   const {t} = useTranslation();
-  const {control, getValues, setValue} = useEditorForm();
+  const {control} = useEditorForm();
   const {field} = useController({control, name: 'schedule.kind'});
   const kind = field.value;
   // Under a weekday schedule, "Twice a day" would read as twice on those days
   // but make it daily. It stays visible only after the "Once a week" preset.
   const [showsPresets, setShowsPresets] = useState(kind === 'daily');
+  useSuggestedStartDate(initialValues, today);
 
   const selectKind = (nextKind: EditorKind): void => {
-    const isStartDateEdited =
-      getValues('startDate') !==
-      getStartDateForKind(kind, initialValues, today);
-    if (!isStartDateEdited) {
-      const startDate = getStartDateForKind(nextKind, initialValues, today);
-      setValue('startDate', startDate, {shouldDirty: true});
-    }
     field.onChange(nextKind);
     setShowsPresets(nextKind === 'daily');
   };

@@ -108,7 +108,7 @@ test('schedule kind: every 2 weeks from a past start date', async ({clock}) => {
   ]);
   await saveMedicine(page);
   await expect(
-    getVisibleText(page, 'Every 2 weeks on Mon at 08:00'),
+    getVisibleText(page, 'Every 2 weeks on Monday at 08:00'),
   ).toBeVisible();
 
   await clock.advanceTo('08:00', '2027-02-15');
@@ -199,8 +199,8 @@ test('schedule kind: as needed has no reminder, and asks at its least gap', asyn
 }) => {
   await startMedicine('Ibuprofen', 'As needed');
   await getTextField(page, 'Amount').fill('2');
-  await getTextField(page, 'Least hours').fill('6');
-  await getTextField(page, 'Most tablets').fill('6');
+  await getTextField(page, 'Minimum hours').fill('6');
+  await getTextField(page, 'Maximum tablets').fill('6');
   await saveMedicine(page);
   await expect(
     getVisibleText(page, 'At most 6 tablets in 24 hours'),

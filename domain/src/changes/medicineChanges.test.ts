@@ -188,8 +188,8 @@ describe('asking before a save', () => {
 
   test('a weekly dose moved to two days after the last', () => {
     const {preview} = weeklyTakenOnMonday().reschedule(onWeekdays([3]));
-    const [{lastTaken, next, usualGap}] = preview.shortGaps;
-    expect(next.scheduledAt - lastTaken.takenAt).toBe(2 * DAY);
+    const [{gap, usualGap}] = preview.shortGaps;
+    expect(gap).toBe(2 * DAY);
     expect(usualGap).toBe(7 * DAY);
   });
 

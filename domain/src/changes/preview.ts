@@ -1,4 +1,4 @@
-import {isTaken, type TakenDose} from '../doses/dosingWarnings';
+import {isTaken} from '../doses/dosingWarnings';
 import {plannedDoses} from '../doses/generate';
 import {byDueTime, stateAt} from '../doses/state';
 import type {Dose} from '../model/dose';
@@ -13,7 +13,13 @@ import {regimenAfter, type Regimen, type RegimenChange} from './change';
 export type DoseMove =
   {before: Dose; after: Dose | null} | {before: null; after: Dose};
 
-export type ShortGap = {lastTaken: TakenDose; next: Dose; usualGap: number};
+/** `next` follows `previous`, a taken or due dose, by under half of `usualGap`. */
+export type ShortGap = {
+  previous: Dose;
+  next: Dose;
+  gap: number;
+  usualGap: number;
+};
 
 export type ChangePreview = {
   today: DoseMove[];
@@ -84,29 +90,50 @@ const movesToday = (
     .sort((a, b) => byDueTime(shownAs(a), shownAs(b)));
 };
 
-const shortGapOf = (
-  old: Medicine,
+const findShortGaps = (
+  oldMedicine: Medicine,
   before: Regimen,
   after: Regimen,
   now: Instant,
 ): ShortGap[] => {
-  const medicine = after.medicines.find(({id}) => id === old.id) ?? old;
+  const medicine =
+    after.medicines.find(({id}) => id === oldMedicine.id) ?? oldMedicine;
+
+  /** Ignores a gap that was already short, when `oldNext` followed `previous`. */
+  const checkGap = (
+    previous?: Dose,
+    next?: Dose,
+    oldNext?: Dose,
+  ): ShortGap[] => {
+    if (!previous || !next) {
+      return [];
+    }
+    // The longer usual gap, so that weekly to daily and daily to weekly both ask.
+    const oldUsualGap = usualGapAfter(previous, oldMedicine) ?? 0;
+    const usualGap = Math.max(
+      oldUsualGap,
+      usualGapAfter(previous, medicine) ?? 0,
+    );
+    const gap = next.scheduledAt - (previous.takenAt ?? previous.scheduledAt);
+    const isCausedByChange =
+      usualGap > oldUsualGap ||
+      next.scheduledAt < (oldNext?.scheduledAt ?? Infinity);
+    return isCausedByChange && gap < usualGap / 2
+      ? [{previous, next, gap, usualGap}]
+      : [];
+  };
+
   const [lastTaken] = before.doses
     .filter(isTaken)
-    .filter(dose => dose.medicineId === old.id)
+    .filter(dose => dose.medicineId === medicine.id)
     .sort((a, b) => b.takenAt - a.takenAt);
-  const [next] = nextDoses(after, medicine, now, 1);
-  if (!lastTaken || !next) {
-    return [];
-  }
-  // The old gap, so that turning a weekly medicine into a daily one asks too.
-  const usualGap =
-    usualGapAfter(lastTaken, old) ?? usualGapAfter(lastTaken, medicine) ?? 0;
-  const wasDueAt = nextDoses(before, old, now, 1)[0]?.scheduledAt ?? Infinity;
-  return next.scheduledAt < wasDueAt &&
-    next.scheduledAt - lastTaken.takenAt < usualGap / 2
-    ? [{lastTaken, next, usualGap}]
-    : [];
+  const [first, second] = nextDoses(after, medicine, now, 2);
+  const [oldFirst, oldSecond] = nextDoses(before, oldMedicine, now, 2);
+  const isFirstDue = first !== undefined && first.scheduledAt <= now;
+  return [
+    ...checkGap(lastTaken, first, oldFirst),
+    ...(isFirstDue ? checkGap(first, second, oldSecond) : []),
+  ];
 };
 
 /** What an edit or a zone change would do, to show before it is saved. */
@@ -119,7 +146,7 @@ export const previewChange = (
   return {
     today: movesToday(before, after, now),
     shortGaps: before.medicines.flatMap(medicine =>
-      shortGapOf(medicine, before, after, now),
+      findShortGaps(medicine, before, after, now),
     ),
   };
 };

@@ -38,9 +38,8 @@ test('a dose that a flight east overtakes is due now, also across midnight', () 
 
 test('a zone change that brings the next dose close to the last asks first', () => {
   const story = mondayIn('Europe/London').takeAt('08:00').at('09:00');
-  const [{lastTaken, next}] = story.settings({timeZone: 'Asia/Tokyo'}).preview
-    .shortGaps;
-  expect(next.scheduledAt - lastTaken.takenAt).toBe(3 * HOUR);
+  const [{gap}] = story.settings({timeZone: 'Asia/Tokyo'}).preview.shortGaps;
+  expect(gap).toBe(3 * HOUR);
 });
 
 test('two names for one offset are no change', () => {

@@ -14,14 +14,17 @@ import {
 } from '@dosewren/domain';
 import {blankValues, unitOf, type EditorValues} from './editorValues';
 import {editorSchema} from './readValues';
+import {listEditWarnings, type EditWarning} from './editWarnings';
 
 const NEXT_DOSES = 4;
 const DRAFT_ID = 'draft';
 
+export type EditPreview = ChangePreview & {warnings: EditWarning[]};
+
 export type DraftPreview = {
   next: Dose[];
-  /** Null for a new medicine, and for an edit that leaves today and the gaps alone. */
-  change: ChangePreview | null;
+  /** Null for a new medicine, and for an edit whose preview is empty. */
+  change: EditPreview | null;
 };
 
 /** What saving would do, worked out by the rules that the server will use. */
@@ -40,13 +43,14 @@ export const previewDraft = (
     ? editMedicine(before, {id, details}, now)
     : addMedicine(before, {id, details, stockQty: 0}, now);
   const after = regimenAfter(before, saved);
-  const change = previewChange(before, saved, now);
+  const change: EditPreview = {
+    ...previewChange(before, saved, now),
+    warnings: isEdit ? listEditWarnings(before, after, id, now) : [],
+  };
+  const isEmpty = Object.values(change).every(list => list.length === 0);
   return {
     next: nextDoses(after, medicineIn(after, id), now, NEXT_DOSES),
-    change:
-      isEdit && change.today.length + change.shortGaps.length > 0
-        ? change
-        : null,
+    change: isEdit && !isEmpty ? change : null,
   };
 };
 

@@ -59,3 +59,48 @@ test.each([
     expect(getEditWarnings(story, {endDate})?.pastEndDate).toBe(expected);
   },
 );
+
+describe("an edit that today's dose cannot follow", () => {
+  const listWarningKinds = (story, changes) =>
+    getEditWarnings(story, changes)?.change.warnings.map(({kind}) => kind);
+
+  test('warns that a missed dose does not move to tonight', () => {
+    const story = createStory().at('14:00');
+    expect(listWarningKinds(story, {schedule: daily('20:00')})).toEqual([
+      'oldTime',
+    ]);
+  });
+
+  test("warns that 23:00 has no dose when it replaces today's taken 00:00", () => {
+    const story = createStory(daily('00:00')).takeAt('2027-02-11 00:00');
+    expect(listWarningKinds(story, {schedule: daily('23:00')})).toEqual([
+      'oldTime',
+    ]);
+  });
+
+  test("warns that tonight's dose is due now when its time moves past midnight", () => {
+    const story = createStory(daily('22:00')).at('12:00');
+    expect(listWarningKinds(story, {schedule: daily('00:30')})).toEqual([
+      'dueNow',
+    ]);
+  });
+
+  test('warns that a due dose keeps its old amount', () => {
+    const story = createStory().at('08:05');
+    expect(
+      listWarningKinds(story, {schedule: onWeekdays([], '08:00', 0.5)}),
+    ).toEqual(['oldAmount']);
+  });
+
+  test('does not warn about the amount of a taken dose', () => {
+    const story = createStory().takeAt('08:00');
+    expect(
+      getEditWarnings(story, {schedule: onWeekdays([], '08:00', 0.5)}),
+    ).toBeNull();
+  });
+
+  test('does not warn again on a later edit', () => {
+    const story = createStory().at('14:00').reschedule(daily('20:00'));
+    expect(getEditWarnings(story, {name: 'Glucophage'})).toBeNull();
+  });
+});

@@ -1,6 +1,5 @@
 import {
   hasEnded,
-  type ChangePreview,
   type Instant,
   type LocalDate,
   type Medicine,
@@ -8,12 +7,12 @@ import {
   type Regimen,
 } from '@dosewren/domain';
 import {findDuplicateByName, hasSameName} from '../medicines/duplicateName';
-import {previewDraft} from './previewDraft';
+import {previewDraft, type EditPreview} from './previewDraft';
 
 export type SaveWarnings = {
   /** Another medicine with the same name. */
   duplicate: Medicine | undefined;
-  change: ChangePreview | null;
+  change: EditPreview | null;
   /** The end date, if this save moves it into the past. */
   pastEndDate: LocalDate | null;
 };

@@ -58,15 +58,20 @@ export const ChangeSummary = ({preview}: ChangeSummaryProps): ReactElement => {
   const medicineNames = [...new Set(preview.today.map(getName))];
   return (
     <>
-      {preview.shortGaps.map(({lastTaken, next, usualGap}) => (
+      {preview.shortGaps.map(({previous, next, gap, usualGap}) => (
         <Banner
           key={next.id}
           tone="warning"
-          message={t('common.change.shortGap', {
-            medicine: format.medicine(next),
-            gap: format.duration(next.scheduledAt - lastTaken.takenAt),
-            usual: format.duration(usualGap),
-          })}
+          message={t(
+            previous.state === 'taken'
+              ? 'common.change.shortGap'
+              : 'common.change.shortGapAfterDue',
+            {
+              medicine: format.medicine(next),
+              gap: format.duration(gap),
+              usual: format.duration(usualGap),
+            },
+          )}
         />
       ))}
       <Gutter>

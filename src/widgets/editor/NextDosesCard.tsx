@@ -12,7 +12,7 @@ import type {PatientView} from '../../features/view/patientView';
 import {AppText} from '../../shared/ui/AppText';
 import {DayCard} from '../../shared/ui/DayCard';
 import {Divider, Gutter} from '../../shared/ui/layout';
-import {ChangeSummary} from '../common/ChangeSummary';
+import {EditSummary} from './EditSummary';
 
 type NextDosesCardProps = {view: PatientView; medicine?: Medicine};
 
@@ -63,7 +63,7 @@ export const NextDosesCard = ({
       {preview?.change && (
         <>
           <Divider />
-          <ChangeSummary preview={preview.change} />
+          <EditSummary preview={preview.change} />
         </>
       )}
     </DayCard>

@@ -8,8 +8,8 @@ import {Banner} from '../../shared/ui/Banner';
 import {Button} from '../../shared/ui/Button';
 import {ConfirmSheet} from '../../shared/ui/sheets/ConfirmSheet';
 import {Sheet} from '../../shared/ui/sheets/Sheet';
-import {ChangeSummary} from '../common/ChangeSummary';
 import {MedicineSummary} from '../medicines/MedicineSummary';
+import {EditSummary} from './EditSummary';
 
 type QuestionSheetProps = {
   question: SaveQuestion;
@@ -61,7 +61,7 @@ export const QuestionSheet = ({
           message={t('editor.ask.endedOn', {date: format.date(pastEndDate)})}
         />
       )}
-      {change && <ChangeSummary preview={change} />}
+      {change && <EditSummary preview={change} />}
     </ConfirmSheet>
   );
 };

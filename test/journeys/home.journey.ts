@@ -168,7 +168,7 @@ test.describe('with no cached data', () => {
     await phone.set({app: 'foreground'});
     await expect(phone.page.getByRole('tab', {name: 'Home'})).toBeVisible();
     await expect(phone.page.getByRole('progressbar')).toBeVisible();
-    await phone.screenshot('home-loading');
+    await inspect(phone, 'home-loading');
   });
 
   test('Home shows a failed load with Try again, and recovers with the server', async () => {
@@ -176,7 +176,7 @@ test.describe('with no cached data', () => {
     await page.route(HOME_ROUTE, route => route.fulfill({status: 503}));
     await phone.set({app: 'foreground'});
     await expect(page.getByText("This didn't load")).toBeVisible();
-    await phone.screenshot('home-error');
+    await inspect(phone, 'home-error');
     await expect(button(page, 'Try again')).toBeEnabled();
     await page.unroute(HOME_ROUTE);
     await phone.leaveAndReturn();

@@ -16,7 +16,7 @@ test('acceptance 2: Taken marks the dose, leaves stock 29 and shows in Activity'
 
   await expect(doseRow(page, `${MORNING}, Taken`)).toBeVisible();
   await expect(getGroup(page, 'Activity').getByRole('button')).toHaveText([
-    /^Metformin 500 mgTaken \| Today, 08:0/,
+    /^Metformin 500 mgTaken · Today, 08:0/,
   ]);
   await openTab(page, 'Medicines');
   await expect(getGroup(page, 'In stock: 29')).toBeVisible();
@@ -76,7 +76,7 @@ test('Undo is offered for 24 hours', async ({account, openPhone, clock}) => {
   await account.take('08:00');
   await clock.advanceTo('07:55', '2027-02-11');
   const {page} = await openPhone({account});
-  await tap(getGroup(page, 'Activity'), 'Taken | Yesterday, 08:00');
+  await tap(getGroup(page, 'Activity'), 'Taken · Yesterday, 08:00');
   const sheet = page.getByRole('dialog');
   await expect(button(sheet, 'Undo')).toBeVisible();
 

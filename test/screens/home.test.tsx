@@ -71,7 +71,7 @@ test('Taken and its sync render no other dose row', async () => {
 test('Taken and its sync render no earlier Activity row', async () => {
   await phone.skip('20:00');
   await renderHome();
-  const getRenderToken = () => screen.getByText('Skipped | Today, 20:00').props;
+  const getRenderToken = () => screen.getByText('Skipped · Today, 20:00').props;
   const tokenBefore = getRenderToken();
 
   await pressButton(`Taken: ${MORNING}`);

@@ -4,10 +4,11 @@ import {sizes} from '../theme/theme';
 import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {useIsCramped} from './useIsCramped';
 
 type DayCardProps = ViewProps & {
   title: string;
-  /** Follow the title in the cap, muted and parted by bars. */
+  /** Muted texts after `title`. */
   details?: readonly string[];
   /** A control at the end of the cap. */
   action?: ReactNode;
@@ -23,14 +24,20 @@ export const DayCard = ({
   ...props
 }: DayCardProps): ReactElement => {
   const styles = useStyles();
+  const itemsPerLine = useIsCramped() ? 1 : 2;
+  // Explicit line breaks, so that no line ends in a separator. `title` is item 0.
+  const detailsText = details
+    .map(
+      (detail, index) =>
+        ((index + 1) % itemsPerLine === 0 ? '\n' : ' · ') + detail,
+    )
+    .join('');
   return (
     <View {...props} style={styles.frame}>
       <View style={styles.cap}>
         <AppText role="heading" centered style={styles.title}>
           {title}
-          <AppText color="muted">
-            {details.map(detail => ` | ${detail}`).join('')}
-          </AppText>
+          <AppText color="muted">{detailsText}</AppText>
         </AppText>
         {action}
       </View>

@@ -72,7 +72,7 @@ export const NextUp = ({view}: NextUpProps): ReactElement | null => {
             <AppText color="onGradient">{title}</AppText>
             {dayAndZone.length > 0 && (
               <AppText variant="captionStrong" color="onGradient">
-                {dayAndZone.join(' | ')}
+                {dayAndZone.join(' · ')}
               </AppText>
             )}
           </View>

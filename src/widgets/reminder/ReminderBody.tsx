@@ -75,7 +75,7 @@ export const ReminderBody = ({
             </AppText>
             {dayAndZone.length > 0 && (
               <AppText variant="title" color="onGradient" centered>
-                {dayAndZone.join(' | ')}
+                {dayAndZone.join(' · ')}
               </AppText>
             )}
             {doses.map(dose => (

@@ -26,7 +26,7 @@ test('a new user signs in, gives a name and a zone, and stays signed in', async 
 
   await expect(button(page, 'Time zone: London')).toBeVisible();
   await tap(page, 'Continue');
-  await expect(page.getByRole('alert')).toHaveText('Fill this in.');
+  await expect(page.getByRole('alert')).toHaveText('Enter your name.');
   await page.getByLabel('Your name').fill('Ann');
   await tap(page, 'Time zone: London');
   await page.getByRole('searchbox').fill('são paulo');
@@ -97,7 +97,26 @@ test('an ended session returns to sign-in with the address filled in', async ({
 test('a Spanish phone signs in in Spanish', async ({openPhone}) => {
   const {page} = await openPhone({locale: 'es-ES'});
   await tap(page, 'Iniciar sesión', 'Enviar código');
-  await expect(page.getByRole('alert')).toHaveText('Completa este campo.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Escribe tu correo electrónico.',
+  );
+});
+
+test('accessibility: a failed start', async ({openPhone}) => {
+  const phone = await openPhone();
+  const {page} = phone;
+  await page.addInitScript(() => {
+    const {getItem} = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('/app/')) {
+        throw new Error('Simulated storage read failure');
+      }
+      return getItem.call(this, key);
+    };
+  });
+  await page.reload();
+  await expect(page.getByText("Dosewren couldn't start")).toBeVisible();
+  await inspect(phone, 'start-failed');
 });
 
 for (const [look, options] of looks) {

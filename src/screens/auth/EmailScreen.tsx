@@ -59,6 +59,7 @@ export const EmailScreen = ({
           control={control}
           name="email"
           label={t('auth.email.label')}
+          requiredMessage={t('auth.email.required')}
           autoFocus
           inputMode="email"
           autoComplete="email"

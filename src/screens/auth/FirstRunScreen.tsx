@@ -65,6 +65,7 @@ export const FirstRunScreen = ({
           name="displayName"
           label={t('auth.profile.name')}
           hint={t('auth.profile.nameHint')}
+          requiredMessage={t('auth.profile.nameRequired')}
           bounds={{max: limits.displayNameLength}}
           autoComplete="name"
           autoCapitalize="words"

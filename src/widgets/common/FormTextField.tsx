@@ -17,6 +17,8 @@ type FormTextFieldProps<Values extends FieldValues, Parsed> = Omit<
   name: FieldPathByValue<Values, string>;
   /** The range or length that its error names. */
   bounds?: {min?: number; max: number};
+  /** Replaces the generic error for an empty value. */
+  requiredMessage?: string;
 };
 
 /** A react-hook-form text field that shows its validation error, localised. */
@@ -24,6 +26,7 @@ export const FormTextField = <Values extends FieldValues, Parsed>({
   control,
   name,
   bounds,
+  requiredMessage,
   ...props
 }: FormTextFieldProps<Values, Parsed>): ReactElement => {
   const {field, fieldState} = useController({control, name});
@@ -31,6 +34,9 @@ export const FormTextField = <Values extends FieldValues, Parsed>({
 
   const getErrorMessage = (): string | undefined => {
     const problem = fieldState.error?.message;
+    if (problem === 'required' && requiredMessage) {
+      return requiredMessage;
+    }
     const parsed =
       problem === 'ambiguousSeparator' ? parseQuantity(field.value) : null;
     if (parsed?.problem && parsed.readings) {

@@ -31,6 +31,7 @@ export const NameForm = ({
         name="displayName"
         label={t('auth.profile.name')}
         hint={t('auth.profile.nameHint')}
+        requiredMessage={t('auth.profile.nameRequired')}
         bounds={{max: limits.displayNameLength}}
         autoCapitalize="words"
         onSubmitEditing={() => save()}

@@ -139,6 +139,13 @@ describeEachStore(start => {
     );
   });
 
+  test('an ended medicine says so in its own row', async () => {
+    await ann.edit({endDate: '2027-01-04'});
+    await ann.waitUntil('2027-01-05 10:00');
+
+    expect(await readText()).toContain('Metformin 500 mg Ended Daily');
+  });
+
   test('an archived medicine without doses in the period is left out', async () => {
     await ann.setStatus('archived');
 

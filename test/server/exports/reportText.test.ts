@@ -72,7 +72,7 @@ test('an unbroken 80-character name wraps inside its column', async () => {
 
   const {items} = await readMedicine({name});
 
-  const scheduleColumn = items.find(({str}) => str.startsWith('Schedule'))!;
+  const scheduleColumn = items.find(({str}) => str.startsWith('Latest'))!;
   const nameLines = items.filter(
     ({str, x}) => str.startsWith('WW') && x === PAGE_MARGIN,
   );

@@ -3,6 +3,7 @@ import {
   describeSchedule,
   describeSpan,
   emptyTally,
+  hasEnded,
   isCurrent,
   isKnownUnit,
   isPaused,
@@ -53,6 +54,10 @@ const describeStatus = (
   const {status, pause} = medicine;
   if (status !== 'active') {
     return t(`report.medicines.${status}`);
+  }
+  // The section's heading may be on the previous page.
+  if (hasEnded(medicine, today)) {
+    return t('report.medicines.ended');
   }
   if (!pause || !isPaused(medicine, today)) {
     return null;

@@ -44,7 +44,7 @@ export const MedicineDetailScreen = ({
   return (
     <Screen
       title={medicine ? format.medicine(medicine) : t('medicines.detail.title')}
-      subtitle={connection === 'online' ? undefined : t('common.offline')}
+      isOffline={connection !== 'online'}
       subheader={
         followedPatient && (
           <SelectedPatientBar

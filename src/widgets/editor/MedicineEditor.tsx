@@ -59,7 +59,7 @@ export const MedicineEditor = ({
     <FormProvider {...form}>
       <FormScreen
         title={title}
-        subtitle={isOnline ? undefined : t('common.offline')}
+        isOffline={!isOnline}
         scrollRef={scrollRef}
         footer={
           <SaveFooter

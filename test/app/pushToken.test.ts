@@ -37,6 +37,13 @@ test('an alert is pushed again once the phone allows notifications', async () =>
   expect(await countMissedDoseMessages()).toEqual({push: 1, mail: 0});
 });
 
+test("an alert is pushed as soon as the app's permission prompt is accepted", async () => {
+  await setPermission('undetermined');
+  await phone.runtime.reminders.requestPermission();
+  await phone.settled();
+  expect(await countMissedDoseMessages()).toEqual({push: 1, mail: 0});
+});
+
 test('an alert is mailed after the app restarts without a PushChannel', async () => {
   services.push = undefined;
   await phone.launch();

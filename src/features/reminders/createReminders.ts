@@ -84,6 +84,8 @@ export const createReminders = (options: ReminderOptions): Reminders => {
       await health.markAsked();
       await notifier.requestPermission();
       await rewrite();
+      // The sync registers the push token, which waits for the permission.
+      void track(host.sync());
     },
     settled: async () => {
       while (underWay.size > 0) {

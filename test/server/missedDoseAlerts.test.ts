@@ -1,4 +1,5 @@
 import {limits} from '@dosewren/domain';
+import {runJobs} from '../../server/src/jobs/runJobs';
 import {
   addCaretaker,
   createPushSenderMock,
@@ -228,6 +229,15 @@ describeEachStore(start => {
         'Ann missed 2 doses',
         'Ann missed 1 of 2 doses',
       ]);
+    });
+
+    test('is first sent at once even if one of its doses is recorded meanwhile', async () => {
+      await addAspirin();
+      server.clock.moveTo(ann.time('09:00'));
+      await runJobs(server.dependencies, server.clock.now());
+      await ann.take('08:00');
+      await server.runJobs();
+      expect(listPushTitles()).toEqual(['Ann missed 1 of 2 doses']);
     });
 
     test('sends no update for a Taken that was undone before delivery', async () => {

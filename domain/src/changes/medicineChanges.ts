@@ -127,7 +127,7 @@ export const pauseMedicines = (
     .map(medicine => ({
       medicine: {
         ...medicine,
-        pause: pause && {from, resumesOn: pause.resumesOn},
+        pause: pause && {startedAt: now, from, resumesOn: pause.resumesOn},
       },
     }));
   return reviseMedicines(regimen, revisions, now);

@@ -86,6 +86,8 @@ export const medicineDetailsSchema = z
 export type MedicineDetails = z.infer<typeof medicineDetailsSchema>;
 
 const pauseSchema = z.object({
+  /** Shared by the medicines that were paused together. */
+  startedAt: instantSchema,
   from: localDateSchema,
   /** The first day with doses again. Null means until it is resumed. */
   resumesOn: localDateSchema.nullable(),

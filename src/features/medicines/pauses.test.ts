@@ -1,29 +1,32 @@
 import {createMedicine, TODAY} from '../../../test/domain/createMedicine';
+import {daily, patientStory} from '../../../test/domain/patientStory';
 import {canPause, groupByPause} from './pauses';
 
-const createPaused = (id, from, resumesOn = null) =>
-  createMedicine({id, pause: {from, resumesOn}});
+const createPaused = (id, time, resumesOn = null) => ({
+  ...patientStory(`${TODAY} ${time}`).add(daily('08:00')).pause({resumesOn})
+    .medicine,
+  id,
+});
 
-test('medicines are grouped only if both dates of their pauses match', () => {
+test('a medicine that was paused earlier on the same day has its own group', () => {
   const groups = groupByPause(
     [
-      createPaused('first', TODAY),
-      createPaused('earlier', '2027-02-01'),
-      createPaused('dated', TODAY, '2027-03-01'),
-      createPaused('second', TODAY),
+      createPaused('first', '14:00'),
+      createPaused('earlier', '09:00'),
+      createPaused('second', '14:00'),
     ],
     TODAY,
   );
   expect(groups.map(({medicines}) => medicines.map(({id}) => id))).toEqual([
     ['first', 'second'],
     ['earlier'],
-    ['dated'],
   ]);
 });
 
 test('a pause has no group from the day that it resumes', () => {
+  const resumesOn = '2027-03-01';
   expect(
-    groupByPause([createPaused('resumed', '2027-02-01', TODAY)], TODAY),
+    groupByPause([createPaused('resumed', '09:00', resumesOn)], resumesOn),
   ).toEqual([]);
 });
 

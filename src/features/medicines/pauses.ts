@@ -9,7 +9,7 @@ import {
 export type PauseGroup = Pause & {medicines: Medicine[]};
 
 /**
- * Groups paused medicines by both dates of their pause, so that resuming after
+ * Groups the medicines that were paused together, so that resuming after
  * a hospital stay does not restart a medicine that was paused before it.
  */
 export const groupByPause = (
@@ -19,7 +19,7 @@ export const groupByPause = (
   const groups = new Map<string, PauseGroup>();
   for (const medicine of medicines) {
     if (medicine.pause && isPaused(medicine, today)) {
-      const key = `${medicine.pause.from}/${medicine.pause.resumesOn}`;
+      const key = `${medicine.pause.startedAt}/${medicine.pause.resumesOn}`;
       const group = groups.get(key) ?? {...medicine.pause, medicines: []};
       group.medicines.push(medicine);
       groups.set(key, group);

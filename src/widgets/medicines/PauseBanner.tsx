@@ -93,7 +93,7 @@ export const PauseBanner = ({
     <Gutter>
       {pauses.map(pause => (
         <PauseGroupBanner
-          key={`${pause.from}/${pause.resumesOn}`}
+          key={`${pause.startedAt}/${pause.resumesOn}`}
           view={view}
           {...pause}
         />

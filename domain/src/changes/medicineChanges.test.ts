@@ -92,6 +92,23 @@ describe('editing times', () => {
     expect(story.day()).toEqual(['08:00 taken', '21:00 pending']);
   });
 
+  test('a new time takes over the nearest one that an earlier save removed that day', () => {
+    const story = monday(daily('08:00', '20:00', '22:00')).takeAt('08:00');
+    story.reschedule(daily('22:00')).reschedule(daily('21:00', '22:00'));
+    expect(story.day()).toEqual([
+      '08:00 taken',
+      '21:00 pending',
+      '22:00 pending',
+    ]);
+  });
+
+  test('a new amount applies to future doses only', () => {
+    const story = monday(daily('08:00')).at('08:05');
+    story.reschedule(onWeekdays([], '08:00', 0.5));
+    const doses = [story.dose('08:00'), story.dose(`${TUESDAY} 08:00`)];
+    expect(doses.map(dose => dose.amount)).toEqual([1, 0.5]);
+  });
+
   test('a moved future dose stays one dose, and the preview shows the move', () => {
     const story = monday(daily('16:00')).at('12:00');
     const before = story.dose('16:00');

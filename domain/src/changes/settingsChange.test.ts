@@ -48,6 +48,12 @@ test('two names for one offset are no change', () => {
   expect(zonesDiffer('Asia/Kolkata', 'Asia/Kathmandu', now)).toBe(true);
 });
 
+test('a change of exactly 12 hours does not repeat a date', () => {
+  const story = mondayIn('Europe/Athens', daily('08:00')).takeAt('08:00');
+  story.at('13:00').settings({timeZone: HONOLULU});
+  expect(story.day('2027-01-11')).toEqual(['08:00 taken']);
+});
+
 describe('across the date line', () => {
   test('the morning after a repeated date has its dose', () => {
     const story = mondayIn(AUCKLAND).takeAt('08:00').takeAt('20:00');

@@ -33,6 +33,12 @@ describe('a scheduled dose', () => {
     expect(warningsFor(story, story.dose('20:00'))).toEqual([]);
   });
 
+  test("does not ask about another medicine's dose", () => {
+    const story = morningTakenAt('19:00', '08:00', '20:00');
+    story.dose('08:00').medicineId = 'other';
+    expect(warningsFor(story, story.dose('20:00'))).toEqual([]);
+  });
+
   test('is judged by its own gap when the times are uneven', () => {
     const story = morningTakenAt('08:00', '08:00', '09:00', '20:00').at(
       '09:00',

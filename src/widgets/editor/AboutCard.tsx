@@ -43,6 +43,7 @@ export const AboutCard = ({
       <EditorText
         name="name"
         label={t('editor.name')}
+        requiredMessage={t('editor.nameRequired')}
         bounds={{max: limits.nameLength}}
         autoFocus={autoFocus}
         autoCorrect={false}

@@ -19,6 +19,7 @@ export const SupplyCard = ({isNew}: SupplyCardProps): ReactElement => {
         label={t('editor.stock.current', {unit: useUnitLabel()})}
         hint={t(isNew ? 'editor.stock.hintNew' : 'editor.stock.hintEdit')}
         bounds={{max: limits.stock}}
+        requiredMessage={t('editor.stock.required')}
       />
       <CountField
         name="refillThresholdDays"

@@ -1,6 +1,13 @@
 import {HOUR, MINUTE} from '@dosewren/domain';
 import {createHousehold} from './household';
 
+const AS_NEEDED_SCHEDULE = {
+  kind: 'asNeeded',
+  amount: 2,
+  leastGapHours: null,
+  dailyMaximum: null,
+};
+
 let server, ann, phone;
 beforeEach(async () => {
   ({server, ann, phone} = await createHousehold());
@@ -121,12 +128,7 @@ test('a slow token refresh does not move the time of a tap', async () => {
 test('a double tap records once, whatever the action', async () => {
   await ann.add({
     id: 'ibuprofen',
-    schedule: {
-      kind: 'asNeeded',
-      amount: 2,
-      leastGapHours: null,
-      dailyMaximum: null,
-    },
+    schedule: AS_NEEDED_SCHEDULE,
   });
   await phone.sync();
   await phone.setOnline(false);
@@ -155,12 +157,7 @@ test('a double tap records once, whatever the action', async () => {
 
 test('stock never flickers while the undo of an as-needed dose is confirmed', async () => {
   await ann.edit({
-    schedule: {
-      kind: 'asNeeded',
-      amount: 2,
-      leastGapHours: null,
-      dailyMaximum: null,
-    },
+    schedule: AS_NEEDED_SCHEDULE,
   });
   await phone.sync();
   const extra = await phone.commands().takeAsNeeded('metformin');

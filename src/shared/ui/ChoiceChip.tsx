@@ -39,6 +39,7 @@ export const ChoiceChip = ({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
+      repeatable={role === 'checkbox'}
       onPress={onPress}
       style={[styles.chip, styles[ground]]}
     >

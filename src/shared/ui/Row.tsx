@@ -55,6 +55,7 @@ export const Row = ({
     <Touchable
       {...accessibility}
       disabled={disabled}
+      repeatable={accessibility.role === 'switch'}
       onPress={onPress}
       style={styles.row}
     >

@@ -16,12 +16,14 @@ import {createStillClock} from '../../../dev/standIns/adjustableClock';
 import {createTranslator} from '../../features/localisation/createTranslator';
 import {ServicesContext} from '../ports/ServicesContext';
 import {Button} from './Button';
+import {ChoiceChip} from './ChoiceChip';
 import {DOUBLE_TAP_MS, DoubleTapShield} from './DoubleTapShield';
 import {PickerField} from './fields/PickerField';
 import {SelectField} from './fields/SelectField';
 import {TextField} from './fields/TextField';
 import {ConfirmSheet} from './sheets/ConfirmSheet';
 import {SheetHost} from './sheets/SheetHost';
+import {SwitchRow} from './SwitchRow';
 import {showToast} from './toasts/showToast';
 import {ToastHost} from './toasts/ToastHost';
 import {Touchable} from './Touchable';
@@ -106,8 +108,8 @@ test("screen-reader focus moves to a sheet's title once it is presented", async 
 
 describe('DoubleTapShield', () => {
   const queryShield = () => screen.queryByTestId('double-tap-shield');
-  const firePress = nativeEvent =>
-    fireEvent.press(screen.getByRole('button'), {nativeEvent});
+  const firePress = (nativeEvent, role = 'button') =>
+    fireEvent.press(screen.getByRole(role), {nativeEvent});
 
   test('covers the point of a press for DOUBLE_TAP_MS', () => {
     show(<Touchable />);
@@ -118,9 +120,16 @@ describe('DoubleTapShield', () => {
     expect(queryShield()).toBeNull();
   });
 
-  test('does not cover a repeatable target', () => {
-    show(<Touchable repeatable />);
-    firePress({pageX: 120, pageY: 300});
+  test.each([
+    ['button', <Touchable repeatable />],
+    ['switch', <SwitchRow label="Repeat" value onChange={jest.fn()} />],
+    [
+      'checkbox',
+      <ChoiceChip role="checkbox" label="Mon" onPress={jest.fn()} />,
+    ],
+  ])('does not cover a repeatable %s', (role, element) => {
+    show(element);
+    firePress({pageX: 120, pageY: 300}, role);
     expect(queryShield()).toBeNull();
   });
 

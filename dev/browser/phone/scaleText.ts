@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {
   Dimensions,
   StyleSheet,
@@ -6,10 +5,9 @@ import {
   TextInput,
   type TextProps,
 } from 'react-native';
+import {transformProps} from './transformProps';
 
-type Renderer = {render: (props: TextProps, ref: unknown) => ReactNode};
-
-const scaled = (props: TextProps, fontScale: number): TextProps => {
+const scaleTextProps = (props: TextProps, fontScale: number): TextProps => {
   if (props.allowFontScaling === false) {
     return props;
   }
@@ -30,8 +28,9 @@ export const scaleText = (fontScale: number): void => {
   const measure = Dimensions.get;
   Dimensions.get = area => Object.assign(measure(area), {fontScale});
 
-  for (const component of [Text, TextInput] as unknown as Renderer[]) {
-    const {render} = component;
-    component.render = (props, ref) => render(scaled(props, fontScale), ref);
+  for (const component of [Text, TextInput]) {
+    transformProps<TextProps>(component, props =>
+      scaleTextProps(props, fontScale),
+    );
   }
 };

@@ -43,7 +43,7 @@ const unreachable = (error: NodeJS.ErrnoException): DatabaseUnreachable =>
       : `PostgreSQL cannot be reached: ${error.message || error.code}.\nStart it, or say where it is: set PGHOST and PGPORT, or ${SETTING}`,
   );
 
-const onServer = async (
+const withServerClient = async (
   work: (client: Client) => Promise<unknown>,
 ): Promise<void> => {
   const client = new Client({
@@ -65,7 +65,7 @@ const onServer = async (
 
 /** Creates the database unless it exists, migrates it and gives its address. */
 export const createDatabase = async (name: DatabaseName): Promise<string> => {
-  await onServer(async client => {
+  await withServerClient(async client => {
     const found = await client.query(
       'select from pg_database where datname = $1',
       [name],
@@ -83,7 +83,7 @@ export const createDatabase = async (name: DatabaseName): Promise<string> => {
 };
 
 export const dropDatabase = (name: DatabaseName): Promise<void> =>
-  onServer(async client => {
+  withServerClient(async client => {
     // `with (force)` is refused to an ordinary role while autovacuum runs there.
     await client.query(
       `select pg_terminate_backend(pid) from pg_stat_activity

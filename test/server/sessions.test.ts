@@ -71,13 +71,13 @@ describeEachStore(start => {
     const pushToken = Array.from({length: 1024}, (_, index) =>
       ((index + 1000) ** 3).toString(36).slice(-4),
     ).join('');
-    const held = () =>
+    const listStoredTokens = () =>
       Promise.all([ann, ben].map(({id}) => listPushTokens(id)));
     await ann.call('setPushToken', {body: {pushToken}});
     await ben.call('setPushToken', {body: {pushToken}});
-    expect(await held()).toEqual([[], [pushToken]]);
+    expect(await listStoredTokens()).toEqual([[], [pushToken]]);
 
     await ben.call('setPushToken', {body: {pushToken: null}});
-    expect(await held()).toEqual([[], []]);
+    expect(await listStoredTokens()).toEqual([[], []]);
   });
 });

@@ -13,7 +13,7 @@ export type DoseChanges = {
   removedDoseIds: string[];
 };
 
-export type Replan = {
+export type ReplanOptions = {
   /** Both as they are after the change. */
   medicine: Medicine;
   patient: Patient;
@@ -42,14 +42,14 @@ const withGraceFrom = (dose: Dose, start: Instant, patient: Patient): Dose => {
   return {...dose, graceEndsAt, missedAt: graceEndsAt};
 };
 
-/** Makes one medicine's stored doses follow its plan. Only future pending ones move. */
-export const replan = ({
+/** Reconciles the `stored` doses of `medicine` with its schedule. Only future pending doses move. */
+export const replanDoses = ({
   medicine,
   patient,
   stored,
   now,
   fillsPast,
-}: Replan): DoseChanges => {
+}: ReplanOptions): DoseChanges => {
   const today = localDateOf(now, patient.timeZone);
   const own = stored.filter(dose => dose.medicineId === medicine.id);
   const unplanned = new Map(own.map(dose => [dose.id, dose]));

@@ -11,7 +11,7 @@ import {
   type Regimen,
   type RegimenChange,
 } from './change';
-import {replan, type DoseChanges} from './replan';
+import {replanDoses, type DoseChanges} from './replan';
 
 export type Revision = {medicine: Medicine; stockChange?: StockChange | null};
 
@@ -27,7 +27,7 @@ const getDoseChanges = (
   // edit or a resume it would become missed and lower past adherence.
   const isAddedOrRestored = before?.status !== 'active';
 
-  const changes = replan({
+  const changes = replanDoses({
     medicine,
     patient,
     stored: doses,

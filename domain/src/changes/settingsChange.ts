@@ -13,7 +13,7 @@ import {
   type Regimen,
   type RegimenChange,
 } from './change';
-import {replan} from './replan';
+import {replanDoses} from './replan';
 
 const HALF_DAY_MINUTES = 12 * 60;
 
@@ -105,7 +105,7 @@ export const changeSettings = (
     return {
       ...joinDoseChanges(
         medicines.map(medicine =>
-          replan({
+          replanDoses({
             medicine,
             patient,
             stored: current.doses,

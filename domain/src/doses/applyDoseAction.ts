@@ -85,7 +85,7 @@ const reopenDose = (
   };
 };
 
-const afterAction = (
+const getDoseAfterAction = (
   dose: Dose,
   action: LoggedAction,
   medicine: Medicine | undefined,
@@ -118,7 +118,7 @@ export const applyDoseAction = <Known extends Medicine | undefined>(
   if (hasAction(before, action.clientId)) {
     return {dose: before, medicine, stockChange: null};
   }
-  const after = afterAction(before, action, medicine, settings);
+  const after = getDoseAfterAction(before, action, medicine, settings);
   if (!medicine) {
     return {dose: after, medicine, stockChange: null};
   }

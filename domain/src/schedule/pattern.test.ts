@@ -10,7 +10,7 @@ import {
   datesBetween,
   daysBetween,
   plannedDoses,
-  runsOutOn,
+  getRunOutDate,
   sumQuantities,
 } from '..';
 
@@ -120,9 +120,9 @@ describe.each(Object.entries(kinds))(
               ) > stockQty,
           );
           const story = patientStory(`${START} 06:00`).add(schedule, details);
-          expect(runsOutOn(story.medicine, story.regimen.doses, START)).toBe(
-            uncovered?.localDate ?? null,
-          );
+          expect(
+            getRunOutDate(story.medicine, story.regimen.doses, START),
+          ).toBe(uncovered?.localDate ?? null);
         }),
         {seed: 1, numRuns: 50},
       );

@@ -63,7 +63,7 @@ const getAmountSinceCount = (
 ): number =>
   dose && isTaken(dose) && dose.takenAt >= countedAt ? dose.takenAmount : 0;
 
-/** Moves stock from what `before` took to what `after` takes, never below zero. */
+/** Replaces the deduction of `before` with that of `after`. Stock never goes below zero. */
 export const settleDoseStock = (
   medicine: Medicine,
   before: Dose,

@@ -4,7 +4,7 @@ import {
   patientStory,
   timesAt,
 } from '../../../test/domain/patientStory';
-import {daysLeft, lowMedicines, runsOutOn} from '..';
+import {daysLeft, lowMedicines, getRunOutDate} from '..';
 
 const monday = (schedule, stockQty, details) =>
   patientStory('2027-01-11 06:00').add(schedule, {stockQty, ...details});
@@ -48,20 +48,22 @@ test.each([
 
 test('taking today’s dose does not change the day that stock runs out', () => {
   const story = monday(everyThirdDay, 4);
-  expect(ask(runsOutOn, story)).toBe('2027-01-23');
-  expect(ask(runsOutOn, story.takeAt('08:00'))).toBe('2027-01-23');
+  expect(ask(getRunOutDate, story)).toBe('2027-01-23');
+  expect(ask(getRunOutDate, story.takeAt('08:00'))).toBe('2027-01-23');
 });
 
 test('tomorrow’s dose is counted once when it is taken before midnight', () => {
   const story = monday(daily('00:00'), 2, {endDate: '2027-01-13'});
   story.act(story.dose('00:00'), {kind: 'skip'});
   story.at('23:00').take(story.dose('2027-01-12 00:00'));
-  expect(ask(runsOutOn, story)).toBeNull();
+  expect(ask(getRunOutDate, story)).toBeNull();
 });
 
 test('stock that outlasts its course never runs out', () => {
-  expect(ask(runsOutOn, monday(taper, 35, {endDate: '2027-01-24'}))).toBeNull();
-  expect(ask(runsOutOn, monday(taper, 34, {endDate: '2027-01-24'}))).toBe(
+  expect(
+    ask(getRunOutDate, monday(taper, 35, {endDate: '2027-01-24'})),
+  ).toBeNull();
+  expect(ask(getRunOutDate, monday(taper, 34, {endDate: '2027-01-24'}))).toBe(
     '2027-01-24',
   );
 });

@@ -20,7 +20,7 @@ export type LowMedicine = {medicine: Medicine; daysLeft: number};
  * The date of the first dose that stock cannot cover. Null when there is none:
  * the stock outlasts the course or ten years, or no doses are planned.
  */
-export const runsOutOn = (
+export const getRunOutDate = (
   medicine: Medicine,
   doses: readonly SupplyDose[],
   today: LocalDate,
@@ -76,7 +76,7 @@ export const daysLeft = (
     );
     return Math.floor((toHundredths(stockQty) * 7) / eachWeek);
   }
-  const date = runsOutOn(medicine, doses, today);
+  const date = getRunOutDate(medicine, doses, today);
   return date === null ? null : daysBetween(today, date);
 };
 

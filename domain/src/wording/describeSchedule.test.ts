@@ -2,7 +2,7 @@ import {createInstance} from 'i18next';
 import {describeSchedule, summariseSchedule} from './describeSchedule';
 import {scheduleTexts, unitName} from './wording';
 
-const wordingIn = (language, firstWeekday = 1) => {
+const createWording = (language, firstWeekday = 1) => {
   const i18n = createInstance();
   i18n.init({
     lng: language,
@@ -22,8 +22,8 @@ const wordingIn = (language, firstWeekday = 1) => {
     list: items => new Intl.ListFormat(language).format(items),
   };
 };
-const english = wordingIn('en');
-const spanish = wordingIn('es');
+const english = createWording('en');
+const spanish = createWording('es');
 
 const at = (timeOfDay, amount = 1, weekdays = []) => ({
   timeOfDay,
@@ -111,7 +111,7 @@ test("weekdays follow the reader's week", () => {
   expect(
     summariseSchedule(
       taking(weekly(at('08:00', 1, [1, 0]))),
-      wordingIn('en', 0),
+      createWording('en', 0),
     ),
   ).toBe('Sun, Mon at 08:00');
 });

@@ -17,12 +17,20 @@ export type Formatters = {
 
 // Inputs are wall-clock values, so they are formatted as UTC.
 const createIntlFormats = (language: Language) => {
-  const create = (options: Intl.DateTimeFormatOptions) =>
+  const createFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(language, {...options, timeZone: 'UTC'});
   return {
-    time12: create({hour: 'numeric', minute: '2-digit', hourCycle: 'h12'}),
-    time24: create({hour: '2-digit', minute: '2-digit', hourCycle: 'h23'}),
-    date: create({day: 'numeric', month: 'short'}),
+    time12: createFormat({
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle: 'h12',
+    }),
+    time24: createFormat({
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+    date: createFormat({day: 'numeric', month: 'short'}),
   };
 };
 

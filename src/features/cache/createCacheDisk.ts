@@ -4,7 +4,7 @@ import {throwStorageError} from '../api/appError';
 import {accountKey} from '../storage/keys';
 import {createSerialQueue} from '../storage/serialQueue';
 import {storedFormat} from '../storage/storedFormat';
-import {keptOnDisk} from './keptOnDisk';
+import {selectPersistedData} from './selectPersistedData';
 
 /** Mirrors each query to a key of its own, so a tap rewrites only its patient. */
 export type CacheDisk = {
@@ -57,7 +57,7 @@ export const createCacheDisk = (
     if (!isOpen || data === saved.get(key)?.data) {
       return;
     }
-    const kept = keptOnDisk(queryKey, data, accountId, clock.now());
+    const kept = selectPersistedData(queryKey, data, accountId, clock.now());
     const text = kept ? format.encode(kept.data) : '';
     if (kept && text.length <= LONGEST_VALUE) {
       await storage.set(key, text);
@@ -73,7 +73,7 @@ export const createCacheDisk = (
     const queryKey = key.slice(prefix.length).split('/');
     const text = (await storage.get(key)) ?? '';
     const data = format.decode(text);
-    const kept = keptOnDisk(queryKey, data, accountId, clock.now());
+    const kept = selectPersistedData(queryKey, data, accountId, clock.now());
     if (kept) {
       saved.set(key, {data, length: text.length, isSpare: kept.isSpare});
       queryClient.setQueryData(queryKey, data, {updatedAt: 0});

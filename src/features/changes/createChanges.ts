@@ -19,15 +19,15 @@ export type Changes = {
   medicineSaver(
     firstClientId?: string,
   ): (draft: MedicineDraft) => Promise<string>;
-  setMedicineStatus(change: StatusChange): Promise<void>;
+  setMedicineStatus(sendChange: StatusChange): Promise<void>;
   deleteMedicine(medicineId: string): Promise<void>;
-  pauseMedicines(change: PauseChange): Promise<void>;
+  pauseMedicines(sendChange: PauseChange): Promise<void>;
   updateSettings(settings: Partial<Settings>): Promise<void>;
 };
 
 export const createChanges = (api: Api, accounts: Accounts): Changes => {
-  /** The outbox goes first, so the change sees every dose already recorded. */
-  const change = async (
+  /** Drains the outbox first, so the server applies the change after every recorded dose. */
+  const sendChange = async (
     send: (patientId: string) => Promise<Snapshot>,
   ): Promise<void> => {
     const {id, sync, cache} = accounts.require();
@@ -35,7 +35,7 @@ export const createChanges = (api: Api, accounts: Accounts): Changes => {
     try {
       cache.putSnapshot(await send(id));
     } catch (error) {
-      // A refusal means that we were out of date, and the screen needs what is true.
+      // A rejection means that the cached snapshot is stale, so refetch it.
       if (isRefusal(error)) {
         await sync.readHome(id);
       }
@@ -44,7 +44,7 @@ export const createChanges = (api: Api, accounts: Accounts): Changes => {
   };
 
   const saveDraft = (clientId: string, draft: MedicineDraft): Promise<void> =>
-    change(patientId => {
+    sendChange(patientId => {
       const {opened, details, stockQty} = draft;
       return opened
         ? api.call('editMedicine', {
@@ -68,20 +68,21 @@ export const createChanges = (api: Api, accounts: Accounts): Changes => {
     medicineSaver: firstClientId =>
       createMedicineSaver(saveDraft, savedMedicine, firstClientId),
     setMedicineStatus: ({medicineId, status}) =>
-      change(patientId =>
+      sendChange(patientId =>
         api.call('setMedicineStatus', {
           params: {patientId, medicineId},
           body: {status},
         }),
       ),
     deleteMedicine: medicineId =>
-      change(patientId =>
+      sendChange(patientId =>
         api.call('deleteMedicine', {params: {patientId, medicineId}}),
       ),
     pauseMedicines: body =>
-      change(patientId =>
+      sendChange(patientId =>
         api.call('pauseMedicines', {params: {patientId}, body}),
       ),
-    updateSettings: body => change(() => api.call('updateSettings', {body})),
+    updateSettings: body =>
+      sendChange(() => api.call('updateSettings', {body})),
   };
 };

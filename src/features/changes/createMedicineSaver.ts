@@ -5,50 +5,51 @@ import {isRefusal} from '../api/appError';
 export type MedicineDraft =
   | {opened?: undefined; details: MedicineDetails; stockQty: number}
   | {
-      /** The medicine as the editor opened it, so no edit is overwritten unseen. */
+      /** The medicine as the editor opened it, for detecting edit conflicts. */
       opened: Pick<Medicine, 'id' | 'updatedAt'>;
       details: MedicineDetails;
-      /** Only if the user changed it: it is taken as a new count. */
+      /** Set only if the user changed it, because it records a new stock count. */
       stockQty?: number;
     };
 
 /**
- * A retry reuses its clientId, so the server ignores it if an unanswered try
- * counted. If the user changed the draft in between, an edit therefore follows.
+ * A retry reuses its `clientId`, so the server ignores it if it already applied an
+ * unacknowledged attempt. If the draft changed between attempts, an edit follows.
  */
 export const createMedicineSaver = (
-  send: (clientId: string, draft: MedicineDraft) => Promise<void>,
-  savedMedicine: (medicineId: string) => Medicine | undefined,
+  sendDraft: (clientId: string, draft: MedicineDraft) => Promise<void>,
+  getSavedMedicine: (medicineId: string) => Medicine | undefined,
   firstClientId = nanoid(),
 ): ((draft: MedicineDraft) => Promise<string>) => {
   let clientId = firstClientId;
-  let unanswered: MedicineDraft[] = [];
+  let unacknowledgedDrafts: MedicineDraft[] = [];
 
-  const save = async (draft: MedicineDraft): Promise<string> => {
+  const saveDraft = async (draft: MedicineDraft): Promise<string> => {
     const medicineId = draft.opened?.id ?? clientId;
-    await send(clientId, draft);
+    await sendDraft(clientId, draft);
 
-    const differsIn = (part: 'details' | 'stockQty'): boolean =>
-      unanswered.some(
-        other => JSON.stringify(other[part]) !== JSON.stringify(draft[part]),
+    const hasFieldChanged = (field: 'details' | 'stockQty'): boolean =>
+      unacknowledgedDrafts.some(
+        previousDraft =>
+          JSON.stringify(previousDraft[field]) !== JSON.stringify(draft[field]),
       );
-    const opened = savedMedicine(medicineId);
-    if (opened && (differsIn('details') || differsIn('stockQty'))) {
-      const stockQty = differsIn('stockQty') ? draft.stockQty : undefined;
-      await send(nanoid(), {opened, details: draft.details, stockQty});
+    const opened = getSavedMedicine(medicineId);
+    if (opened && (hasFieldChanged('details') || hasFieldChanged('stockQty'))) {
+      const stockQty = hasFieldChanged('stockQty') ? draft.stockQty : undefined;
+      await sendDraft(nanoid(), {opened, details: draft.details, stockQty});
     }
     return medicineId;
   };
 
   return async draft => {
     try {
-      const medicineId = await save(draft);
+      const medicineId = await saveDraft(draft);
       clientId = nanoid();
-      unanswered = [];
+      unacknowledgedDrafts = [];
       return medicineId;
     } catch (error) {
       if (!isRefusal(error)) {
-        unanswered.push(draft);
+        unacknowledgedDrafts.push(draft);
       }
       throw error;
     }

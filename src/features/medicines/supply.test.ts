@@ -1,6 +1,6 @@
 import {createMedicine, TODAY} from '../../../test/domain/createMedicine';
 import {timesAt} from '../../../test/domain/patientStory';
-import {supplyOf} from './supply';
+import {getSupply} from './supply';
 
 const asNeeded = {kind: 'asNeeded', amount: 2};
 const monthly = {kind: 'monthly', dayOfMonth: 1, times: timesAt('08:00')};
@@ -32,6 +32,6 @@ test.each([
   ],
 ])('the supply with %j is %j', (overrides, expected) => {
   expect(
-    supplyOf({doses: [], today: TODAY}, createMedicine(overrides)),
+    getSupply({doses: [], today: TODAY}, createMedicine(overrides)),
   ).toMatchObject(expected);
 });

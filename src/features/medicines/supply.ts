@@ -16,7 +16,7 @@ export type Supply = {
   level: 'unused' | 'enough' | 'low' | 'out';
 };
 
-export const supplyOf = (
+export const getSupply = (
   {doses, today}: Pick<PatientView, 'doses' | 'today'>,
   medicine: Medicine,
 ): Supply => {

@@ -102,7 +102,7 @@ export const createCommands = (
       return shown;
     };
 
-    const record = async (taps: DoseTap[]): Promise<Dose[]> =>
+    const recordTaps = async (taps: DoseTap[]): Promise<Dose[]> =>
       taps.length === 0
         ? []
         : enqueueEntries(
@@ -118,7 +118,8 @@ export const createCommands = (
     const recordIf = async (
       isDue: boolean,
       tap: DoseTap,
-    ): Promise<Dose | null> => (await record(isDue ? [tap] : []))[0] ?? null;
+    ): Promise<Dose | null> =>
+      (await recordTaps(isDue ? [tap] : []))[0] ?? null;
 
     const stillStanding = (shown: Dose, dose: Dose): string[] =>
       seenAnswerIds(shown).filter(id => seenAnswerIds(dose).includes(id));
@@ -130,7 +131,7 @@ export const createCommands = (
       },
 
       takeAll: doses =>
-        record(
+        recordTaps(
           doses
             .map(shown => inView(shown) ?? openDose(shown))
             .filter(isOpen)

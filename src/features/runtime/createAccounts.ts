@@ -16,7 +16,7 @@ import {
 } from '../sync/createClockSamples';
 import {createDeviceReport} from '../sync/createDeviceReport';
 import {createSync, type Sync} from '../sync/createSync';
-import {patientToShow} from '../view/patientToShow';
+import {resolveSelectedPatient} from '../view/resolveSelectedPatient';
 
 /** Made anew for each account, so that late work of one never reaches the next. */
 export type OpenAccount = {
@@ -58,7 +58,7 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
   const checkSelection = (): void => {
     const selected = store.getState().selectedPatientId;
     const patientId =
-      current && patientToShow(selected, current.cache, current.id);
+      current && resolveSelectedPatient(selected, current.cache, current.id);
     if (patientId && patientId !== selected) {
       selectPatient(patientId);
     }
@@ -107,7 +107,7 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
     },
 
     removeLeftovers: async discarding => {
-      const leftovers = async (): Promise<string[]> =>
+      const listLeftoverKeys = async (): Promise<string[]> =>
         (await storage.keys()).filter(key => {
           const owner = ownerOfKey(key);
           return (
@@ -116,7 +116,7 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
             (owner === discarding || !key.startsWith(getOutboxKeyPrefix(owner)))
           );
         });
-      if ((await leftovers()).length === 0) {
+      if ((await listLeftoverKeys()).length === 0) {
         return;
       }
       // The keys go last, so a kill in between leaves a sign of unfinished work.
@@ -124,7 +124,7 @@ export const createAccounts = (options: AccountsOptions): Accounts => {
         push?.unregister().catch(console.warn);
         await clearReminders();
       }
-      await storage.remove(await leftovers());
+      await storage.remove(await listLeftoverKeys());
     },
   };
 };

@@ -66,8 +66,8 @@ export const createSession = ({
     store.dispatch(sessionChanged(session));
   };
 
-  /** Finishes a sign-out, also one that the app was killed in the middle of. */
-  const tidy = async (): Promise<void> => {
+  /** Removes data of inactive accounts, and completes a sign-out that a kill interrupted. */
+  const cleanUpStorage = async (): Promise<void> => {
     const session = state();
     if (session.status !== 'signedOut') {
       return accounts.removeLeftovers();
@@ -86,7 +86,7 @@ export const createSession = ({
       .then(enter)
       .then(
         () => {
-          void inTurn(tidy).catch(console.warn).then(onChange);
+          void inTurn(cleanUpStorage).catch(console.warn).then(onChange);
         },
         (cause: unknown) => {
           loading = undefined;
@@ -104,7 +104,11 @@ export const createSession = ({
     }
   };
 
-  const leave = async ({keepOutbox}: {keepOutbox: boolean}): Promise<void> => {
+  const endSession = async ({
+    keepOutbox,
+  }: {
+    keepOutbox: boolean;
+  }): Promise<void> => {
     const discarding = keepOutbox ? undefined : state().account?.id;
     const session: SessionState = {
       status: 'signedOut',
@@ -113,10 +117,11 @@ export const createSession = ({
     };
     await save(session);
     store.dispatch(sessionChanged(session));
-    await accounts.close().then(tidy).catch(console.warn);
+    await accounts.close().then(cleanUpStorage).catch(console.warn);
   };
 
-  const signOut = (): Promise<void> => change(() => leave({keepOutbox: false}));
+  const signOut = (): Promise<void> =>
+    change(() => endSession({keepOutbox: false}));
 
   return {
     ready,
@@ -135,7 +140,7 @@ export const createSession = ({
         });
         const previous = state().account;
         if (previous && previous.id !== account.id) {
-          await leave({keepOutbox: true});
+          await endSession({keepOutbox: true});
         }
         await vault.switchTo({...tokens, accountId: account.id});
         await save(signedInAs(account));
@@ -186,7 +191,7 @@ export const createSession = ({
           return;
         }
         if (state() === perhapsDeleted) {
-          return leave({keepOutbox: false});
+          return endSession({keepOutbox: false});
         }
         const session: SessionState = {status: 'expired', account};
         await enter(session);

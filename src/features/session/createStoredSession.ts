@@ -3,7 +3,7 @@ import {throwStorageError} from '../api/appError';
 import {storedFormat} from '../storage/storedFormat';
 import type {SessionState} from './sessionSlice';
 
-/** Who is signed in. It is kept apart from the tokens, so a locked keychain hides nothing. */
+/** Stored separately from the tokens, so it is readable while the keychain is locked. */
 type StoredSession = {
   load: () => Promise<SessionState>;
   save: (session: SessionState) => Promise<void>;
@@ -19,18 +19,18 @@ export const createStoredSession = ({
   storage,
   secrets,
 }: Pick<Services, 'storage' | 'secrets'>): StoredSession => {
-  const save = (session: SessionState): Promise<void> =>
+  const saveSession = (session: SessionState): Promise<void> =>
     storage.set(SESSION_KEY, format.encode(session)).catch(throwStorageError);
 
   return {
-    save,
+    save: saveSession,
     load: async () => {
       const text = await storage.get(SESSION_KEY);
       if (text === null) {
-        // The iOS keychain outlives an uninstall. On failure, the next launch tries again.
+        // The iOS keychain persists after an uninstall. On failure, the next launch retries.
         await secrets
           .clear()
-          .then(() => save(SIGNED_OUT))
+          .then(() => saveSession(SIGNED_OUT))
           .catch(console.warn);
       }
       return format.decode(text ?? '') ?? SIGNED_OUT;

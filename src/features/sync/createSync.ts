@@ -145,7 +145,7 @@ export const createSync = ({
   /** The app may have left the foreground since the timer was set. */
   const runIfNeeded = (): void => {
     if (lifecycle.isForeground() || outbox.findNextEntry()) {
-      void run();
+      void runSync();
     }
   };
 
@@ -161,7 +161,7 @@ export const createSync = ({
     }
   };
 
-  const run = async (): Promise<void> => {
+  const runSync = async (): Promise<void> => {
     if (isActive()) {
       await drain().catch(warnIfUnexpected);
       await readChanges();
@@ -171,7 +171,7 @@ export const createSync = ({
 
   return {
     drain,
-    run,
+    run: runSync,
     readHome,
     stop: () => {
       isStopped = true;

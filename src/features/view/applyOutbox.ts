@@ -38,17 +38,18 @@ export const derivedDoses = (
 };
 
 /**
- * A snapshot has every dose dated yesterday or later, so one that it lacks is
- * gone from the server too. Of an older one, we know only what was shown.
+ * For a dose that is not in the snapshot. A snapshot has every dose dated
+ * yesterday or later, so the server has deleted such a dose. For an older one,
+ * the entry's copy is the only data available.
  */
-const unknownDose = ({dose, action}: DoseEntry): Dose =>
+const getFallbackDose = ({dose, action}: DoseEntry): Dose =>
   daysBetween(dose.localDate, localDateOf(action.at, dose.timeZone)) > 1
     ? dose
     : unstoredDose(dose);
 
 /**
- * Does to known doses what the server will do on hearing of `entries`, and
- * what its job does as time passes. Of two doses with one id, the later counts.
+ * Applies `entries` to `known` as the server will, and updates dose states to
+ * `now`. If `known.doses` has a duplicate id, the last one is used.
  */
 export const applyOutbox = (
   known: Pick<Snapshot, 'patient' | 'medicines' | 'doses'>,
@@ -71,7 +72,7 @@ export const applyOutbox = (
       continue;
     }
     const {dose, medicine} = applyDoseAction(
-      doses.get(entry.dose.id) ?? unknownDose(entry),
+      doses.get(entry.dose.id) ?? getFallbackDose(entry),
       {...entry.action, by},
       medicines.get(entry.dose.medicineId),
       known.patient,

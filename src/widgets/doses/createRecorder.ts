@@ -41,7 +41,7 @@ export const createRecorder = (
             })
           : result,
       action: offersUndo
-        ? {label: t('common.undo'), onPress: () => undo(doses)}
+        ? {label: t('common.undo'), onPress: () => undoDoses(doses)}
         : undefined,
     });
   };
@@ -71,7 +71,7 @@ export const createRecorder = (
       ? commands.takeAsNeeded(dose.medicineId, intake)
       : commands.take(dose, intake);
 
-  const undo = (doses: Dose[]): Promise<void> =>
+  const undoDoses = (doses: Dose[]): Promise<void> =>
     runCommand('undone', async () => {
       await Promise.all(doses.map(commands.undo));
       return doses;
@@ -90,6 +90,6 @@ export const createRecorder = (
       runCommand('corrected', async () => [
         await commands.correct(dose, intake),
       ]),
-    undo: dose => undo([dose]),
+    undo: dose => undoDoses([dose]),
   };
 };

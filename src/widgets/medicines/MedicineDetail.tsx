@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {supplyOf} from '../../features/medicines/supply';
+import {getSupply} from '../../features/medicines/supply';
 import {Banner} from '../../shared/ui/Banner';
 import {Gutter} from '../../shared/ui/layout';
 import {ArchivedBanner} from './ArchivedBanner';
@@ -22,7 +22,7 @@ export const MedicineDetail = (props: MedicineProps): ReactElement => {
     <>
       {isArchived && <ArchivedBanner {...props} />}
       <PauseBanner {...props} />
-      {supplyOf(view, medicine).level === 'out' && (
+      {getSupply(view, medicine).level === 'out' && (
         <Gutter>
           <Banner
             tone="danger"

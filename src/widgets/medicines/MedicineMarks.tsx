@@ -7,7 +7,7 @@ import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../features/localisation/useFormat';
-import {supplyOf} from '../../features/medicines/supply';
+import {getSupply} from '../../features/medicines/supply';
 import {Chip} from '../../shared/ui/Chip';
 import {toneIcons} from '../../shared/ui/toneIcons';
 import type {MedicineProps} from './medicineProps';
@@ -26,7 +26,7 @@ export const MedicineMarks = ({
   const format = useFormat();
   const {today} = view;
   const {startDate, endDate, pause} = medicine;
-  const {level} = supplyOf(view, medicine);
+  const {level} = getSupply(view, medicine);
 
   const marks: ComponentProps<typeof Chip>[] = [];
   if (isPaused(medicine, today) && !underBanners) {

@@ -1,4 +1,4 @@
-import {isCurrent, isPaused, runsOutOn} from '@dosewren/domain';
+import {isCurrent, isPaused, getRunOutDate} from '@dosewren/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type {ReactElement} from 'react';
@@ -20,7 +20,7 @@ const RunOutRow = ({
   if (!isCurrent(medicine, today) || medicine.stockQty === 0) {
     return null;
   }
-  const runOutDate = runsOutOn(medicine, doses, today);
+  const runOutDate = getRunOutDate(medicine, doses, today);
   if (runOutDate) {
     return (
       <Row

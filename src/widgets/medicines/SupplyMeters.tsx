@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../features/localisation/useFormat';
-import {supplyOf, type Supply} from '../../features/medicines/supply';
+import {getSupply, type Supply} from '../../features/medicines/supply';
 import type {Tone} from '../../shared/theme/theme';
 import {Columns} from '../../shared/ui/layout';
 import {Meter} from '../../shared/ui/Meter';
@@ -17,7 +17,7 @@ const levelTones: Record<Supply['level'], Tone> = {
 export const SupplyMeters = ({view, medicine}: MedicineProps): ReactElement => {
   const {t} = useTranslation();
   const format = useFormat();
-  const {days, fullness, level} = supplyOf(view, medicine);
+  const {days, fullness, level} = getSupply(view, medicine);
   const look = {fraction: fullness, tone: levelTones[level]};
   return (
     <Columns>

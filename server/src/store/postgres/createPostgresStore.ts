@@ -48,7 +48,7 @@ export const createPostgresStore = (
   const db = databaseOn(pool);
 
   const tablesByClient = new WeakMap<PoolClient, Tables>();
-  const tablesOf = (client: PoolClient): Tables => {
+  const getTables = (client: PoolClient): Tables => {
     const tables =
       tablesByClient.get(client) ?? createTables(databaseOn(client));
     tablesByClient.set(client, tables);
@@ -64,7 +64,7 @@ export const createPostgresStore = (
       let isBroken = false;
       try {
         await run('begin');
-        const result = await work(tablesOf(client));
+        const result = await work(getTables(client));
         await run('commit');
         return result;
       } catch (error) {

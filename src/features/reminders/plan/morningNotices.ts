@@ -23,17 +23,20 @@ export type MorningNotice = {
   medicines: Medicine[];
 };
 
-export const morningNotices = ({view, hasPush}: Situation): MorningNotice[] => {
+export const planMorningNotices = ({
+  view,
+  hasPush,
+}: Situation): MorningNotice[] => {
   if (hasPush) {
     return [];
   }
   const {patient, medicines, doses, today} = view;
-  const noticeOn = (
+  const planNotice = (
     date: LocalDate,
     kind: MorningNotice['kind'],
-    about: Medicine[],
+    candidates: Medicine[],
   ): MorningNotice[] => {
-    const current = about.filter(medicine => isCurrent(medicine, date));
+    const current = candidates.filter(medicine => isCurrent(medicine, date));
     if (current.length === 0) {
       return [];
     }
@@ -41,19 +44,19 @@ export const morningNotices = ({view, hasPush}: Situation): MorningNotice[] => {
     return [{id: `${kind}:${date}`, kind, at, medicines: current}];
   };
 
-  // Stock changes only by a tap or a sync, and each of those plans anew.
+  // Stock changes only by a tap or a sync, and each of those triggers a new plan.
   const todaysDoses = doses.filter(({localDate}) => localDate === today);
   const low = lowMedicines(medicines, todaysDoses, today).map(
     ({medicine}) => medicine,
   );
   const refills = datesBetween(today, addDays(today, DAYS_AHEAD)).flatMap(
-    date => noticeOn(date, 'refill', low),
+    date => planNotice(date, 'refill', low),
   );
 
   const resumeDates = new Set(medicines.map(({pause}) => pause?.resumesOn));
   const pauseEnds = [...resumeDates].flatMap(date =>
     date && date >= today
-      ? noticeOn(
+      ? planNotice(
           date,
           'pauseEnded',
           medicines.filter(({pause}) => pause?.resumesOn === date),

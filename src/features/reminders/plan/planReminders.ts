@@ -1,7 +1,7 @@
 import type {Instant} from '@dosewren/domain';
 import {
   createNoticeWording,
-  morningNotices,
+  planMorningNotices,
   outdatedNoticeIds,
 } from './morningNotices';
 import {planTray, type TrayPlan} from './planTray';
@@ -44,7 +44,7 @@ export const planReminders = (situation: Situation): Plan => {
     : [];
   const rings = triageRings([...due, ...snoozes, ...repeats], situation);
 
-  const allNotices = morningNotices(situation);
+  const allNotices = planMorningNotices(situation);
   const notices = triageNotices(allNotices, situation);
   const imminentIds = [...rings.imminentIds, ...notices.imminentIds];
 

@@ -37,8 +37,8 @@ const truncateHome = (home: CachedHome, now: Instant): CachedHome => {
   };
 };
 
-/** What to store of a query, if anything. Spare data gives way when room is short. */
-export const keptOnDisk = (
+/** Returns the part of `data` to persist, or null. `isSpare` data may be evicted to free space. */
+export const selectPersistedData = (
   [subject, patientId, part, month]: QueryKey,
   data: unknown,
   accountId: string,

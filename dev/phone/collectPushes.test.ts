@@ -5,9 +5,11 @@ import {createStillClock} from '../standIns/adjustableClock';
 import {createLocalPushChannel} from '../standIns/localPushChannel';
 import {collectPushes} from './collectPushes';
 
-test("the pushes held for this phone's token reach the app", async () => {
-  const server = createServer(async (request, reply) =>
-    reply.end(JSON.stringify([{path: request.url, ...(await json(request))}])),
+test("pushes queued for the device's token are delivered to onMessage", async () => {
+  const server = createServer(async (request, response) =>
+    response.end(
+      JSON.stringify([{path: request.url, ...(await json(request))}]),
+    ),
   ).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const push = createLocalPushChannel({get: async () => 'local-1'});

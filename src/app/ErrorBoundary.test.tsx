@@ -5,12 +5,12 @@ import {createTranslator} from '../features/localisation/createTranslator';
 import {ServicesContext} from '../shared/ports/ServicesContext';
 import {ErrorBoundary} from './ErrorBoundary';
 
-test('a screen that throws gives way to Try again, which brings it back', () => {
+test('Try again remounts a screen that threw during render', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  let isBroken = true;
-  const Fragile = () => {
-    if (isBroken) {
-      throw new Error('Broken');
+  let shouldThrow = true;
+  const ThrowingScreen = () => {
+    if (shouldThrow) {
+      throw new Error('Simulated render error');
     }
     return <Text>Home</Text>;
   };
@@ -18,14 +18,14 @@ test('a screen that throws gives way to Try again, which brings it back', () => 
     <ServicesContext value={{controls: {Gradient: View}}}>
       <I18nextProvider i18n={createTranslator('en')}>
         <ErrorBoundary>
-          <Fragile />
+          <ThrowingScreen />
         </ErrorBoundary>
       </I18nextProvider>
     </ServicesContext>,
   );
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
-  isBroken = false;
+  shouldThrow = false;
   fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
   expect(screen.getByText('Home')).toBeOnTheScreen();
 });

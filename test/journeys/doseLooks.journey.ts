@@ -6,7 +6,7 @@ import {daily, expect, test} from './support/test';
 const LONG_NAME =
   'Hydrochlorothiazide and amlodipine besylate prolonged-release film-coated tablet';
 
-const english = {
+const englishLabels = {
   take: 'Taken',
   takeLate: 'Mark as taken',
   close: 'Close',
@@ -14,7 +14,7 @@ const english = {
   month: 'Choose a month',
   filter: 'Filter by medicine',
 };
-const spanish = {
+const spanishLabels = {
   take: 'Tomada',
   takeLate: 'Marcar como tomada',
   close: 'Cerrar',
@@ -23,50 +23,63 @@ const spanish = {
   filter: 'Filtrar por medicina',
 };
 
-/** A few days of history, up to 12:35 on Saturday 13 February. */
-const liveSomeDays = async (account, clock, name) => {
-  const add = (id, time, details) =>
+/** Adds five medicines and their dose history up to 12:35 on Saturday 13 February. */
+const seedHistory = async (account, clock, name) => {
+  const addDailyMedicine = (id, time, details) =>
     account.addMedicine({id, schedule: daily(time), ...details});
-  await add('metformin', '13:00', {name, instructions: 'with food'});
-  await add('l', '08:00', {name: 'Lisinopril', strength: '10 mg', stockQty: 7});
-  await add('v', '09:00', {name: 'Vitamin D', strength: '1000 IU'});
-  await add('a', '21:00', {name: 'Atorvastatin', strength: '20 mg'});
+  await addDailyMedicine('metformin', '13:00', {
+    name,
+    instructions: 'with food',
+  });
+  await addDailyMedicine('l', '08:00', {
+    name: 'Lisinopril',
+    strength: '10 mg',
+    stockQty: 7,
+  });
+  await addDailyMedicine('v', '09:00', {
+    name: 'Vitamin D',
+    strength: '1000 IU',
+  });
+  await addDailyMedicine('a', '21:00', {
+    name: 'Atorvastatin',
+    strength: '20 mg',
+  });
   await account.addMedicine({name: 'Paracetamol', schedule: asNeeded(4, 8)});
-  const taken = [
+  const takenDoses = [
     ...['08:00', '09:00', '13:00', '21:00'].map(time => [time, '2027-02-10']),
     ['08:00', '2027-02-11'],
     ['08:00', '2027-02-13'],
   ];
-  for (const [time, date] of taken) {
+  for (const [time, date] of takenDoses) {
     await clock.advanceTo(time.replace(':00', ':04'), date);
     await account.take(time);
   }
   await clock.advanceTo('12:35');
 };
 
-/** Inspects a page that is longer than the phone, a screenful at a time. */
-const inspectWhole = async (phone, name) => {
-  const scrollBy = screens =>
+/** Inspects a page that is taller than the viewport, one viewport at a time. */
+const inspectFullPage = async (phone, name) => {
+  const scrollViewports = viewportCount =>
     phone.page.evaluate(count => {
       const list = [...document.querySelectorAll('div')].find(
-        each =>
-          getComputedStyle(each).overflowY === 'auto' &&
-          each.scrollHeight > each.clientHeight &&
-          !each.closest('[aria-hidden=true]'),
+        element =>
+          getComputedStyle(element).overflowY === 'auto' &&
+          element.scrollHeight > element.clientHeight &&
+          !element.closest('[aria-hidden=true]'),
       );
-      const before = list?.scrollTop;
+      const previousScrollTop = list?.scrollTop;
       list?.scrollBy(0, count * (list.clientHeight - 40));
-      return list?.scrollTop !== before;
-    }, screens);
-  let part = 0;
+      return list?.scrollTop !== previousScrollTop;
+    }, viewportCount);
+  let viewportIndex = 0;
   do {
-    await inspect(phone, `${name}-${part++}`);
-  } while (await scrollBy(1));
-  await scrollBy(-part);
+    await inspect(phone, `${name}-${viewportIndex++}`);
+  } while (await scrollViewports(1));
+  await scrollViewports(-viewportIndex);
 };
 
-/** Rows far below the screen are not drawn until they are scrolled to. */
-const scrollTo = (page, locator) =>
+/** The list is virtualised, so `locator` may not be rendered until it is scrolled into view. */
+const scrollAndClick = (page, locator) =>
   expect(async () => {
     await page.mouse.move(150, 400);
     await page.mouse.wheel(0, 200);
@@ -74,9 +87,9 @@ const scrollTo = (page, locator) =>
   }).toPass({intervals: [0]});
 
 for (const [look, options] of [...looks, ['spanish', {locale: 'es-ES'}]]) {
-  const words = look === 'spanish' ? spanish : english;
+  const labels = look === 'spanish' ? spanishLabels : englishLabels;
   const name = look === 'large' ? LONG_NAME : 'Metformin';
-  const closeSheet = page => tap(page.getByRole('dialog'), words.close);
+  const closeSheet = page => tap(page.getByRole('dialog'), labels.close);
 
   test(`accessibility: Home and its sheets, ${look}`, async ({
     account,
@@ -87,19 +100,19 @@ for (const [look, options] of [...looks, ['spanish', {locale: 'es-ES'}]]) {
     const {page} = phone;
     await inspect(phone, `${look}-home-empty`);
     await phone.set({app: 'closed'});
-    await liveSomeDays(account, clock, name);
+    await seedHistory(account, clock, name);
     await phone.set({app: 'foreground'});
-    await inspectWhole(phone, `${look}-home`);
+    await inspectFullPage(phone, `${look}-home`);
 
-    await scrollTo(page, doseRow(page, 'Lisinopril 10 mg, 08:00'));
+    await scrollAndClick(page, doseRow(page, 'Lisinopril 10 mg, 08:00'));
     await inspect(phone, `${look}-sheet-dose`);
     await closeSheet(page);
-    await scrollTo(page, button(page, `${words.takeLate}: Vitamin D`));
+    await scrollAndClick(page, button(page, `${labels.takeLate}: Vitamin D`));
     await inspect(phone, `${look}-sheet-intake`);
     await closeSheet(page);
 
     await phone.goOffline();
-    await scrollTo(page, button(page, `${words.take}: ${name}`));
+    await scrollAndClick(page, button(page, `${labels.take}: ${name}`));
     await expect(page.getByRole('alert')).toBeVisible();
     await inspect(phone, `${look}-home-offline`);
   });
@@ -114,14 +127,14 @@ for (const [look, options] of [...looks, ['spanish', {locale: 'es-ES'}]]) {
     const phone = await openPhone({account, ...options});
     await clock.advanceTo('08:00');
     await phone.press(name, 'opened');
-    await inspectWhole(phone, `${look}-reminder`);
+    await inspectFullPage(phone, `${look}-reminder`);
 
     await clock.advanceTo('18:00');
     await account.take('08:00');
     await clock.advanceTo('20:00');
     await phone.press('Warfarin', 'opened');
-    await inspectWhole(phone, `${look}-reminder-group`);
-    await tap(phone.page, `${words.take}: ${name}`);
+    await inspectFullPage(phone, `${look}-reminder-group`);
+    await tap(phone.page, `${labels.take}: ${name}`);
     await inspect(phone, `${look}-reminder-warning`);
   });
 
@@ -130,16 +143,16 @@ for (const [look, options] of [...looks, ['spanish', {locale: 'es-ES'}]]) {
     openPhone,
     clock,
   }) => {
-    await liveSomeDays(account, clock, name);
+    await seedHistory(account, clock, name);
     const phone = await openPhone({account, ...options});
     const {page} = phone;
-    await openTab(page, words.history);
+    await openTab(page, labels.history);
     await expect(page.getByText(/\d+%/).first()).toBeVisible();
-    await inspectWhole(phone, `${look}-history`);
-    await tap(page, words.month);
+    await inspectFullPage(phone, `${look}-history`);
+    await tap(page, labels.month);
     await inspect(phone, `${look}-history-months`);
     await closeSheet(page);
-    await scrollTo(page, button(page, words.filter));
+    await scrollAndClick(page, button(page, labels.filter));
     await inspect(phone, `${look}-history-filter`);
   });
 }

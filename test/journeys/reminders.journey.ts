@@ -2,7 +2,14 @@ import {button, openSettings, tap} from './support/controls';
 import {inspect, looks} from './support/looks';
 import {expect, test} from './support/test';
 
-const PROMPT = {name: 'Allow notifications?'};
+const PERMISSION_PROMPT = {name: 'Allow notifications?'};
+
+const openReminderCheck = async (account, openPhone) => {
+  await account.addMedicine();
+  const phone = await openPhone({account});
+  await openSettings(phone.page, 'Reminder check');
+  return phone;
+};
 
 test('acceptance 9: a denied permission shows a banner that opens the system settings', async ({
   account,
@@ -14,7 +21,7 @@ test('acceptance 9: a denied permission shows a banner that opens the system set
     permission: 'undetermined',
     permissionAnswer: 'denied',
   });
-  await tap(phone.page.getByRole('dialog', PROMPT), 'Allow');
+  await tap(phone.page.getByRole('dialog', PERMISSION_PROMPT), 'Allow');
 
   const banner = button(phone.page, 'Notifications are not allowed');
   await banner.click();
@@ -25,7 +32,7 @@ test('acceptance 9: a denied permission shows a banner that opens the system set
   await expect(banner).toBeHidden();
 });
 
-test("Home's banner leads to the remedy of each problem in turn", async ({
+test("Home's banner opens the setting for each problem in order", async ({
   account,
   openPhone,
 }) => {
@@ -54,20 +61,20 @@ test("Home's banner leads to the remedy of each problem in turn", async ({
   expect((await phone.pending())[0]?.body).toBe('Metformin 500 mg, 1 tablet');
 });
 
-for (const first of ['medicine', 'patient']) {
-  test(`permission is asked once, at a first ${first}`, async ({
+for (const trigger of ['medicine', 'patient']) {
+  test(`permission is asked once, at a first ${trigger}`, async ({
     account,
     newAccount,
     openPhone,
   }) => {
     const phone = await openPhone({account, permission: 'undetermined'});
     const {page} = phone;
-    const prompt = page.getByRole('dialog', PROMPT);
+    const prompt = page.getByRole('dialog', PERMISSION_PROMPT);
     const banner = button(page, 'Notifications need your permission');
     await expect(page.getByText('No medicines yet')).toBeVisible();
     await expect(prompt.or(banner)).toBeHidden();
 
-    await (first === 'medicine'
+    await (trigger === 'medicine'
       ? account.addMedicine()
       : (await newAccount('Mum')).addCaretaker(account));
     await phone.leaveAndReturn();
@@ -103,21 +110,26 @@ test('Snooze and Taken work with the app closed and no network', async ({
   await expect.poll(account.day).toEqual(['08:00 taken', '20:00 pending']);
 });
 
-test('the reminder check says how far reminders reach, and rings a test', async ({
+test('the reminder check shows the last scheduled reminder', async ({
   account,
   openPhone,
-  clock,
 }) => {
-  await account.addMedicine();
-  const phone = await openPhone({account});
+  const phone = await openReminderCheck(account, openPhone);
   const {page} = phone;
-  await openSettings(page, 'Reminder check');
   await expect(
     page.getByRole('heading', {name: 'Ready to remind you'}),
   ).toBeVisible();
   await expect(page.getByText(/Wednesday,? 17 February, 20:00/)).toBeVisible();
   await phone.screenshot('check-fine');
+});
 
+test('Taken on a test reminder records no dose', async ({
+  account,
+  openPhone,
+  clock,
+}) => {
+  const phone = await openReminderCheck(account, openPhone);
+  const {page} = phone;
   await tap(page, 'Send a test reminder');
   await expect(page.getByText('The test rings in 10 seconds.')).toBeVisible();
   await phone.screenshot('check-test');
@@ -125,7 +137,14 @@ test('the reminder check says how far reminders reach, and rings a test', async 
   await clock.advance(10_000);
   await phone.press('Test reminder', 'taken');
   expect(await account.day()).toEqual(['08:00 pending', '20:00 pending']);
+});
 
+test('the reminder check opens the battery settings', async ({
+  account,
+  openPhone,
+}) => {
+  const phone = await openReminderCheck(account, openPhone);
+  const {page} = phone;
   await phone.setNotifierStatus({batteryRestricted: true});
   await phone.leaveAndReturn();
   await tap(page, 'Battery use');
@@ -145,7 +164,7 @@ for (const [look, options] of looks) {
       ...options,
     });
     const {page} = phone;
-    await expect(page.getByRole('dialog', PROMPT)).toBeVisible();
+    await expect(page.getByRole('dialog', PERMISSION_PROMPT)).toBeVisible();
     await inspect(phone, `prompt-${look}`);
     await tap(page, 'Not now');
     await button(

@@ -1,15 +1,15 @@
 import {MINUTE} from '@dosewren/domain';
 import {accountKey} from '../../src/features/storage/keys';
 import {daily} from '../server/patient';
-import {actionOn, isAndroid, notifeeEvents} from './fakes/fakePhone';
-import {openApp, signedInPhone, waitUntil} from './phoneApp';
+import {createActionEvent, isAndroid, notifeeEvents} from './fakes/fakePhone';
+import {openApp, createSignedInPhone, waitUntil} from './phoneApp';
 
-const startWithNoScreen = phone => {
-  phone.restart('background');
+const startHeadlessApp = phone => {
+  phone.restartApp('background');
   require('../../index');
 };
 
-const storedOutbox = (phone, patient) => {
+const readStoredOutbox = (phone, patient) => {
   const text = phone.native.RNAsyncStorage.rows.get(
     accountKey(patient.id, 'outbox/0'),
   );
@@ -21,83 +21,83 @@ beforeEach(() => {
   warn = jest.spyOn(console, 'warn').mockClear();
 });
 
-test("the planner's notifications pass notifee's validators and fit the phone", async () => {
+test("the planner's notifications pass notifee's validators within the limit of 50", async () => {
   const times = ['08', '10', '12', '14', '16', '18', '20', '22'];
-  const {patient, scheduled} = await signedInPhone({
+  const {patient, listScheduled} = await createSignedInPhone({
     name: '<b>Ácido</b> & 💊',
     schedule: daily(...times.map(hour => `${hour}:00`)),
   });
 
-  // The app logs a notification that notifee refuses.
+  // The app logs a notification that notifee rejects.
   expect(warn).not.toHaveBeenCalled();
-  expect(scheduled().length).toBeGreaterThan(40);
-  expect(scheduled().length).toBeLessThanOrEqual(50);
-  const [{notification, trigger}] = scheduled();
+  expect(listScheduled().length).toBeGreaterThan(40);
+  expect(listScheduled().length).toBeLessThanOrEqual(50);
+  const [{notification, trigger}] = listScheduled();
   expect(trigger.timestamp).toBe(patient.time('08:00'));
   expect(notification.body).toContain(
     isAndroid ? '&lt;b&gt;Ácido&lt;/b&gt; &amp; 💊' : '<b>Ácido</b> & 💊',
   );
-  expect(scheduled().at(-1).notification.title).toMatch(/open Dosewren/i);
+  expect(listScheduled().at(-1).notification.title).toMatch(/open Dosewren/i);
 });
 
-test('Taken with no screen and no network is stored, then sent by background sync', async () => {
-  const {phone, patient, ringNext} = await signedInPhone();
+test('a headless, offline Taken is stored, then sent by background sync', async () => {
+  const {phone, patient, fireNextTrigger} = await createSignedInPhone();
   const dose = await patient.dose('08:00');
-  const reminder = ringNext();
+  const reminder = fireNextTrigger();
 
   phone.system.isConnected = false;
-  startWithNoScreen(phone);
-  await phone.notifyInBackground(actionOn(reminder, 'taken'));
-  expect(storedOutbox(phone, patient)).toMatchObject([
+  startHeadlessApp(phone);
+  await phone.notifyInBackground(createActionEvent(reminder, 'taken'));
+  expect(readStoredOutbox(phone, patient)).toMatchObject([
     {dose: {id: dose.id}, action: {kind: 'taken', at: dose.scheduledAt}},
   ]);
   expect(phone.native.NotifeeApiModule.tray.size).toBe(0);
   expect((await patient.medicine()).stockQty).toBe(30);
 
   phone.system.isConnected = true;
-  startWithNoScreen(phone);
-  const turn = {taskId: 'turn', timeout: false};
+  startHeadlessApp(phone);
+  const fetchEvent = {taskId: 'sync', timeout: false};
   await (isAndroid
-    ? phone.runHeadlessTask('BackgroundFetch', turn)
-    : phone.emit('fetch', turn));
+    ? phone.runHeadlessTask('BackgroundFetch', fetchEvent)
+    : phone.emitNativeEvent('fetch', fetchEvent));
   await waitUntil(() =>
-    expect(phone.native.RNBackgroundFetch.finish).toHaveBeenCalledWith('turn'),
+    expect(phone.native.RNBackgroundFetch.finish).toHaveBeenCalledWith('sync'),
   );
   expect(await patient.day()).toEqual(['08:00 taken', '20:00 pending']);
   expect((await patient.medicine()).stockQty).toBe(29);
-  expect(storedOutbox(phone, patient)).toEqual([]);
+  expect(readStoredOutbox(phone, patient)).toEqual([]);
   expect(warn).not.toHaveBeenCalled();
 });
 
-test('Snooze with no screen and no network rings again in ten minutes', async () => {
-  const {phone, patient, ringNext} = await signedInPhone();
-  const reminder = ringNext();
+test('a headless, offline Snooze schedules a reminder ten minutes later', async () => {
+  const {phone, patient, fireNextTrigger} = await createSignedInPhone();
+  const reminder = fireNextTrigger();
 
   phone.system.isConnected = false;
-  startWithNoScreen(phone);
-  await phone.notifyInBackground(actionOn(reminder, 'snooze'));
+  startHeadlessApp(phone);
+  await phone.notifyInBackground(createActionEvent(reminder, 'snooze'));
 
-  expect(ringNext().body).toContain('Metformin');
+  expect(fireNextTrigger().body).toContain('Metformin');
   expect(Date.now()).toBe(patient.time('08:00') + 10 * MINUTE);
 });
 
 test('the first launch after a reinstall clears the keychain', async () => {
-  const {phone} = await signedInPhone();
+  const {phone} = await createSignedInPhone();
   const {RNAsyncStorage, RNKeychainManager} = phone.native;
   expect(RNKeychainManager.entries.size).toBe(1);
 
   RNAsyncStorage.rows.clear();
   phone.system.isConnected = false;
-  startWithNoScreen(phone);
+  startHeadlessApp(phone);
 
   await waitUntil(() => expect(RNKeychainManager.entries.size).toBe(0));
 });
 
 test('a tap on a reminder starts the app on its screen', async () => {
-  const {phone, patient, ringNext} = await signedInPhone();
-  const {detail} = actionOn(ringNext(), 'default');
+  const {phone, patient, fireNextTrigger} = await createSignedInPhone();
+  const {detail} = createActionEvent(fireNextTrigger(), 'default');
 
-  phone.restart();
+  phone.restartApp();
   phone.native.NotifeeApiModule.getInitialNotification.mockResolvedValue(
     detail,
   );

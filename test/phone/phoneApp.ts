@@ -6,7 +6,7 @@ import {
   API_URL,
   createFakePhone,
   installFakeTimers,
-  settle,
+  advanceTimers,
 } from './fakes/fakePhone';
 
 // With an empty cache, the first test waits for Babel to compile the whole app.
@@ -23,7 +23,7 @@ export const waitUntil = async (assertion: () => unknown) => {
       if (attempt === MAX_ATTEMPTS) {
         throw error;
       }
-      await settle(10);
+      await advanceTimers(10);
     }
   }
 };
@@ -40,17 +40,19 @@ const loadTestingLibrary = () => {
 /** Calls `loadEntry`, then renders the root component that it registered. */
 export const openApp = (loadEntry: () => void) => {
   const {render} = loadTestingLibrary();
-  const register = jest.spyOn(
+  const registerComponent = jest.spyOn(
     require('react-native').AppRegistry,
     'registerComponent',
   );
   loadEntry();
-  const [, getRoot] = register.mock.calls.find(([key]) => key === name)!;
+  const [, getRoot] = registerComponent.mock.calls.find(
+    ([key]) => key === name,
+  )!;
   return render(require('react').createElement(getRoot()));
 };
 
-/** A phone whose every request is answered by the in-memory server. */
-const connectedPhone = server => {
+/** Creates a fake phone whose `fetch` injects each request into `server`. */
+const createConnectedPhone = server => {
   const phone = createFakePhone(TEST_START);
   phone.fetch.mockImplementation(async (...args) => {
     const request = new Request(...args);
@@ -73,13 +75,13 @@ const connectedPhone = server => {
   return phone;
 };
 
-/** A patient with one medicine has signed in, and the app has set their reminders. */
-export const signedInPhone = async (medicine = {}) => {
+/** Signs in a patient with one `medicine`, and schedules their reminders. */
+export const createSignedInPhone = async (medicine = {}) => {
   const server = createMemoryServer();
   const patient = await newPatient(server);
   await patient.add(medicine);
 
-  const phone = connectedPhone(server);
+  const phone = createConnectedPhone(server);
   require('react-native-get-random-values');
   const {
     createPhoneServices,
@@ -96,16 +98,16 @@ export const signedInPhone = async (medicine = {}) => {
   stop();
 
   const {pending, tray} = phone.native.NotifeeApiModule;
-  const scheduled = () =>
+  const listScheduled = () =>
     [...pending.values()].sort(
       (a, b) => a.trigger.timestamp - b.trigger.timestamp,
     );
-  const ringNext = () => {
-    const [{notification, trigger}] = scheduled();
+  const fireNextTrigger = () => {
+    const [{notification, trigger}] = listScheduled();
     jest.setSystemTime(trigger.timestamp);
     pending.delete(notification.id);
     tray.set(notification.id, {notification});
     return notification;
   };
-  return {phone, patient, scheduled, ringNext};
+  return {phone, patient, listScheduled, fireNextTrigger};
 };

@@ -1,8 +1,8 @@
 import {readdirSync} from 'node:fs';
-import {filesIn} from '../phone/projects/projectFiles';
+import {createFileReader} from '../phone/projects/projectFiles';
 import {findUnsupportedApis} from './unsupportedApis';
 
-const project = filesIn('.');
+const project = createFileReader('.');
 
 test.each([
   ['doses.toSorted(byTime)', ['toSorted']],
@@ -24,11 +24,13 @@ test('a safe use is exempt only in its own package', () => {
 });
 
 test.each(['src', 'domain/src'])('%s uses no unsupported API', directory => {
-  const files = readdirSync(project.locate(directory), {recursive: true})
+  const files = readdirSync(project.resolvePath(directory), {recursive: true})
     .filter(file => /(?<!\.test)\.tsx?$/.test(file))
     .map(file => `${directory}/${file}`);
   const uses = files.flatMap(file =>
-    findUnsupportedApis(file, project.text(file)).map(api => `${file}: ${api}`),
+    findUnsupportedApis(file, project.readText(file)).map(
+      api => `${file}: ${api}`,
+    ),
   );
   expect(files).not.toEqual([]);
   expect(uses).toEqual([]);

@@ -40,7 +40,7 @@ const controls = {
 const clock = createStillClock(0);
 const translator = createTranslator('en');
 
-const show = element =>
+const renderWithProviders = element =>
   render(
     <ServicesContext value={{clock, controls}}>
       <I18nextProvider i18n={translator}>
@@ -56,25 +56,25 @@ const show = element =>
     </ServicesContext>,
   );
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
-const press = async name => {
+const finishAnimations = () => act(() => jest.advanceTimersByTimeAsync(500));
+const pressButton = async name => {
   fireEvent.press(screen.getByRole('button', {name}));
-  await settle();
+  await finishAnimations();
 };
 
-const Refill = ({onRefill}) => {
-  const [open, setOpen] = useState(false);
+const RefillSheet = ({onRefill}) => {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label="Open" onPress={() => setOpen(true)} />
+      <Button label="Open" onPress={() => setIsOpen(true)} />
       <ConfirmSheet
-        visible={open}
+        visible={isOpen}
         title="Refill"
         confirmLabel="Add"
-        onClose={() => setOpen(false)}
+        onClose={() => setIsOpen(false)}
         onConfirm={() => {
           onRefill();
-          setOpen(false);
+          setIsOpen(false);
         }}
       >
         <TextField label="Quantity" />
@@ -86,18 +86,23 @@ const Refill = ({onRefill}) => {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('a sheet hides the app from screen readers, and uses the sheet input', async () => {
-  show(<Refill />);
-  await press('Open');
+test('a sheet hides the app from screen readers', async () => {
+  renderWithProviders(<RefillSheet />);
+  await pressButton('Open');
   expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
-  expect(screen.getByLabelText('Quantity')).toHaveProp('testID', 'sheet input');
-  await press('Cancel');
+  await pressButton('Cancel');
   expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
 });
 
+test('a text field in a sheet uses SheetInput', async () => {
+  renderWithProviders(<RefillSheet />);
+  await pressButton('Open');
+  expect(screen.getByLabelText('Quantity')).toHaveProp('testID', 'sheet input');
+});
+
 test("screen-reader focus moves to a sheet's title once it is presented", async () => {
-  show(<Refill />);
-  await press('Open');
+  renderWithProviders(<RefillSheet />);
+  await pressButton('Open');
   expect(controls.moveScreenReaderFocus).not.toHaveBeenCalled();
 
   fireEvent(screen.UNSAFE_getByProps({stackBehavior: 'push'}), 'change', 0);
@@ -112,7 +117,7 @@ describe('DoubleTapShield', () => {
     fireEvent.press(screen.getByRole(role), {nativeEvent});
 
   test('covers the point of a press for DOUBLE_TAP_MS', () => {
-    show(<Touchable />);
+    renderWithProviders(<Touchable />);
     firePress({pageX: 120, pageY: 300});
     act(() => clock.advance(DOUBLE_TAP_MS - 1));
     expect(queryShield()).toHaveStyle({left: 120, top: 300});
@@ -128,13 +133,13 @@ describe('DoubleTapShield', () => {
       <ChoiceChip role="checkbox" label="Mon" onPress={jest.fn()} />,
     ],
   ])('does not cover a repeatable %s', (role, element) => {
-    show(element);
+    renderWithProviders(element);
     firePress({pageX: 120, pageY: 300}, role);
     expect(queryShield()).toBeNull();
   });
 
   test('ignores a press without coordinates', () => {
-    show(<Touchable />);
+    renderWithProviders(<Touchable />);
     firePress({});
     expect(queryShield()).toBeNull();
   });
@@ -142,29 +147,29 @@ describe('DoubleTapShield', () => {
 
 test('a second tap on a closing sheet does nothing', async () => {
   const onRefill = jest.fn();
-  show(<Refill onRefill={onRefill} />);
-  await press('Open');
-  const add = screen.getByRole('button', {name: 'Add'});
-  fireEvent.press(add);
-  fireEvent.press(add);
-  await settle();
+  renderWithProviders(<RefillSheet onRefill={onRefill} />);
+  await pressButton('Open');
+  const addButton = screen.getByRole('button', {name: 'Add'});
+  fireEvent.press(addButton);
+  fireEvent.press(addButton);
+  await finishAnimations();
   expect(onRefill).toHaveBeenCalledTimes(1);
 });
 
 if (Platform.OS === 'android') {
   test('the back button closes a sheet and not its screen', async () => {
-    const listen = jest.spyOn(BackHandler, 'addEventListener');
-    show(<Refill />);
-    await press('Open');
-    const [, goBack] = listen.mock.lastCall;
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderWithProviders(<RefillSheet />);
+    await pressButton('Open');
+    const [, goBack] = addEventListener.mock.lastCall;
     expect(await act(async () => goBack())).toBe(true);
     expect(screen.queryByRole('button', {name: 'Add'})).toBeNull();
   });
 }
 
-test("a time is taken from Android's dialog at once, and from iOS's wheel on Done", async () => {
+test('PickerField emits a time immediately on Android, and after Done on iOS', async () => {
   const onChange = jest.fn();
-  show(
+  renderWithProviders(
     <PickerField
       mode="time"
       label="Time"
@@ -173,38 +178,47 @@ test("a time is taken from Android's dialog at once, and from iOS's wheel on Don
       onChange={onChange}
     />,
   );
-  await press('Time: 08:00');
+  await pressButton('Time: 08:00');
   fireEvent.press(screen.getByText('picker'));
   if (Platform.OS === 'ios') {
     expect(onChange).not.toHaveBeenCalled();
-    await press('Done');
+    await pressButton('Done');
   }
   expect(onChange.mock.calls).toEqual([['09:30']]);
 });
 
-test('a select gives a number back as a number', async () => {
+test('SelectField emits a numeric option as a number', async () => {
   const onChange = jest.fn();
   const options = [1, 2].map(value => ({value, label: `Day ${value}`}));
-  show(
+  renderWithProviders(
     <SelectField label="Day" options={options} value={1} onChange={onChange} />,
   );
   if (Platform.OS === 'ios') {
-    await press('Day: Day 1');
+    await pressButton('Day: Day 1');
   }
   fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', '2', 1);
   expect(onChange.mock.calls).toEqual([[2]]);
 });
 
-test('a toast is announced, and goes once its action is taken', async () => {
-  const undo = jest.fn();
-  show(null);
-  act(() =>
-    showToast({message: 'Taken', action: {label: 'Undo', onPress: undo}}),
-  );
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Taken',
-  );
-  await press('Undo');
-  expect(undo).toHaveBeenCalledTimes(1);
-  expect(screen.queryByText('Taken')).toBeNull();
+describe('a toast', () => {
+  let onUndo;
+  beforeEach(() => {
+    onUndo = jest.fn();
+    renderWithProviders(null);
+    act(() =>
+      showToast({message: 'Taken', action: {label: 'Undo', onPress: onUndo}}),
+    );
+  });
+
+  test('is announced to screen readers', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Taken',
+    );
+  });
+
+  test('is dismissed after its action runs', async () => {
+    await pressButton('Undo');
+    expect(onUndo).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Taken')).toBeNull();
+  });
 });

@@ -1,6 +1,6 @@
-import {createFakePhone, settle} from '../fakes/fakePhone';
+import {createFakePhone, advanceTimers} from '../fakes/fakePhone';
 
-const register = task => {
+const registerTask = task => {
   const phone = createFakePhone();
   require('../../../src/shared/native/backgroundSync').backgroundSync.register(
     task,
@@ -8,8 +8,8 @@ const register = task => {
   return {phone, ...phone.native.RNBackgroundFetch};
 };
 
-test('turns go on after the app is closed, after a reboot and with no network', () => {
-  expect(register(jest.fn()).configure).toHaveBeenCalledWith({
+test('background fetch is configured to run after termination, after a reboot and offline', () => {
+  expect(registerTask(jest.fn()).configure).toHaveBeenCalledWith({
     minimumFetchInterval: 15,
     requiredNetworkType: 0,
     stopOnTerminate: false,
@@ -18,26 +18,26 @@ test('turns go on after the app is closed, after a reboot and with no network', 
   });
 });
 
-test('a turn lasts as long as the task, or until time is up', async () => {
+test('an unresolved task is finished only on timeout', async () => {
   const task = jest.fn(() => new Promise(() => {}));
-  const {phone, finish} = register(task);
-  phone.emit('fetch', {taskId: 'turn', timeout: false});
-  await settle();
+  const {phone, finish} = registerTask(task);
+  phone.emitNativeEvent('fetch', {taskId: 'sync', timeout: false});
+  await advanceTimers();
   expect(finish).not.toHaveBeenCalled();
-  phone.emit('fetch', {taskId: 'turn', timeout: true});
+  phone.emitNativeEvent('fetch', {taskId: 'sync', timeout: true});
   await phone.runHeadlessTask('BackgroundFetch', {
     taskId: 'late',
     timeout: true,
   });
-  expect(finish.mock.calls).toEqual([['turn'], ['late']]);
+  expect(finish.mock.calls).toEqual([['sync'], ['late']]);
   expect(task).toHaveBeenCalledTimes(1);
 });
 
-test('a headless turn is finished even when the task fails', async () => {
+test('a headless task is finished even if it rejects', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const task = jest.fn().mockRejectedValue(new Error('offline'));
-  const {phone, finish} = register(task);
-  await phone.runHeadlessTask('BackgroundFetch', {taskId: 'turn'});
+  const {phone, finish} = registerTask(task);
+  await phone.runHeadlessTask('BackgroundFetch', {taskId: 'sync'});
   expect(task).toHaveBeenCalledTimes(1);
-  expect(finish).toHaveBeenCalledWith('turn');
+  expect(finish).toHaveBeenCalledWith('sync');
 });

@@ -5,9 +5,9 @@ beforeEach(() => {
   ({native} = createFakePhone());
 });
 
-const adapter = name => require(`../../../src/shared/native/${name}`)[name];
+const loadAdapter = name => require(`../../../src/shared/native/${name}`)[name];
 
-const speak = (...tags) =>
+const setLanguageTags = (...tags) =>
   native.RNLocalize.getLocales.mockReturnValue(
     tags.map(languageTag => ({
       languageTag,
@@ -15,18 +15,18 @@ const speak = (...tags) =>
     })),
   );
 
-test('the locale is read anew each time', () => {
-  expect(adapter('locale').read()).toEqual({
+test('the locale is not cached', () => {
+  expect(loadAdapter('locale').read()).toEqual({
     languageTag: 'en-US',
     timeZone: 'America/New_York',
     uses24HourClock: false,
     firstWeekday: 0,
   });
-  speak('ca-ES', 'es-ES', 'en-GB');
+  setLanguageTags('ca-ES', 'es-ES', 'en-GB');
   native.RNLocalize.getCountry.mockReturnValue('ES');
   native.RNLocalize.getTimeZone.mockReturnValue('Europe/Madrid');
   native.RNLocalize.uses24HourClock.mockReturnValue(true);
-  expect(adapter('locale').read()).toEqual({
+  expect(loadAdapter('locale').read()).toEqual({
     languageTag: 'es-ES',
     timeZone: 'Europe/Madrid',
     uses24HourClock: true,
@@ -34,34 +34,34 @@ test('the locale is read anew each time', () => {
   });
 });
 
-test('another language gets English, with the habits of its region', () => {
-  speak('ar-EG');
+test('an unsupported language falls back to English and keeps its region', () => {
+  setLanguageTags('ar-EG');
   native.RNLocalize.getCountry.mockReturnValue('EG');
-  expect(adapter('locale').read()).toMatchObject({
+  expect(loadAdapter('locale').read()).toMatchObject({
     languageTag: 'en-EG',
     firstWeekday: 6,
   });
 });
 
 test("haptics respect the phone's own setting", () => {
-  adapter('haptics').play('success');
+  loadAdapter('haptics').play('success');
   expect(native.RNHapticFeedback.trigger).toHaveBeenCalledWith(
     'notificationSuccess',
     expect.objectContaining({ignoreAndroidSystemSettings: false}),
   );
 });
 
-test('text is copied as it is', () => {
-  adapter('clipboard').copy('K7M2QP');
+test('text is copied unchanged', () => {
+  loadAdapter('clipboard').copy('K7M2QP');
   expect(native.RNCClipboard.setString).toHaveBeenCalledWith('K7M2QP');
 });
 
 test('dialling fails only on a device that cannot call', async () => {
   const {Linking} = require('react-native');
-  const dial = () => adapter('dialler').dial('+1 (202) 555-0142');
+  const dialNumber = () => loadAdapter('dialler').dial('+1 (202) 555-0142');
   Linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
-  await dial();
+  await dialNumber();
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+12025550142');
   Linking.canOpenURL.mockResolvedValue(false);
-  await expect(dial()).rejects.toThrow('Unable to open URL');
+  await expect(dialNumber()).rejects.toThrow('Unable to open URL');
 });

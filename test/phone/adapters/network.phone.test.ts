@@ -1,4 +1,4 @@
-import {API_URL, createFakePhone, settle} from '../fakes/fakePhone';
+import {API_URL, createFakePhone, advanceTimers} from '../fakes/fakePhone';
 
 let phone;
 let lifecycle;
@@ -11,22 +11,22 @@ beforeEach(async () => {
     API_URL,
     lifecycle,
   );
-  await settle();
+  await advanceTimers();
 });
 
-const changesOf = port => {
+const recordChanges = port => {
   const changes = [];
   port.onChange(value => changes.push(value));
   return changes;
 };
 
-test('reachability is asked of our own API alone, whatever the system says', async () => {
+test("reachability depends only on the API's ping route", async () => {
   phone.fetch.mockResolvedValue(new Response('A hotel sign-in page'));
-  phone.emit('netInfo.networkStatusDidChange', {
+  phone.emitNativeEvent('netInfo.networkStatusDidChange', {
     isConnected: true,
     isInternetReachable: true,
   });
-  await settle();
+  await advanceTimers();
   expect(network.isOnline()).toBe(false);
   const requests = phone.fetch.mock.calls.map(
     ([url, {method}]) => `${method} ${url}`,
@@ -34,7 +34,7 @@ test('reachability is asked of our own API alone, whatever the system says', asy
   expect([...new Set(requests)]).toEqual([`HEAD ${API_URL}/v1/ping`]);
 });
 
-test('an unknown link, or a check under way, is not offline', async () => {
+test('an unknown connection state or a pending check is treated as online', async () => {
   await phone.setConnected(null);
   expect(network.isOnline()).toBe(true);
   phone.fetch.mockReturnValue(new Promise(() => {}));
@@ -42,8 +42,8 @@ test('an unknown link, or a check under way, is not offline', async () => {
   expect(network.isOnline()).toBe(true);
 });
 
-test('each change is told once', async () => {
-  const changes = changesOf(network);
+test('each change is emitted once', async () => {
+  const changes = recordChanges(network);
   for (const isConnected of [true, false, false, true]) {
     await phone.setConnected(isConnected);
     expect(network.isOnline()).toBe(isConnected !== false);
@@ -51,7 +51,7 @@ test('each change is told once', async () => {
   expect(changes).toEqual([false, true]);
 });
 
-test('a change missed in the background is found on return', async () => {
+test('a change missed in the background is detected in the foreground', async () => {
   await phone.setConnected(false);
   await phone.setAppState('background');
   phone.system.isConnected = true;
@@ -59,8 +59,8 @@ test('a change missed in the background is found on return', async () => {
   expect(network.isOnline()).toBe(true);
 });
 
-test('a system dialog does not count as leaving the app', async () => {
-  const changes = changesOf(lifecycle);
+test('the inactive app state is treated as foreground', async () => {
+  const changes = recordChanges(lifecycle);
   for (const state of [
     'inactive',
     'active',

@@ -1,9 +1,9 @@
 import {
-  actionOn,
+  createActionEvent,
   createFakePhone,
   isAndroid,
   notifeeEvents,
-  settle,
+  advanceTimers,
 } from '../fakes/fakePhone';
 
 const notification = {id: 'dose', data: {doses: '[]'}};
@@ -15,22 +15,22 @@ beforeEach(() => {
   handler = jest.fn(async () => undefined);
 });
 
-const listen = () =>
+const subscribeHandler = () =>
   require('../../../src/shared/native/notifee/events').onNotifeeEvent(handler);
 
 test.each(['notifyInForeground', 'notifyInBackground'])(
-  '%s reaches the handler until it stops listening',
-  async route => {
-    const stop = listen();
+  '%s calls the handler until it unsubscribes',
+  async method => {
+    const unsubscribe = subscribeHandler();
     const {delivered, press, dismissed} = notifeeEvents;
     const triggerCreated = 7;
     for (const type of [triggerCreated, delivered, press, dismissed]) {
-      await phone[route]({type, detail: {notification}});
+      await phone[method]({type, detail: {notification}});
     }
-    await phone[route](actionOn(notification, 'taken'));
-    await phone[route](actionOn(notification, 'snooze'));
-    stop();
-    await phone[route](actionOn(notification, 'taken'));
+    await phone[method](createActionEvent(notification, 'taken'));
+    await phone[method](createActionEvent(notification, 'snooze'));
+    unsubscribe();
+    await phone[method](createActionEvent(notification, 'taken'));
 
     expect(handler.mock.calls.flat()).toEqual(
       ['delivered', 'opened', 'dismissed', 'taken', 'snoozed'].map(type => ({
@@ -41,12 +41,12 @@ test.each(['notifyInForeground', 'notifyInBackground'])(
   },
 );
 
-test('a handler that fails still lets the background task end', async () => {
+test('the background task finishes even if the handler rejects', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const failure = new Error('disk full');
   handler.mockRejectedValue(failure);
-  listen();
-  await phone.notifyInBackground(actionOn(notification, 'taken'));
+  subscribeHandler();
+  await phone.notifyInBackground(createActionEvent(notification, 'taken'));
   expect(warn).toHaveBeenCalledWith(failure);
 });
 
@@ -55,9 +55,9 @@ test.each([
   ['taken', []],
 ])('an initial notification pressed with "%s" gives %j', async (id, types) => {
   phone.native.NotifeeApiModule.getInitialNotification.mockResolvedValue(
-    actionOn(notification, id).detail,
+    createActionEvent(notification, id).detail,
   );
-  listen();
-  await settle();
+  subscribeHandler();
+  await advanceTimers();
   expect(handler.mock.calls.map(([{type}]) => type)).toEqual(types);
 });

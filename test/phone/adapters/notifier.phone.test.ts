@@ -22,20 +22,25 @@ beforeEach(async () => {
   });
 });
 
-const schedule = async (changes = {}) => {
-  const wanted = {...reminder, at: Date.now() + 60_000, ...changes};
-  await notifier.schedule(wanted);
-  return notifee.pending.get(wanted.id);
+const scheduleReminder = async (overrides = {}) => {
+  const timedReminder = {...reminder, at: Date.now() + 60_000, ...overrides};
+  await notifier.schedule(timedReminder);
+  return notifee.pending.get(timedReminder.id);
 };
 
-test('a reminder rings once, and only a daily notice repeats', async () => {
-  expect((await schedule()).trigger).toMatchObject({
+test('a reminder has a one-time trigger', async () => {
+  expect((await scheduleReminder()).trigger).toMatchObject({
     timestamp: Date.now() + 60_000,
     repeatFrequency: -1,
   });
-  expect((await schedule({repeatsDaily: true})).trigger.repeatFrequency).toBe(
-    1,
-  );
+});
+
+test('repeatsDaily sets a daily trigger', async () => {
+  const {trigger} = await scheduleReminder({repeatsDaily: true});
+  expect(trigger.repeatFrequency).toBe(1);
+});
+
+test("the notifier declares the platform's limits", () => {
   expect(notifier).toMatchObject({capacity: 50, defersRepeats: isAndroid});
 });
 
@@ -46,36 +51,42 @@ test.each([0, -1, NaN])('a time %d ms from now is rejected', async ms => {
   expect(notifee.pending.size).toBe(0);
 });
 
-test('cancelling spares what is shown, and dismissing what is pending', async () => {
-  await schedule();
+test('cancelPending keeps a displayed notification with the same id', async () => {
+  await scheduleReminder();
   await notifier.show(reminder);
   await notifier.cancelPending(['dose']);
   expect(await notifier.pendingIds()).toEqual([]);
   expect(await notifier.shown()).toEqual([{id: 'dose', data: reminder.data}]);
+});
 
-  await schedule();
+test('dismiss keeps a pending notification with the same id', async () => {
+  await notifier.show(reminder);
+  await scheduleReminder();
   await notifier.dismiss(['dose']);
   expect(await notifier.pendingIds()).toEqual(['dose']);
   expect(await notifier.shown()).toEqual([]);
 });
 
-test("a user's text stays text", async () => {
+test('user text is HTML-escaped on Android only', async () => {
   const text = '<b>A</b> & B\nC';
   const expected = isAndroid ? '&lt;b&gt;A&lt;/b&gt; &amp; B<br>C' : text;
-  const {notification} = await schedule({title: text, body: text});
+  const {notification} = await scheduleReminder({title: text, body: text});
   expect(notification).toMatchObject({title: expected, body: expected});
   expect(notification.android?.style.text).toBe(
     isAndroid ? expected : undefined,
   );
 });
 
-test('rewording a shown notification makes no second sound', async () => {
-  const showRings = async () => {
+test('updating a displayed notification plays no second sound', async () => {
+  const showAndCheckSound = async () => {
     await notifier.show(reminder);
     const {android, ios} = notifee.tray.get('dose').notification;
     return isAndroid ? !android.onlyAlertOnce : ios.sound === 'default';
   };
-  expect([await showRings(), await showRings()]).toEqual([true, false]);
+  expect([await showAndCheckSound(), await showAndCheckSound()]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test.each([
@@ -92,21 +103,25 @@ test.each([
   });
 });
 
-test('permission is asked only on request', async () => {
+test('only requestPermission prompts for permission', async () => {
   expect(notifee.requestPermission).not.toHaveBeenCalled();
   await notifier.requestPermission();
   expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 if (isAndroid) {
-  test('a reminder has a loud channel, a body tap and two background actions', async () => {
-    const {android} = (await schedule()).notification;
+  test('a reminder uses a high-importance channel with sound', async () => {
+    const {android} = (await scheduleReminder()).notification;
     const [channels] = notifee.createChannels.mock.lastCall;
     expect(channels.find(({id}) => id === android.channelId)).toMatchObject({
       name: 'Reminders',
       sound: 'default',
       importance: 4,
     });
+  });
+
+  test('a reminder has a press action and two background actions', async () => {
+    const {android} = (await scheduleReminder()).notification;
     expect(android.pressAction).toEqual({
       id: 'default',
       launchActivity: 'default',
@@ -118,20 +133,28 @@ if (isAndroid) {
   });
 
   test('a notice has its own channel and no actions', async () => {
-    const {notification} = await schedule({category: 'notice', body: ''});
+    const {notification} = await scheduleReminder({
+      category: 'notice',
+      body: '',
+    });
     expect(notification.android.channelId).toBe('notices-1');
     expect(notification.android.actions).toBeUndefined();
   });
 
   test('an alarm is exact only while that is permitted', async () => {
     const {AlarmType} = require('@notifee/react-native');
-    const alarmType = async () => (await schedule()).trigger.alarmManager.type;
-    expect(await alarmType()).toBe(AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE);
+    const getScheduledAlarmType = async () =>
+      (await scheduleReminder()).trigger.alarmManager.type;
+    expect(await getScheduledAlarmType()).toBe(
+      AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE,
+    );
     notifee.settings.android.alarm = 0;
-    expect(await alarmType()).toBe(AlarmType.SET_AND_ALLOW_WHILE_IDLE);
+    expect(await getScheduledAlarmType()).toBe(
+      AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    );
   });
 
-  test('the status tells of what hinders reminders despite permission', async () => {
+  test('the status reports channel, alarm and battery restrictions', async () => {
     notifee.settings.android.alarm = 0;
     notifee.isChannelBlocked.mockImplementation(
       async id => id === 'reminders-1',
@@ -145,21 +168,25 @@ if (isAndroid) {
     });
   });
 } else {
-  test('a reminder is time-sensitive, with actions that work while locked', async () => {
-    const {ios} = (await schedule()).notification;
-    const [categories] = notifee.setNotificationCategories.mock.lastCall;
+  test('a reminder is time-sensitive', async () => {
+    const {ios} = (await scheduleReminder()).notification;
     expect(ios).toMatchObject({
       sound: 'default',
       interruptionLevel: 'timeSensitive',
     });
+  });
+
+  test("a reminder's actions require no unlock", async () => {
+    const {ios} = (await scheduleReminder()).notification;
+    const [categories] = notifee.setNotificationCategories.mock.lastCall;
     expect(categories.find(({id}) => id === ios.categoryId).actions).toEqual([
       {id: 'taken', title: 'Taken'},
       {id: 'snooze', title: 'Snooze 10 min'},
     ]);
   });
 
-  test('a notice does not break through Focus', async () => {
-    const {ios} = (await schedule({category: 'notice'})).notification;
+  test('a notice is not time-sensitive', async () => {
+    const {ios} = (await scheduleReminder({category: 'notice'})).notification;
     expect(ios).toMatchObject({
       categoryId: 'notice',
       interruptionLevel: 'active',

@@ -1,4 +1,9 @@
-import {API_URL, createFakePhone, isAndroid, settle} from '../fakes/fakePhone';
+import {
+  API_URL,
+  createFakePhone,
+  isAndroid,
+  advanceTimers,
+} from '../fakes/fakePhone';
 
 const report = {
   url: `${API_URL}/report.pdf`,
@@ -6,6 +11,7 @@ const report = {
   fileName: 'report.pdf',
   mimeType: 'application/pdf',
 };
+const REPORT_PATH = '/cache/exports/report.pdf';
 const TEN_MINUTES = 600_000;
 let files;
 let sheet;
@@ -18,13 +24,12 @@ beforeEach(() => {
   sharing = require('../../../src/shared/native/sharing').createSharing(clock);
 });
 
-const filesAfter = async ms => {
-  await settle(ms);
+const listFilesAfter = async delayMs => {
+  await advanceTimers(delayMs);
   return [...files.paths];
 };
 
-test('a download is streamed to the cache, offered and then removed', async () => {
-  const path = '/cache/exports/report.pdf';
+test('a download is requested with its headers and timeouts', async () => {
   expect(await sharing.shareDownload(report)).toEqual({status: 200});
   expect(files.downloadFile.mock.lastCall[0]).toMatchObject({
     fromUrl: report.url,
@@ -33,33 +38,43 @@ test('a download is streamed to the cache, offered and then removed', async () =
     connectionTimeout: 15_000,
     readTimeout: 15_000,
   });
+});
+
+test('a downloaded file is passed to the share sheet', async () => {
+  await sharing.shareDownload(report);
   // On iOS, react-native-share passes `url` to its native module as `urls`.
-  const url = `file://${path}`;
+  const url = `file://${REPORT_PATH}`;
   expect(sheet.open.mock.lastCall[0]).toMatchObject({
     ...(isAndroid ? {url} : {urls: [url]}),
     type: 'application/pdf',
   });
-  expect(await filesAfter(0)).toEqual(isAndroid ? [path] : []);
-  expect(await filesAfter(TEN_MINUTES)).toEqual([]);
+});
+
+test('a shared file is deleted, after a delay on Android', async () => {
+  await sharing.shareDownload(report);
+  expect(await listFilesAfter(0)).toEqual(isAndroid ? [REPORT_PATH] : []);
+  expect(await listFilesAfter(TEN_MINUTES)).toEqual([]);
 });
 
 test('an export left by the last run is removed at launch', async () => {
-  expect(await filesAfter(0)).toEqual([]);
+  expect(await listFilesAfter(0)).toEqual([]);
 });
 
 test('a file stays while its sheet is open, whatever was shared before', async () => {
   await sharing.shareDownload(report);
   sheet.open.mockReturnValue(new Promise(() => {}));
   void sharing.shareDownload({...report, fileName: 'doses.csv'});
-  expect(await filesAfter(TEN_MINUTES)).toContain('/cache/exports/doses.csv');
+  expect(await listFilesAfter(TEN_MINUTES)).toContain(
+    '/cache/exports/doses.csv',
+  );
 });
 
-test("a user's name cannot move the file or cut its URL short", async () => {
+test('path and URL separators in fileName are replaced', async () => {
   await sharing.shareDownload({...report, fileName: '../José #1?.pdf'});
   expect([...files.paths]).toEqual(['/cache/exports/..-José-1-.pdf']);
 });
 
-test('a refusal gives its status and offers nothing', async () => {
+test('an HTTP error returns its status without opening the share sheet', async () => {
   files.downloadFile.mockResolvedValue({statusCode: 401});
   expect(await sharing.shareDownload(report)).toEqual({status: 401});
   expect(sheet.open).not.toHaveBeenCalled();
@@ -72,23 +87,26 @@ test.each([
     jobId =>
       new Promise(() => files.onDownloadResumable.mock.lastCall[0]({jobId})),
   ],
-])('a download that %s rejects and leaves no part behind', async (_, end) => {
-  files.downloadFile.mockImplementation(({toFile, jobId}) => {
-    files.paths.add(toFile);
-    return end(jobId);
-  });
-  await expect(sharing.shareDownload(report)).rejects.toThrow(
-    /timed out|interrupted/,
-  );
-  expect(sheet.open).not.toHaveBeenCalled();
-  expect(await filesAfter(0)).toEqual([]);
-});
+])(
+  'a download that %s rejects and leaves no partial file',
+  async (_, endDownload) => {
+    files.downloadFile.mockImplementation(({toFile, jobId}) => {
+      files.paths.add(toFile);
+      return endDownload(jobId);
+    });
+    await expect(sharing.shareDownload(report)).rejects.toThrow(
+      /timed out|interrupted/,
+    );
+    expect(sheet.open).not.toHaveBeenCalled();
+    expect(await listFilesAfter(0)).toEqual([]);
+  },
+);
 
 test('aborting stops the download and opens no share sheet', async () => {
   const controller = new AbortController();
   files.downloadFile.mockReturnValue(new Promise(() => {}));
   const result = sharing.shareDownload({...report, signal: controller.signal});
-  await settle(0);
+  await advanceTimers(0);
 
   controller.abort();
 

@@ -4,18 +4,18 @@ let phone;
 let storage;
 let secrets;
 
-const launch = () => {
-  phone.restart();
+const reloadAdapters = () => {
+  phone.restartApp();
   ({storage} = require('../../../src/shared/native/storage'));
   ({secrets} = require('../../../src/shared/native/secrets'));
 };
 
 beforeEach(() => {
   phone = createFakePhone();
-  launch();
+  reloadAdapters();
 });
 
-test('values live in a named database', async () => {
+test('values are stored in a named database', async () => {
   await storage.set('a', '1');
   await storage.set('b', '2');
   await storage.remove(['a']);
@@ -27,9 +27,9 @@ test('values live in a named database', async () => {
   );
 });
 
-test('the secret outlasts a restart, until it is cleared', async () => {
+test('the secret persists across restarts until it is cleared', async () => {
   await secrets.write('tokens');
-  launch();
+  reloadAdapters();
   expect(await secrets.read()).toBe('tokens');
   await secrets.clear();
   expect(await secrets.read()).toBeNull();
@@ -45,9 +45,9 @@ test('the secret stays on this phone, and is readable while it is locked', async
   expect(options).not.toHaveProperty('accessControl');
 });
 
-test('a failed keychain read rejects and loses nothing', async () => {
+test('a failed keychain read rejects and keeps the secret', async () => {
   await secrets.write('tokens');
-  launch();
+  reloadAdapters();
   phone.native.RNKeychainManager.getGenericPasswordForOptions.mockRejectedValueOnce(
     new Error('locked'),
   );

@@ -31,13 +31,15 @@ export const createFakeKeychain = () => {
 
 export const createFakeFiles = () => {
   const paths = new Set<string>();
-  const under = folder => [...paths].filter(path => path.startsWith(folder));
+  const listPathsUnder = directory =>
+    [...paths].filter(path => path.startsWith(directory));
   return {
     paths,
     getConstants: () => ({CachesDirectoryPath: '/cache'}),
-    exists: async folder => under(folder).length > 0,
+    exists: async directory => listPathsUnder(directory).length > 0,
     mkdir: async () => undefined,
-    unlink: async folder => under(folder).forEach(path => paths.delete(path)),
+    unlink: async directory =>
+      listPathsUnder(directory).forEach(path => paths.delete(path)),
     onDownloadResumable: jest.fn(() => ({remove: jest.fn()})),
     stopDownload: jest.fn(),
     downloadFile: jest.fn(async ({toFile}) => {

@@ -1,13 +1,14 @@
-/** notifee's numbers for what a cancellation covers. */
+/** notifee's `NotificationType.DISPLAYED`. */
 const DISPLAYED = 1;
 
-/** The native half of notifee. It keeps what notifee's validators let through. */
+/** A fake of notifee's native module. It stores the input that passed notifee's validators. */
 export const createFakeNotifee = () => {
   const pending = new Map();
   const tray = new Map();
   const settings = {authorizationStatus: 1, android: {alarm: 1}, ios: {}};
-  const removeFrom = list => async ids => ids.forEach(id => list.delete(id));
-  const answering = (answer?: unknown) => jest.fn(async () => answer);
+  const createRemover = notifications => async ids =>
+    ids.forEach(id => notifications.delete(id));
+  const mockAsyncMethod = (result?: unknown) => jest.fn(async () => result);
 
   return {
     pending,
@@ -16,27 +17,27 @@ export const createFakeNotifee = () => {
     ANDROID_API_LEVEL: 36,
     addListener: jest.fn(),
     removeListeners: jest.fn(),
-    createChannels: answering(),
-    setNotificationCategories: answering(),
+    createChannels: mockAsyncMethod(),
+    setNotificationCategories: mockAsyncMethod(),
     getNotificationSettings: async () => settings,
-    requestPermission: answering(settings),
-    isChannelBlocked: answering(false),
-    isBatteryOptimizationEnabled: answering(false),
-    getPowerManagerInfo: answering({activity: null}),
-    getInitialNotification: answering(null),
-    openNotificationSettings: answering(),
-    openAlarmPermissionSettings: answering(),
-    openBatteryOptimizationSettings: answering(),
-    openPowerManagerSettings: answering(),
+    requestPermission: mockAsyncMethod(settings),
+    isChannelBlocked: mockAsyncMethod(false),
+    isBatteryOptimizationEnabled: mockAsyncMethod(false),
+    getPowerManagerInfo: mockAsyncMethod({activity: null}),
+    getInitialNotification: mockAsyncMethod(null),
+    openNotificationSettings: mockAsyncMethod(),
+    openAlarmPermissionSettings: mockAsyncMethod(),
+    openBatteryOptimizationSettings: mockAsyncMethod(),
+    openPowerManagerSettings: mockAsyncMethod(),
     createTriggerNotification: async (notification, trigger) =>
       pending.set(notification.id, {notification, trigger}),
     displayNotification: async notification =>
       tray.set(notification.id, {notification}),
     getTriggerNotificationIds: async () => [...pending.keys()],
     getDisplayedNotifications: async () => [...tray.values()],
-    cancelTriggerNotificationsWithIds: removeFrom(pending),
-    cancelDisplayedNotificationsWithIds: removeFrom(tray),
+    cancelTriggerNotificationsWithIds: createRemover(pending),
+    cancelDisplayedNotificationsWithIds: createRemover(tray),
     cancelAllNotificationsWithIds: (ids, kind) =>
-      removeFrom(kind === DISPLAYED ? tray : pending)(ids),
+      createRemover(kind === DISPLAYED ? tray : pending)(ids),
   };
 };

@@ -6,20 +6,23 @@ import {
 } from './fakeDisk';
 import {createFakeNotifee} from './fakeNotifee';
 
-const emitter = () => ({addListener: jest.fn(), removeListeners: jest.fn()});
+const createEmitterMock = () => ({
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+});
 
-const dialog = () => ({
+const createDialogMock = () => ({
   open: jest.fn(() => new Promise(() => {})),
   dismiss: jest.fn(async () => true),
 });
 
-/** Under the names by which the libraries ask React Native for them. */
+/** Fake modules, keyed by their names in `NativeModules`. */
 export const createNativeModules = (system: {
   appState: string;
   isConnected: boolean | null;
 }) => ({
   AppState: {
-    ...emitter(),
+    ...createEmitterMock(),
     getConstants: () => ({initialAppState: system.appState}),
     getCurrentAppState: jest.fn(),
   },
@@ -28,17 +31,17 @@ export const createNativeModules = (system: {
   ReactNativeFs: createFakeFiles(),
   RNAsyncStorage: createFakeStorage(),
   RNBackgroundFetch: {
-    ...emitter(),
+    ...createEmitterMock(),
     configure: jest.fn(async () => 2),
     finish: jest.fn(),
   },
-  RNCClipboard: {...emitter(), setString: jest.fn()},
-  RNCDatePicker: dialog(),
-  RNCTimePicker: dialog(),
-  RNCMaterialDatePicker: dialog(),
-  RNCMaterialTimePicker: dialog(),
+  RNCClipboard: {...createEmitterMock(), setString: jest.fn()},
+  RNCDatePicker: createDialogMock(),
+  RNCTimePicker: createDialogMock(),
+  RNCMaterialDatePicker: createDialogMock(),
+  RNCMaterialTimePicker: createDialogMock(),
   RNCNetInfo: {
-    ...emitter(),
+    ...createEmitterMock(),
     configure: jest.fn(),
     getCurrentState: async () => ({isConnected: system.isConnected}),
   },

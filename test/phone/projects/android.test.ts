@@ -2,18 +2,21 @@ import {readdirSync} from 'node:fs';
 import {languages} from '@dosewren/domain';
 import {name as appName} from '../../../app.json';
 import {darkTheme, lightTheme} from '../../../src/shared/theme/theme';
-import {filesIn} from './projectFiles';
+import {createFileReader} from './projectFiles';
 
-const gradle = filesIn('android');
-const main = filesIn('android/app/src/main');
-const inManifest = tag => main.elements('AndroidManifest.xml', tag);
-const namesOf = elements => elements.map(({name}) => name);
+const gradle = createFileReader('android');
+const main = createFileReader('android/app/src/main');
+const readManifestElements = tag =>
+  main.readXmlElements('AndroidManifest.xml', tag);
+const listNames = elements => elements.map(({name}) => name);
 
-test('the app asks for what reminders need, and not for USE_EXACT_ALARM or storage', () => {
-  const asked = inManifest('uses-permission').filter(
+test('the manifest requests only the permissions that reminders need', () => {
+  const requestedPermissions = readManifestElements('uses-permission').filter(
     ({node}) => node !== 'remove',
   );
-  expect(namesOf(asked).map(name => name.split('.').pop())).toEqual([
+  expect(
+    listNames(requestedPermissions).map(name => name.split('.').pop()),
+  ).toEqual([
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
@@ -23,7 +26,7 @@ test('the app asks for what reminders need, and not for USE_EXACT_ALARM or stora
 });
 
 test("a library's maxSdkVersion is not merged into the exact alarm permission", () => {
-  expect(inManifest('uses-permission')).toContainEqual(
+  expect(readManifestElements('uses-permission')).toContainEqual(
     expect.objectContaining({
       name: 'android.permission.SCHEDULE_EXACT_ALARM',
       remove: 'android:maxSdkVersion',
@@ -31,20 +34,20 @@ test("a library's maxSdkVersion is not merged into the exact alarm permission", 
   );
 });
 
-test('alarms are set again after an update', () => {
-  expect(inManifest('receiver')).toMatchObject([
+test('alarms are rescheduled after an app update', () => {
+  expect(readManifestElements('receiver')).toMatchObject([
     {name: 'app.notifee.core.RebootBroadcastReceiver', exported: 'false'},
   ]);
-  expect(namesOf(inManifest('action'))).toContain(
+  expect(listNames(readManifestElements('action'))).toContain(
     'android.intent.action.MY_PACKAGE_REPLACED',
   );
 });
 
 test('health data is neither backed up nor moved to a new phone', () => {
-  expect(inManifest('application')).toMatchObject([
+  expect(readManifestElements('application')).toMatchObject([
     {allowBackup: 'false', dataExtractionRules: '@xml/data_extraction_rules'},
   ]);
-  const excluded = main.elements(
+  const excluded = main.readXmlElements(
     'res/xml/data_extraction_rules.xml',
     'exclude',
   );
@@ -52,55 +55,64 @@ test('health data is neither backed up nor moved to a new phone', () => {
 });
 
 test("the system offers each of the app's languages", () => {
-  expect(inManifest('application')[0].localeConfig).toBe('@xml/locale_config');
-  expect(namesOf(main.elements('res/xml/locale_config.xml', 'locale'))).toEqual(
-    languages,
+  expect(readManifestElements('application')[0].localeConfig).toBe(
+    '@xml/locale_config',
   );
+  expect(
+    listNames(main.readXmlElements('res/xml/locale_config.xml', 'locale')),
+  ).toEqual(languages);
 });
 
 test.each([
   ['values', lightTheme],
   ['values-night', darkTheme],
-])("the window in %s has the theme's page colour", (folder, {colors}) => {
-  expect(main.elements(`res/${folder}/colors.xml`, 'color')).toContainEqual({
+])("the window in %s has the theme's page colour", (directory, {colors}) => {
+  expect(
+    main.readXmlElements(`res/${directory}/colors.xml`, 'color'),
+  ).toContainEqual({
     name: 'page',
     text: colors.page,
   });
 });
 
-test('every resource that is named exists', () => {
-  const files = readdirSync(main.locate('res'), {recursive: true})
+test('every referenced resource exists', () => {
+  const files = readdirSync(main.resolvePath('res'), {recursive: true})
     .filter(file => file.endsWith('.xml'))
     .map(file => `res/${file}`);
-  const defined = files.flatMap(file => {
+  const definedResources = files.flatMap(file => {
     const [, kind, name] = /^res\/([a-z]+)[^/]*\/(\w+)/.exec(file);
     return kind === 'values'
       ? ['color', 'string', 'style'].flatMap(tag =>
-          main.elements(file, tag).map(each => `@${tag}/${each.name}`),
+          main
+            .readXmlElements(file, tag)
+            .map(element => `@${tag}/${element.name}`),
         )
       : `@${kind}/${name}`;
   });
-  const named = [...files, 'AndroidManifest.xml']
-    .flatMap(file => main.elements(file, '*').flatMap(Object.values))
+  const referencedResources = [...files, 'AndroidManifest.xml']
+    .flatMap(file => main.readXmlElements(file, '*').flatMap(Object.values))
     .filter(value => /^@\w+\//.test(value));
 
-  expect(named).toContain('@mipmap/ic_launcher');
-  expect(defined).toEqual(
-    expect.arrayContaining([...named, '@drawable/ic_notification']),
+  expect(referencedResources).toContain('@mipmap/ic_launcher');
+  expect(definedResources).toEqual(
+    expect.arrayContaining([
+      ...referencedResources,
+      '@drawable/ic_notification',
+    ]),
   );
 });
 
 test("Gradle finds notifee's core", () => {
   const [, repository] = /uri\("\$rootDir\/(.+)"\)/.exec(
-    gradle.text('build.gradle'),
+    gradle.readText('build.gradle'),
   );
-  expect(gradle.has(`${repository}/app/notifee/core/maven-metadata.xml`)).toBe(
-    true,
-  );
+  expect(
+    gradle.hasPath(`${repository}/app/notifee/core/maven-metadata.xml`),
+  ).toBe(true);
 });
 
-test('a release is signed with its own key alone', () => {
-  const script = gradle.text('app/build.gradle');
+test('only the release signing configuration is referenced', () => {
+  const script = gradle.readText('app/build.gradle');
   expect(script.match(/signingConfigs\.\w+/g)).toEqual([
     'signingConfigs.release',
   ]);
@@ -108,10 +120,10 @@ test('a release is signed with its own key alone', () => {
 });
 
 test('the activity opens the app, from the dev entry in a debug build', () => {
-  const activity = main.text('java/app/dosewren/MainActivity.kt');
+  const activity = main.readText('java/app/dosewren/MainActivity.kt');
   expect(activity).toContain(`getMainComponentName(): String = "${appName}"`);
   expect(activity).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
-  expect(main.text('java/app/dosewren/MainApplication.kt')).toContain(
+  expect(main.readText('java/app/dosewren/MainApplication.kt')).toContain(
     'jsMainModulePath = "dev/phone/index"',
   );
 });

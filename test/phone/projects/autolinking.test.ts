@@ -1,13 +1,13 @@
 import {execFileSync} from 'node:child_process';
 import {dependencies} from '../../../package.json';
-import {filesIn} from './projectFiles';
+import {createFileReader} from './projectFiles';
 
-const installed = filesIn('node_modules');
+const installed = createFileReader('node_modules');
 
 test('every library with native code is linked on both platforms', () => {
   const config = JSON.parse(
     execFileSync(process.execPath, [
-      installed.locate('react-native/cli.js'),
+      installed.resolvePath('react-native/cli.js'),
       'config',
     ]),
   );
@@ -18,7 +18,7 @@ test('every library with native code is linked on both platforms', () => {
     )
     .map(({name}) => name);
   const native = Object.keys(dependencies).filter(
-    name => name !== 'react-native' && installed.has(`${name}/android`),
+    name => name !== 'react-native' && installed.hasPath(`${name}/android`),
   );
 
   expect(native).toContain('@notifee/react-native');

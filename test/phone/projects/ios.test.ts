@@ -2,40 +2,42 @@ import {languages} from '@dosewren/domain';
 import plist from 'plist';
 import xcode from 'xcode';
 import {name as appName} from '../../../app.json';
-import {filesIn} from './projectFiles';
+import {createFileReader} from './projectFiles';
 
-const ios = filesIn('ios');
+const ios = createFileReader('ios');
 const project = xcode
-  .project(ios.locate('Dosewren.xcodeproj/project.pbxproj'))
+  .project(ios.resolvePath('Dosewren.xcodeproj/project.pbxproj'))
   .parseSync();
-const objectsIn = section => Object.values(section).filter(({isa}) => isa);
+const listObjects = section => Object.values(section).filter(({isa}) => isa);
 const listFileNames = buildPhase =>
   buildPhase.files.map(
     ({value}) => project.pbxBuildFileSection()[value].fileRef_comment,
   );
-const readPlist = file => plist.parse(ios.text(file));
+const readPlist = file => plist.parse(ios.readText(file));
 const info = readPlist('Dosewren/Info.plist');
 
 test.each(['Debug', 'Release'])(
   'a %s build may send time-sensitive reminders',
   build => {
-    const setting = name => project.getBuildProperty(name, build);
-    expect(setting('PRODUCT_BUNDLE_IDENTIFIER')).toBe('"app.dosewren"');
-    expect(readPlist(setting('CODE_SIGN_ENTITLEMENTS'))).toEqual({
+    const getBuildSetting = name => project.getBuildProperty(name, build);
+    expect(getBuildSetting('PRODUCT_BUNDLE_IDENTIFIER')).toBe('"app.dosewren"');
+    expect(readPlist(getBuildSetting('CODE_SIGN_ENTITLEMENTS'))).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
   },
 );
 
-test("the project's own files exist, and its resources are copied", () => {
-  const files = objectsIn(project.pbxFileReferenceSection())
+test("the project's own files exist", () => {
+  const files = listObjects(project.pbxFileReferenceSection())
     .map(({path}) => path)
     .filter(path => path.startsWith('Dosewren/'));
   expect(files).toContain('Dosewren/AppDelegate.swift');
-  expect(files.filter(file => !ios.has(file))).toEqual([]);
+  expect(files.filter(file => !ios.hasPath(file))).toEqual([]);
+});
 
-  const copied = listFileNames(project.pbxResourcesBuildPhaseObj());
-  expect(copied.sort()).toEqual([
+test('the build copies the resources', () => {
+  const copiedResources = listFileNames(project.pbxResourcesBuildPhaseObj());
+  expect(copiedResources.sort()).toEqual([
     'Images.xcassets',
     'InfoPlist.strings',
     'LaunchScreen.storyboard',
@@ -60,7 +62,7 @@ test('view controllers style the status bar, as `statusBarStyle` requires', () =
 });
 
 test('the storage directory is excluded from backup at launch', () => {
-  const delegate = ios.text('Dosewren/AppDelegate.swift');
+  const delegate = ios.readText('Dosewren/AppDelegate.swift');
   expect(delegate).toMatch(/^ +excludeStorageFromBackup\(\)$/m);
   expect(delegate).toContain('isExcludedFromBackup = true');
 });
@@ -70,7 +72,7 @@ test('background fetch is declared and registered', () => {
     UIBackgroundModes: ['fetch'],
     BGTaskSchedulerPermittedIdentifiers: ['com.transistorsoft.fetch'],
   });
-  expect(ios.text('Dosewren/AppDelegate.swift')).toContain(
+  expect(ios.readText('Dosewren/AppDelegate.swift')).toContain(
     'TSBackgroundFetch.sharedInstance().didFinishLaunching()',
   );
 });
@@ -104,7 +106,7 @@ test('the privacy manifest declares health data and no tracking', () => {
 });
 
 test('the store icon is 1024 pixels square with no transparency', () => {
-  const png = ios.bytes(
+  const png = ios.readBytes(
     'Dosewren/Images.xcassets/AppIcon.appiconset/AppIcon.png',
   );
   const opaqueColour = 2;
@@ -116,16 +118,19 @@ test('the store icon is 1024 pixels square with no transparency', () => {
 });
 
 test("the launch screen's images exist", () => {
-  const views = ios.elements('Dosewren/LaunchScreen.storyboard', 'imageView');
+  const views = ios.readXmlElements(
+    'Dosewren/LaunchScreen.storyboard',
+    'imageView',
+  );
   expect(
     views.map(({image}) =>
-      ios.has(`Dosewren/Images.xcassets/${image}.imageset`),
+      ios.hasPath(`Dosewren/Images.xcassets/${image}.imageset`),
     ),
   ).toEqual([true, true]);
 });
 
 test('the delegate opens the app, from the dev entry in a debug build alone', () => {
-  const delegate = ios.text('Dosewren/AppDelegate.swift');
+  const delegate = ios.readText('Dosewren/AppDelegate.swift');
   expect(delegate).toContain(`withModuleName: "${appName}"`);
   expect(delegate).toMatch(
     /#if DEBUG\n.*"dev\/phone\/index".*\n#else\n.*"jsbundle"/,

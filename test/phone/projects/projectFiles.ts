@@ -2,22 +2,22 @@ import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {DOMParser} from '@xmldom/xmldom';
 
-/** Reads the files under one of the project's folders. */
-export const filesIn = (folder: string) => {
-  const locate = (file: string) =>
-    path.join(__dirname, '../../..', folder, file);
-  const bytes = (file: string) => readFileSync(locate(file));
-  const text = (file: string) => bytes(file).toString();
+/** Reads the files under `directory`, which is relative to the project root. */
+export const createFileReader = (directory: string) => {
+  const resolvePath = (file: string) =>
+    path.join(__dirname, '../../..', directory, file);
+  const readBytes = (file: string) => readFileSync(resolvePath(file));
+  const readText = (file: string) => readBytes(file).toString();
 
-  /** Each element with this tag: its attributes, without prefixes, and its text. */
-  const elements = (file: string, tag: string) => {
+  /** Returns the text and the attributes, without namespace prefixes, of each `tag` element. */
+  const readXmlElements = (file: string, tag: string) => {
     const parser = new DOMParser({
-      errorHandler: problem => {
-        throw new Error(`${file}: ${problem}`);
+      errorHandler: message => {
+        throw new Error(`Invalid XML in ${file}: ${message}`);
       },
     });
     return Array.from(
-      parser.parseFromString(text(file)).getElementsByTagName(tag),
+      parser.parseFromString(readText(file)).getElementsByTagName(tag),
       element => ({
         text: element.textContent,
         ...Object.fromEntries(
@@ -31,10 +31,10 @@ export const filesIn = (folder: string) => {
   };
 
   return {
-    locate,
-    bytes,
-    text,
-    elements,
-    has: (file: string) => existsSync(locate(file)),
+    resolvePath,
+    readBytes,
+    readText,
+    readXmlElements,
+    hasPath: (file: string) => existsSync(resolvePath(file)),
   };
 };

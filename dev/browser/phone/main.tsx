@@ -1,5 +1,10 @@
 import {createRoot} from 'react-dom/client';
-import {Text, type TextProps} from 'react-native';
+import {
+  ScrollView,
+  Text,
+  type ScrollViewProps,
+  type TextProps,
+} from 'react-native';
 import {phoneName} from '../phoneName';
 import {startPhone} from './devPhone';
 import {SystemBars} from './SystemBars';
@@ -10,6 +15,8 @@ document.documentElement.lang = navigator.language;
 transformProps<TextProps>(Text, props =>
   props.role === 'heading' ? {...props, 'aria-level': 1} : props,
 );
+// In a browser, a scroll view must be reachable by keyboard.
+transformProps<ScrollViewProps>(ScrollView, props => ({tabIndex: 0, ...props}));
 
 window.devPhone = startPhone(phoneName);
 void window.devPhone.then(phone =>

@@ -19,12 +19,8 @@ const waitUntilStill = (page: Page) =>
 
 export const expectAccessible = async (page: Page) => {
   await waitUntilStill(page);
-  const {violations} = await new AxeBuilder({page})
-    // The legacy mode saves opening a second page for each check.
-    .setLegacyMode()
-    // Only a browser needs `tabindex` on a scroll view.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
+  // The legacy mode saves opening a second page for each check.
+  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
   const faults = violations.flatMap(({id, nodes}) =>
     nodes.map(({html, failureSummary}) => ({id, html, failureSummary})),
   );

@@ -8,6 +8,7 @@ export * from './changes/preview';
 export * from './changes/replan';
 export * from './changes/reviseMedicines';
 export * from './changes/settingsChange';
+export * from './collections';
 export * from './contract/account';
 export * from './contract/alerts';
 export * from './contract/care';

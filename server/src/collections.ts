@@ -15,7 +15,3 @@ export const groupBy = <Item>(
   }
   return groups;
 };
-
-export const indexById = <Item extends {id: string}>(
-  items: readonly Item[],
-): Map<string, Item> => new Map(items.map(item => [item.id, item]));

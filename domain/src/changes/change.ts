@@ -1,3 +1,4 @@
+import {indexById} from '../collections';
 import {Refusal} from '../contract/errors';
 import {ungeneratedDoses} from '../doses/generate';
 import type {Dose} from '../model/dose';
@@ -30,18 +31,17 @@ export const medicineIn = ({medicines}: Regimen, id: string): Medicine => {
   return medicine;
 };
 
-const replaced = <Item extends {id: string}>(
+const upsertById = <Item extends {id: string}>(
   items: readonly Item[],
   saved: readonly Item[],
-): Item[] => [
-  ...new Map([...items, ...saved].map(item => [item.id, item])).values(),
-];
+): Item[] => [...indexById([...items, ...saved]).values()];
 
 const dosesAfter = (doses: readonly Dose[], change: DoseChanges): Dose[] => {
   const removed = new Set(change.removedDoseIds);
-  return replaced(doses, [...change.addedDoses, ...change.changedDoses]).filter(
-    dose => !removed.has(dose.id),
-  );
+  return upsertById(doses, [
+    ...change.addedDoses,
+    ...change.changedDoses,
+  ]).filter(dose => !removed.has(dose.id));
 };
 
 export const regimenAfter = (
@@ -49,7 +49,7 @@ export const regimenAfter = (
   change: RegimenChange,
 ): Regimen => ({
   patient: change.patient,
-  medicines: replaced(regimen.medicines, change.medicines),
+  medicines: upsertById(regimen.medicines, change.medicines),
   doses: dosesAfter(regimen.doses, change),
 });
 

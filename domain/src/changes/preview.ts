@@ -1,3 +1,4 @@
+import {indexById} from '../collections';
 import {isTaken} from '../doses/dosingWarnings';
 import {plannedDoses} from '../doses/generate';
 import {byDueTime, stateAt} from '../doses/state';
@@ -69,8 +70,8 @@ const movesToday = (
     const today = localDateOf(now, patient.timeZone);
     return doses.filter(dose => dose.localDate === today).map(({id}) => id);
   });
-  const [oldDoses, newDoses] = [before, after].map(
-    ({doses}) => new Map(doses.map(dose => [dose.id, dose])),
+  const [oldDoses, newDoses] = [before, after].map(({doses}) =>
+    indexById(doses),
   );
   const shownAs = (move: DoseMove): Dose => move.after ?? (move.before as Dose);
 

@@ -1,3 +1,4 @@
+import {indexById} from '../collections';
 import {plannedDoses} from '../doses/generate';
 import {isDoseDue} from '../doses/state';
 import type {Dose} from '../model/dose';
@@ -51,8 +52,8 @@ export const replanDoses = ({
   fillsPast,
 }: ReplanOptions): DoseChanges => {
   const today = localDateOf(now, patient.timeZone);
-  const own = stored.filter(dose => dose.medicineId === medicine.id);
-  const unplanned = new Map(own.map(dose => [dose.id, dose]));
+  const medicineDoses = stored.filter(dose => dose.medicineId === medicine.id);
+  const unplanned = indexById(medicineDoses);
   const canMove = (dose: Dose): boolean =>
     dose.state === 'pending' && dose.scheduledAt > now;
   const makeQuiet = (dose: Dose): Dose =>
@@ -72,30 +73,30 @@ export const replanDoses = ({
     addDays(today, -DAYS_BACK),
     patient.generatedThrough,
   )) {
-    const old = unplanned.get(planned.id);
+    const storedDose = unplanned.get(planned.id);
     unplanned.delete(planned.id);
     const isFuture = planned.scheduledAt > now;
-    if (!old) {
+    if (!storedDose) {
       if (shouldCreate(planned)) {
         addedDoses.push(createDose(planned));
       }
-    } else if (old.kind === 'withdrawn') {
+    } else if (storedDose.kind === 'withdrawn') {
       // It was recorded while unscheduled. From now on an undo must reopen it.
       if (shouldCreate(planned)) {
-        changedDoses.push({...old, kind: createDose(planned).kind});
+        changedDoses.push({...storedDose, kind: createDose(planned).kind});
       }
     } else if (
-      canMove(old) &&
-      movingFields.some(field => old[field] !== planned[field])
+      canMove(storedDose) &&
+      movingFields.some(field => storedDose[field] !== planned[field])
     ) {
-      const moved = {...planned, actions: old.actions};
+      const moved = {...planned, actions: storedDose.actions};
       (isFuture ? changedDoses : movedIntoPast).push(moved);
     }
   }
 
   // Of the doses moved into the past, only the last is due now, and none is
   // while another is due: two at once would invite a double dose.
-  const isAnotherDue = [...own, ...addedDoses].some(dose =>
+  const isAnotherDue = [...medicineDoses, ...addedDoses].some(dose =>
     isDoseDue(dose, now),
   );
   const dueNow = isAnotherDue ? undefined : movedIntoPast.pop();

@@ -119,5 +119,4 @@ export const scheduleSchema = z.discriminatedUnion('kind', [
     }),
 ]);
 export type Schedule = z.infer<typeof scheduleSchema>;
-export type ScheduleKind = Schedule['kind'];
 export type TimedSchedule = Exclude<Schedule, {kind: 'asNeeded'}>;

@@ -1,4 +1,5 @@
-import {groupBy, indexById} from '../collections';
+import {indexById} from '@dosewren/domain';
+import {groupBy} from '../collections';
 import {canReadPatient} from '../services/access';
 import type {Contact} from '../store/accountStore';
 import type {StoredAlert} from '../store/alertStore';

@@ -1,5 +1,4 @@
-import type {Period} from '@dosewren/domain';
-import {indexById} from '../collections';
+import {indexById, type Period} from '@dosewren/domain';
 import type {CallerContext} from '../services/context';
 import {profileOf} from '../services/snapshots';
 import type {StoredCareLink} from '../store/careLinkStore';

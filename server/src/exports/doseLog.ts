@@ -2,6 +2,7 @@ import {
   DAY,
   knownUnits,
   MINUTE,
+  memoise,
   timeOfDayAt,
   unitName,
   utcDateOf,
@@ -11,7 +12,6 @@ import {
 import {stringify, type Options} from 'csv-stringify/sync';
 import type {DoseLogEntry} from '../store/exportStore';
 import type {ExportFormatters} from './formatters';
-import {memoise} from './memoise';
 import {escapeSpreadsheetText} from './spreadsheetText';
 
 const columns = [

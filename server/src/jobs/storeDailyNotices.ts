@@ -1,4 +1,5 @@
 import {
+  indexById,
   isCurrent,
   localDateOf,
   lowMedicines,
@@ -8,7 +9,7 @@ import {
 import {createAlert} from '../alerts/alertRecords';
 import {getNextNoticeTime} from '../alerts/noticeTime';
 import {createPauseEndedAlerts} from '../alerts/pauseAlerts';
-import {groupBy, indexById} from '../collections';
+import {groupBy} from '../collections';
 import type {Context} from '../services/context';
 import {readPatientDays, type PatientDay} from '../services/patientDays';
 import type {AlertContent, StoredAlert} from '../store/alertStore';

@@ -1,11 +1,11 @@
 import {
+  indexById,
   limits,
   type AlertPage,
   type AlertVersion,
   type RouteReply,
 } from '@dosewren/domain';
 import {toApiAlert} from '../alerts/alertRecords';
-import {indexById} from '../collections';
 import type {CallerContext} from './context';
 
 const encodeCursor = ({updatedAt, id}: AlertVersion): string =>

@@ -1,5 +1,6 @@
 import {
   DAY,
+  indexById,
   isPaused,
   lowMedicines,
   type CareCircle,
@@ -7,7 +8,6 @@ import {
   type FollowedPatient,
   type Instant,
 } from '@dosewren/domain';
-import {indexById} from '../collections';
 import type {StoredCareLink} from '../store/careLinkStore';
 import {toApiLink} from './careLinks';
 import type {CallerContext} from './context';

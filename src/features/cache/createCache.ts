@@ -6,7 +6,7 @@ import {
 } from '@dosewren/domain';
 import {hashKey, type QueryClient} from '@tanstack/react-query';
 import type {Services} from '../../shared/ports/services';
-import {remember} from '../localisation/remember';
+import {memoiseBounded} from '../localisation/memoiseBounded';
 import {
   patchDoses,
   patchHome,
@@ -39,7 +39,7 @@ export type Cache = {
 const MONTHS_IN_MEMORY = 12;
 const CARE_CIRCLE_HASH = hashKey(queryKeys.careCircle);
 
-const getHomeHash = remember((patientId: string) =>
+const getHomeHash = memoiseBounded((patientId: string) =>
   hashKey(queryKeys.home(patientId)),
 );
 

@@ -1,12 +1,12 @@
 import {
   addDays,
   dosingWarnings,
+  indexById,
   localDateOf,
   type Dose,
   type DosingWarning,
   type Intake,
 } from '@dosewren/domain';
-import {byId} from '../view/applyOutbox';
 import type {Views} from '../view/createViews';
 
 /** Half the gap of a monthly medicine. */
@@ -55,7 +55,7 @@ export const getIntakeWarnings = (
           medicineId: medicine.id,
         })()
       : [];
-  const knownDoses = byId([...history, ...view.doses]);
+  const knownDoses = indexById([...history, ...view.doses]);
   return [
     ...dosingWarnings(dose, intake, medicine, [...knownDoses.values()]),
     ...getMissedDoseWarnings(dose, intake, view.doses),

@@ -1,7 +1,6 @@
-import type {MedicineLabel} from '@dosewren/domain';
+import {indexById, type MedicineLabel} from '@dosewren/domain';
 import {useMemo} from 'react';
 import {useMedicineLabels} from '../cache/useServerData';
-import {byId} from '../view/applyOutbox';
 import {useViewValue} from '../view/usePatientView';
 
 const rank = {active: 0, archived: 1, deleted: 2};
@@ -16,7 +15,7 @@ export const useHistoryMedicines = (patientId: string): MedicineLabel[] => {
       ...label,
       status: 'deleted',
     }));
-    return [...byId([...deleted, ...(kept ?? [])]).values()].sort(
+    return [...indexById([...deleted, ...(kept ?? [])]).values()].sort(
       (a, b) => rank[a.status] - rank[b.status] || a.name.localeCompare(b.name),
     );
   }, [labels, kept]);

@@ -18,7 +18,7 @@ import {
 } from '@dosewren/domain';
 import type {TFunction} from 'i18next';
 import type {LocaleSettings} from '../../shared/ports/device';
-import {remember} from './remember';
+import {memoiseBounded} from './memoiseBounded';
 
 const A_SUNDAY = '2023-01-01';
 
@@ -78,17 +78,17 @@ export const createDateFormatters = (
       calendar: 'gregory',
       numberingSystem: 'latn',
     });
-    return remember(wallClock => intl.format(wallClock));
+    return memoiseBounded(wallClock => intl.format(wallClock));
   };
   const printTime = printer({
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
-  const datePrinter = remember((style: DateStyle) =>
+  const datePrinter = memoiseBounded((style: DateStyle) =>
     printer(dateStyles[style]),
   );
-  const weekdayPrinter = remember((weekday: WeekdayWidth) =>
+  const weekdayPrinter = memoiseBounded((weekday: WeekdayWidth) =>
     printer({weekday}),
   );
   const nearDays = [

@@ -2,7 +2,7 @@ import {formatMedicineName, unitName} from '@dosewren/domain';
 import type {TFunction} from 'i18next';
 import type {LocaleSettings} from '../../shared/ports/device';
 import common from './en/common.json';
-import {remember} from './remember';
+import {memoiseBounded} from './memoiseBounded';
 
 export type TextFormatters = {
   /** Never grouped, so it can be typed back into a field. */
@@ -46,12 +46,12 @@ export const createTextFormatters = (
     maximumFractionDigits: 2,
     numberingSystem: 'latn',
   });
-  const unitNames = remember((unit: string) =>
-    remember((count: number) => unitName(unit, count, t)),
+  const unitNames = memoiseBounded((unit: string) =>
+    memoiseBounded((count: number) => unitName(unit, count, t)),
   );
 
   const format: TextFormatters = {
-    quantity: remember(quantity => numbers.format(quantity)),
+    quantity: memoiseBounded(quantity => numbers.format(quantity)),
     percent: percent => `${format.quantity(percent)}%`,
     unit: (unit, quantity) => unitNames(unit)(quantity),
     amount: (quantity, unit) =>

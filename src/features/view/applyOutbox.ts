@@ -5,6 +5,7 @@ import {
   byDueTime,
   daysBetween,
   earlierDate,
+  indexById,
   lastDateToGenerate,
   laterDate,
   localDateOf,
@@ -19,10 +20,6 @@ import {
   type Snapshot,
 } from '@dosewren/domain';
 import type {DoseEntry, OutboxEntry} from '../outbox/outboxEntry';
-
-export const byId = <Item extends {id: string}>(
-  items: readonly Item[],
-): Map<string, Item> => new Map(items.map(item => [item.id, item]));
 
 /** The doses of a period that the server had not yet stored when it last spoke. */
 export const derivedDoses = (
@@ -57,8 +54,8 @@ export const applyOutbox = (
   by: Person,
   now: Instant,
 ): {doses: Dose[]; medicines: Medicine[]} => {
-  const doses = byId(known.doses);
-  const medicines = byId(known.medicines);
+  const doses = indexById(known.doses);
+  const medicines = indexById(known.medicines);
 
   for (const entry of entries) {
     if (entry.kind === 'refill') {

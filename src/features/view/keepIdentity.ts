@@ -1,5 +1,5 @@
+import {indexById} from '@dosewren/domain';
 import {replaceEqualDeep} from '@tanstack/react-query';
-import {byId} from './applyOutbox';
 
 export const haveSameItems = (
   a: readonly unknown[],
@@ -15,7 +15,7 @@ export const keepItems = <Item extends {id: string}>(
   if (!previous) {
     return next;
   }
-  const previousById = byId(previous);
+  const previousById = indexById(previous);
   const kept = next.map(item =>
     replaceEqualDeep(previousById.get(item.id), item),
   );

@@ -5,11 +5,6 @@ import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
-const looks = {
-  onCard: {selected: ['filled', 'card'], idle: ['field', 'ink']},
-  onGradient: {selected: ['card', 'ink'], idle: ['panel', 'onGradient']},
-} as const;
-
 type ChoiceChipProps = {
   label: string;
   /** The visible text, where it is shorter than the label. */
@@ -18,7 +13,6 @@ type ChoiceChipProps = {
   onPress: () => void;
   /** One of several, any of several, or a shortcut that is never selected. */
   role?: 'radio' | 'checkbox' | 'button';
-  variant?: keyof typeof looks;
   disabled?: boolean;
 };
 
@@ -28,11 +22,9 @@ export const ChoiceChip = ({
   selected = false,
   onPress,
   role = 'radio',
-  variant = 'onCard',
   disabled,
 }: ChoiceChipProps): ReactElement => {
   const styles = useStyles();
-  const [ground, color] = looks[variant][selected ? 'selected' : 'idle'];
   return (
     <Touchable
       role={role}
@@ -41,9 +33,9 @@ export const ChoiceChip = ({
       disabled={disabled}
       repeatable={role === 'checkbox'}
       onPress={onPress}
-      style={[styles.chip, styles[ground]]}
+      style={[styles.chip, selected ? styles.selected : styles.unselected]}
     >
-      <AppText variant="bodyStrong" color={color} centered>
+      <AppText variant="bodyStrong" color={selected ? 'card' : 'ink'} centered>
         {title}
       </AppText>
     </Touchable>
@@ -76,8 +68,6 @@ const useStyles = themedStyles(({colors, tones}) => ({
     paddingVertical: 8,
     borderRadius: sizes.radius,
   },
-  field: {backgroundColor: colors.field},
-  filled: {backgroundColor: tones.accent.text},
-  card: {backgroundColor: colors.card},
-  panel: {backgroundColor: colors.panel},
+  unselected: {backgroundColor: colors.field},
+  selected: {backgroundColor: tones.accent.text},
 }));

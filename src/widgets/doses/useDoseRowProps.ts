@@ -1,6 +1,10 @@
-import {zonesDiffer, type Dose, type MedicineLabel} from '@dosewren/domain';
+import {
+  indexById,
+  zonesDiffer,
+  type Dose,
+  type MedicineLabel,
+} from '@dosewren/domain';
 import {useConnection} from '../../features/sync/useSync';
-import {byId} from '../../features/view/applyOutbox';
 import type {PatientView} from '../../features/view/patientView';
 import type {DoseRowProps} from './DoseRow';
 
@@ -11,8 +15,8 @@ export const useDoseRowProps = (
 ): ((dose: Dose) => DoseRowProps) => {
   // Online, every tap waits for an instant, and saying so would only flicker.
   const isStalled = useConnection() !== 'online';
-  const medicineById = byId(medicines);
-  const labelById = byId(labels);
+  const medicineById = indexById(medicines);
+  const labelById = indexById(labels);
   return dose => {
     const medicine = medicineById.get(dose.medicineId);
     return {

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
+import {memoise} from '@dosewren/domain';
 import {create as parseFont, type Font} from 'fontkit';
-import {memoise} from '../memoise';
 
 export type FontWeight = 400 | 600;
 

@@ -1,5 +1,5 @@
+import {memoise} from '@dosewren/domain';
 import {LineBreaker} from 'linebreak';
-import {memoise} from '../memoise';
 import {createFontFinders} from './fonts';
 import type {TextStyle} from './styles';
 import {

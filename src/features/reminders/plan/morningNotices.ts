@@ -10,7 +10,7 @@ import {
   type LocalDate,
   type Medicine,
 } from '@dosewren/domain';
-import {remember} from '../../localisation/remember';
+import {memoiseBounded} from '../../localisation/memoiseBounded';
 import {createNoticeData} from '../notificationData';
 import {translateFixedText} from './fixedTexts';
 import {soonestFirst, type Planned, type Situation} from './situation';
@@ -84,7 +84,7 @@ export const createNoticeWording = ({
   localisation,
 }: Situation): ((notice: MorningNotice) => Planned) => {
   const {t, format} = localisation;
-  const formatStockLine = remember((medicine: Medicine) =>
+  const formatStockLine = memoiseBounded((medicine: Medicine) =>
     t(
       medicine.stockQty > 0 ? 'reminders.refill.left' : 'reminders.refill.out',
       {

@@ -4,7 +4,7 @@ import {
   type Instant,
   type TakenDose,
 } from '@dosewren/domain';
-import {remember} from '../../localisation/remember';
+import {memoiseBounded} from '../../localisation/memoiseBounded';
 import {encodeDoses, reminderData} from '../notificationData';
 import {translateFixedText} from './fixedTexts';
 import type {Ring} from './rings';
@@ -36,7 +36,7 @@ export const createReminderWording = (
     ? translateFixedText(localisation, 'reminders.namesHidden')
     : null;
 
-  const describe = remember((doses: Dose[]) => ({
+  const describe = memoiseBounded((doses: Dose[]) => ({
     time: format.timeAt(doses[0]?.scheduledAt ?? now, timeZone),
     list: hiddenList ?? formatDoseList(doses),
     doseIds: doses.map(({id}) => id),

@@ -90,6 +90,10 @@ export const createReminderChecker = (world: World, device: Device) => {
         !model.settings.hideMedicineNames,
         `${subject} ignores hideMedicineNames`,
       );
+      incrementCount(
+        'reminders: with names hidden',
+        Number(model.settings.hideMedicineNames),
+      );
     }
   };
 

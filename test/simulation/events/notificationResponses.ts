@@ -73,6 +73,10 @@ const pressTaken = async (
     ),
   );
   const wasHandled = await pressAction(world, device, notification, 'taken');
+  world.environment.incrementCount(
+    "taps: Taken on a group's notification",
+    Number(wasHandled && doses.length > 1),
+  );
   for (const tap of taps) {
     tap.isConfirmed = wasHandled && !possiblyAnsweredIds.includes(tap.doseId!);
   }

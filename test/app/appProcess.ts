@@ -5,32 +5,35 @@ import type {Clock} from '../../src/shared/ports/clock';
 const waitForever = () => new Promise<never>(() => {});
 
 /**
- * One life of the app. Everything that it asks of the phone is a step, and once
- * it is killed no step starts or answers, just as when a process ends.
+ * Simulates one app process. Each asynchronous port call is a step. After `kill`,
+ * no step starts or resolves.
  */
 export const createAppProcess = (onStep: (name: string) => void) => {
-  const underWay = new Set<Promise<unknown>>();
+  const inFlightSteps = new Set<Promise<unknown>>();
   const cleanUps = new Set<() => void>();
   let isAlive = true;
   let isSuspended = false;
   const overdueTimers = new Set<() => void>();
 
-  const step = async <Result>(name: string, work: () => Promise<Result>) => {
+  const runStep = async <Result>(
+    name: string,
+    operation: () => Promise<Result>,
+  ) => {
     if (isAlive) {
       onStep(name);
     }
     if (!isAlive) {
       return waitForever();
     }
-    const result = work();
-    underWay.add(result);
+    const result = operation();
+    inFlightSteps.add(result);
     await Promise.allSettled([result]);
-    underWay.delete(result);
+    inFlightSteps.delete(result);
     return isAlive ? result : waitForever();
   };
 
-  /** Ends a subscription when the process ends, if it has not ended before. */
-  const own = (cleanUp: () => void) => {
+  /** Runs `cleanUp` on `kill`, or earlier if the returned function is called. */
+  const registerCleanUp = (cleanUp: () => void) => {
     cleanUps.add(cleanUp);
     return () => {
       cleanUps.delete(cleanUp);
@@ -39,12 +42,12 @@ export const createAppProcess = (onStep: (name: string) => void) => {
   };
 
   return {
-    step,
-    own,
+    runStep,
+    registerCleanUp,
     isAlive: () => isAlive,
 
-    /** A copy of a port, in which each of these methods is a step. */
-    stepping: <Port extends object>(
+    /** Returns a copy of `port` in which each call to one of `methods` is a step. */
+    wrapPort: <Port extends object>(
       name: string,
       port: Port,
       methods = Object.keys(port),
@@ -54,7 +57,7 @@ export const createAppProcess = (onStep: (name: string) => void) => {
         methods.map(method => [
           method,
           (...args: unknown[]) =>
-            step(`${name}.${method}`, async () =>
+            runStep(`${name}.${method}`, async () =>
               Reflect.apply(
                 Reflect.get(port, method) as () => unknown,
                 port,
@@ -72,18 +75,18 @@ export const createAppProcess = (onStep: (name: string) => void) => {
         if (!isAlive) {
           return () => {};
         }
-        const fire = () => {
-          cancel();
+        const fireTimer = () => {
+          cancelTimer();
           callback();
         };
         const cancelBaseTimer = baseClock.after(delayMs, () =>
-          isSuspended ? overdueTimers.add(fire) : fire(),
+          isSuspended ? overdueTimers.add(fireTimer) : fireTimer(),
         );
-        const cancel = own(() => {
+        const cancelTimer = registerCleanUp(() => {
           cancelBaseTimer();
-          overdueTimers.delete(fire);
+          overdueTimers.delete(fireTimer);
         });
-        return cancel;
+        return cancelTimer;
       },
     }),
 
@@ -93,15 +96,15 @@ export const createAppProcess = (onStep: (name: string) => void) => {
     },
     resume: () => {
       isSuspended = false;
-      overdueTimers.forEach(fire => fire());
+      overdueTimers.forEach(fireTimer => fireTimer());
     },
 
-    /** Resolves once the app waits for nothing but the clock. */
-    settled: async () => {
+    /** Resolves when no step is in flight. Timers may still be pending. */
+    waitUntilIdle: async () => {
       do {
-        await Promise.allSettled(underWay);
+        await Promise.allSettled(inFlightSteps);
         await setImmediate();
-      } while (underWay.size > 0);
+      } while (inFlightSteps.size > 0);
     },
 
     kill: () => {

@@ -8,85 +8,102 @@ beforeEach(async () => {
 });
 
 const aspirin = {details: {...metformin, name: 'Aspirin'}, stockQty: 20};
-const stored = async () =>
+const listServerMedicines = async () =>
   (await ann.home()).medicines
     .map(({name, stockQty}) => `${name} ${stockQty}`)
     .sort();
 
-test('each change shows as soon as it resolves', async () => {
+test('new settings are in the view when the call resolves', async () => {
   await changes.updateSettings({graceMinutes: 30});
-  expect(phone.dose('08:00').missedAt).toBe(ann.time('08:30'));
+  expect(phone.getDose('08:00').missedAt).toBe(ann.time('08:30'));
+});
+
+test('a pause is in the view when the call resolves', async () => {
   await changes.pauseMedicines({
     medicineIds: ['metformin'],
     pause: {resumesOn: null},
   });
-  expect(phone.day()).toEqual([]);
+  expect(phone.describeToday()).toEqual([]);
+});
+
+test('a new status is in the view when the call resolves', async () => {
   await changes.setMedicineStatus({
     medicineId: 'metformin',
     status: 'archived',
   });
-  expect(phone.view().medicines).toMatchObject([{status: 'archived'}]);
-  await changes.deleteMedicine('metformin');
-  expect(phone.view().medicines).toEqual([]);
+  expect(phone.getView().medicines).toMatchObject([{status: 'archived'}]);
 });
 
-test('a change fails at once offline', async () => {
+test('a deletion is in the view when the call resolves', async () => {
+  await changes.deleteMedicine('metformin');
+  expect(phone.getView().medicines).toEqual([]);
+});
+
+test('a change fails immediately while offline', async () => {
   await phone.setOnline(false);
   await expect(changes.deleteMedicine('metformin')).rejects.toMatchObject({
     code: 'unreachable',
   });
   await phone.setOnline(true);
-  expect(await stored()).toEqual(['Metformin 30']);
+  expect(await listServerMedicines()).toEqual(['Metformin 30']);
 });
 
 test.each(['replyLost', 'requestLost'])(
-  'an add that is retried after %s counts once',
-  async fate => {
-    const save = changes.medicineSaver();
-    phone.wire.once('addMedicine', fate);
-    await expect(save(aspirin)).rejects.toMatchObject({code: 'unreachable'});
-    const id = await save(aspirin);
-    expect(await stored()).toEqual(['Aspirin 20', 'Metformin 30']);
-    expect(phone.stock(id)).toBe(20);
+  'an add that is retried after %s is applied once',
+  async outcome => {
+    const saveDraft = changes.medicineSaver();
+    phone.transport.setNextOutcome('addMedicine', outcome);
+    await expect(saveDraft(aspirin)).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+    const id = await saveDraft(aspirin);
+    expect(await listServerMedicines()).toEqual(['Aspirin 20', 'Metformin 30']);
+    expect(phone.getStock(id)).toBe(20);
   },
 );
 
-test('what was typed between a lost reply and the retry is saved too', async () => {
-  const save = changes.medicineSaver();
-  phone.wire.once('addMedicine', 'replyLost');
-  await expect(save(aspirin)).rejects.toThrow();
-  await save({details: {...metformin, name: 'Baby aspirin'}, stockQty: 25});
-  expect(await stored()).toEqual(['Baby aspirin 25', 'Metformin 30']);
+test('a draft that changed between a lost reply and the retry is saved', async () => {
+  const saveDraft = changes.medicineSaver();
+  phone.transport.setNextOutcome('addMedicine', 'replyLost');
+  await expect(saveDraft(aspirin)).rejects.toThrow();
+  await saveDraft({
+    details: {...metformin, name: 'Baby aspirin'},
+    stockQty: 25,
+  });
+  expect(await listServerMedicines()).toEqual([
+    'Baby aspirin 25',
+    'Metformin 30',
+  ]);
 });
 
 test('a retried edit neither conflicts with itself nor recounts', async () => {
-  const save = changes.medicineSaver();
+  const saveDraft = changes.medicineSaver();
   const draft = {
-    opened: phone.view().medicines[0],
+    opened: phone.getView().medicines[0],
     details: metformin,
     stockQty: 50,
   };
-  phone.wire.once('editMedicine', 'replyLost');
-  await expect(save(draft)).rejects.toThrow();
+  phone.transport.setNextOutcome('editMedicine', 'replyLost');
+  await expect(saveDraft(draft)).rejects.toThrow();
   await ann.take('08:00');
-  await save(draft);
-  expect(await stored()).toEqual(['Metformin 49']);
+  await saveDraft(draft);
+  expect(await listServerMedicines()).toEqual(['Metformin 49']);
 });
 
-test("an edit that would overwrite another phone's is refused, and that one shows", async () => {
-  const [opened] = phone.view().medicines;
+test('a conflicting edit is rejected after the current medicine is refetched', async () => {
+  const [opened] = phone.getView().medicines;
   await ann.edit({name: 'Glucophage'});
   await expect(
     changes.medicineSaver()({opened, details: metformin}),
   ).rejects.toMatchObject({code: 'edit_conflict'});
-  expect(phone.view().medicines[0].name).toBe('Glucophage');
+  expect(phone.getView().medicines[0].name).toBe('Glucophage');
 });
 
-test('the outbox goes first, so moving a taken time makes no second dose', async () => {
-  phone.wire.once('recordDose', 'requestLost');
-  await phone.take('08:00');
+test('the outbox drains before an edit, so moving a taken time adds no dose', async () => {
+  phone.transport.setNextOutcome('recordDose', 'requestLost');
+  await phone.takeDose('08:00');
   await changes.medicineSaver()({
-    opened: phone.view().medicines[0],
+    opened: phone.getView().medicines[0],
     details: {...metformin, schedule: daily('10:00', '20:00')},
   });
   expect(await ann.day()).toEqual(['08:00 taken', '20:00 pending']);

@@ -10,25 +10,27 @@ const MAX_READABLE_LENGTH = 2_000_000;
 export const createDisk = () => {
   const disk = {
     values: new Map<string, string>(),
-    /** Which reads and writes fail. */
-    fails: (_operation: 'read' | 'write', _key: string) => false,
+    /** Replace this to inject read and write failures. */
+    shouldFail: (_operation: 'read' | 'write', _key: string) => false,
   };
-  const check = (operation: 'read' | 'write', key: string) => {
-    if (disk.fails(operation, key)) {
-      throw new Error(`The disk cannot ${operation}`);
+  const throwIfFailing = (operation: 'read' | 'write', key: string) => {
+    if (disk.shouldFail(operation, key)) {
+      throw new Error(`Simulated disk ${operation} failure for key ${key}`);
     }
   };
   const port: KeyValueStorage = {
     get: async key => {
-      check('read', key);
+      throwIfFailing('read', key);
       const value = disk.values.get(key) ?? null;
       if (value !== null && value.length > MAX_READABLE_LENGTH) {
-        throw new Error(`The value of ${key} is too long: ${value.length}`);
+        throw new Error(
+          `The value of ${key} has length ${value.length}, over MAX_READABLE_LENGTH`,
+        );
       }
       return value;
     },
     set: async (key, value) => {
-      check('write', key);
+      throwIfFailing('write', key);
       disk.values.set(key, value);
     },
     remove: async keys => keys.forEach(key => disk.values.delete(key)),
@@ -39,33 +41,33 @@ export const createDisk = () => {
 
 export const createKeychain = () => {
   const keychain = {secret: null as string | null, isLocked: false};
-  const open = () => {
+  const getUnlockedKeychain = () => {
     if (keychain.isLocked) {
       throw new Error('The keychain is locked');
     }
     return keychain;
   };
   const port: SecretStore = {
-    read: async () => open().secret,
+    read: async () => getUnlockedKeychain().secret,
     write: async secret => {
-      open().secret = secret;
+      getUnlockedKeychain().secret = secret;
     },
     clear: async () => {
-      open().secret = null;
+      getUnlockedKeychain().secret = null;
     },
   };
   return Object.assign(keychain, {port});
 };
 
-export const createSwitch = (initial: boolean) => {
+export const createObservableFlag = (initialValue: boolean) => {
   const listeners = new Set<(isOn: boolean) => void>();
-  let isOn = initial;
+  let isOn = initialValue;
   return {
     get: () => isOn,
-    set: (next: boolean) => {
-      if (next !== isOn) {
-        isOn = next;
-        listeners.forEach(listener => listener(next));
+    set: (nextValue: boolean) => {
+      if (nextValue !== isOn) {
+        isOn = nextValue;
+        listeners.forEach(listener => listener(nextValue));
       }
     },
     onChange: (listener: (isOn: boolean) => void) => {
@@ -75,7 +77,7 @@ export const createSwitch = (initial: boolean) => {
   };
 };
 
-/** The phone's settable clock. Its alarms follow its reading, as the system's do. */
+/** An adjustable wall clock. Like system alarms, its timers follow wall-clock time. */
 export const createWallClock = (baseClock: Clock) => {
   type Alarm = {at: number; callback: () => void; cancel?: () => void};
   const alarms = new Set<Alarm>();

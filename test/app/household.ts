@@ -13,46 +13,50 @@ export const createHousehold = async () => {
   const ann = await newPatient(server);
   await ann.add();
 
-  /** A launched and signed-in phone, with short ways to see and record Ann's doses. */
-  const phoneOf = async (user: TestUser, options?: PhoneOptions) => {
+  /** Launches a phone signed in as `user`, with helpers that read and record Ann's doses. */
+  const createSignedInPhone = async (
+    user: TestUser,
+    options?: PhoneOptions,
+  ) => {
     const phone = createPhone(server, options);
     await phone.launch();
     await phone.signIn(user.email);
 
-    const view = () => phone.runtime.views.of(ann.id)!;
-    const outbox = () => phone.runtime.store.getState().outbox;
-    const commands = () => phone.runtime.commandsFor(ann.id);
-    const dose = (when: string) =>
-      view().doses.find(({scheduledAt}) => scheduledAt === ann.time(when))!;
-    const tap =
-      (command: 'take' | 'skip' | 'undo') => async (which: Dose | string) => {
-        await commands()[command](
-          typeof which === 'string' ? dose(which) : which,
+    const getView = () => phone.runtime.views.of(ann.id)!;
+    const getOutbox = () => phone.runtime.store.getState().outbox;
+    const getCommands = () => phone.runtime.commandsFor(ann.id);
+    const getDose = (time: string) =>
+      getView().doses.find(({scheduledAt}) => scheduledAt === ann.time(time))!;
+    const createDoseCommand =
+      (command: 'take' | 'skip' | 'undo') =>
+      async (doseOrTime: Dose | string) => {
+        await getCommands()[command](
+          typeof doseOrTime === 'string' ? getDose(doseOrTime) : doseOrTime,
         );
-        await phone.settled();
+        await phone.waitUntilIdle();
       };
 
     return Object.assign(phone, {
-      view,
-      dose,
-      commands,
-      take: tap('take'),
-      skip: tap('skip'),
-      undo: tap('undo'),
-      status: () => phone.runtime.session.state().status,
-      stock: (id = 'metformin') =>
-        view().medicines.find(each => each.id === id)!.stockQty,
-      unsynced: () => outbox().entries.length,
+      getView,
+      getDose,
+      getCommands,
+      takeDose: createDoseCommand('take'),
+      skipDose: createDoseCommand('skip'),
+      undoDose: createDoseCommand('undo'),
+      getSessionStatus: () => phone.runtime.session.state().status,
+      getStock: (id = 'metformin') =>
+        getView().medicines.find(medicine => medicine.id === id)!.stockQty,
+      countUnsynced: () => getOutbox().entries.length,
       /** Today's doses, each as `HH:mm state`. */
-      day: () =>
-        view()
-          .doses.filter(({localDate}) => localDate === view().today)
+      describeToday: () =>
+        getView()
+          .doses.filter(({localDate}) => localDate === getView().today)
           .map(
-            each =>
-              `${localTimeOf(each.scheduledAt, each.timeZone)} ${each.state}`,
+            dose =>
+              `${localTimeOf(dose.scheduledAt, dose.timeZone)} ${dose.state}`,
           ),
-      notices: () =>
-        outbox().notices.map(notice => ({
+      describeNotices: () =>
+        getOutbox().notices.map(notice => ({
           id: notice.id,
           ...describeNotice(
             notice,
@@ -61,7 +65,7 @@ export const createHousehold = async () => {
             server.clock.now(),
           ),
         })),
-      sync: () => phone.runtime.sync().then(phone.settled),
+      runSync: () => phone.runtime.sync().then(phone.waitUntilIdle),
       endSession: () => revokeSession(server, phone),
     });
   };
@@ -74,8 +78,19 @@ export const createHousehold = async () => {
       ann.call('setCanRecord', {params, body: {canRecord}});
     const endLink = () => ann.call('endCareLink', {params});
     await setCanRecord(access === 'record');
-    return {ben, bensPhone: await phoneOf(ben), setCanRecord, endLink};
+    return {
+      ben,
+      bensPhone: await createSignedInPhone(ben),
+      setCanRecord,
+      endLink,
+    };
   };
 
-  return {server, ann, phoneOf, addCaretaker, phone: await phoneOf(ann)};
+  return {
+    server,
+    ann,
+    createSignedInPhone,
+    addCaretaker,
+    phone: await createSignedInPhone(ann),
+  };
 };

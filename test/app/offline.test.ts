@@ -7,30 +7,39 @@ beforeEach(async () => {
   ({server, ann, phone} = await createHousehold());
 });
 
-test('a dose taken offline shows at once, waits, and reaches the server once', async () => {
-  await phone.setOnline(false);
-  await phone.take('08:00');
-  expect(phone.day()).toEqual(['08:00 taken', '20:00 pending']);
-  expect(phone.stock()).toBe(29);
-  expect([...phone.view().waitingDoseIds]).toEqual([phone.dose('08:00').id]);
-  expect(await ann.day()).toEqual(['08:00 pending', '20:00 pending']);
+describe('a dose taken offline', () => {
+  beforeEach(async () => {
+    await phone.setOnline(false);
+    await phone.takeDose('08:00');
+  });
 
-  await phone.setOnline(true);
-  expect((await ann.dose('08:00')).actions).toHaveLength(1);
-  expect(phone.dose('08:00')).toEqual(await ann.dose('08:00'));
-  expect(phone.stock()).toBe(29);
-  expect(phone.view().waitingDoseIds.size).toBe(0);
+  test('is in the view immediately, marked as unsynced', async () => {
+    expect(phone.describeToday()).toEqual(['08:00 taken', '20:00 pending']);
+    expect(phone.getStock()).toBe(29);
+    expect([...phone.getView().waitingDoseIds]).toEqual([
+      phone.getDose('08:00').id,
+    ]);
+    expect(await ann.day()).toEqual(['08:00 pending', '20:00 pending']);
+  });
+
+  test('is applied once on reconnection', async () => {
+    await phone.setOnline(true);
+    expect((await ann.dose('08:00')).actions).toHaveLength(1);
+    expect(phone.getDose('08:00')).toEqual(await ann.dose('08:00'));
+    expect(phone.getStock()).toBe(29);
+    expect(phone.getView().waitingDoseIds.size).toBe(0);
+  });
 });
 
 test.each([
-  ['take', 'taken'],
-  ['skip', 'skipped'],
+  ['takeDose', 'taken'],
+  ['skipDose', 'skipped'],
 ])(
-  '%s at 08:05 wins over the missed that the server marked at 09:00',
-  async (tap, state) => {
+  '%s at 08:05 overrides the missed state that the server set at 09:00',
+  async (command, state) => {
     await phone.setOnline(false);
     await ann.waitUntil('08:05');
-    await phone[tap]('08:00');
+    await phone[command]('08:00');
     await ann.waitUntil('11:00');
     expect((await ann.dose('08:00')).state).toBe('missed');
 
@@ -41,24 +50,24 @@ test.each([
   },
 );
 
-test('offline, a dose turns missed when its grace ends', async () => {
+test('a dose becomes missed offline when its grace ends', async () => {
   await phone.setOnline(false);
   server.clock.moveTo(ann.time('09:00') - 1);
-  expect(phone.dose('08:00').state).toBe('pending');
+  expect(phone.getDose('08:00').state).toBe('pending');
   server.clock.advance(1);
-  expect(phone.dose('08:00').state).toBe('missed');
+  expect(phone.getDose('08:00').state).toBe('missed');
 });
 
 test('a dose undone after its grace is pending for exactly five minutes', async () => {
   await phone.setOnline(false);
-  await phone.take('08:00');
+  await phone.takeDose('08:00');
   server.clock.moveTo(ann.time('10:00') + 20_000);
-  await phone.undo('08:00');
-  expect(phone.stock()).toBe(30);
+  await phone.undoDose('08:00');
+  expect(phone.getStock()).toBe(30);
   server.clock.advance(5 * MINUTE - 1);
-  expect(phone.dose('08:00').state).toBe('pending');
+  expect(phone.getDose('08:00').state).toBe('pending');
   server.clock.advance(1);
-  expect(phone.dose('08:00').state).toBe('missed');
+  expect(phone.getDose('08:00').state).toBe('missed');
 });
 
 test.each([
@@ -67,80 +76,80 @@ test.each([
   ['deleted', () => ann.remove()],
 ])('history gets a queued Taken whose medicine was %s', async (_, change) => {
   await phone.setOnline(false);
-  await phone.take('08:00');
+  await phone.takeDose('08:00');
   await change();
   await phone.setOnline(true);
   expect(await ann.dose('08:00')).toMatchObject({
     name: 'Metformin',
     state: 'taken',
   });
-  expect(phone.dose('08:00').state).toBe('taken');
-  expect(phone.notices()).toEqual([]);
+  expect(phone.getDose('08:00').state).toBe('taken');
+  expect(phone.describeNotices()).toEqual([]);
 });
 
 test('a month offline, with a cold start each day, loses no dose', async () => {
   await ann.refill(70);
-  await phone.sync();
+  await phone.runSync();
   await phone.setOnline(false);
-  for (let day = 0; day < 31; day++) {
+  for (let dayIndex = 0; dayIndex < 31; dayIndex++) {
     phone.kill();
-    await ann.waitUntil(`${addDays('2027-01-04', day)} 08:10`);
+    await ann.waitUntil(`${addDays('2027-01-04', dayIndex)} 08:10`);
     await phone.launch();
-    expect(phone.day()).toEqual(['08:00 pending', '20:00 pending']);
-    await phone.take('08:00');
+    expect(phone.describeToday()).toEqual(['08:00 pending', '20:00 pending']);
+    await phone.takeDose('08:00');
   }
-  expect(phone.stock()).toBe(69);
-  expect(phone.dose('2027-02-02 20:00').state).toBe('missed');
-  expect(phone.view().doses.at(-1).localDate).toBe('2027-02-10');
+  expect(phone.getStock()).toBe(69);
+  expect(phone.getDose('2027-02-02 20:00').state).toBe('missed');
+  expect(phone.getView().doses.at(-1).localDate).toBe('2027-02-10');
 
   await phone.setOnline(true);
   const doses = await ann.doses('2027-01-04', '2027-02-03');
   expect(doses.filter(({state}) => state === 'taken')).toHaveLength(31);
   expect(doses).toHaveLength(62);
-  expect(phone.unsynced()).toBe(0);
-  expect([phone.stock(), (await ann.medicine()).stockQty]).toEqual([69, 69]);
+  expect(phone.countUnsynced()).toBe(0);
+  expect([phone.getStock(), (await ann.medicine()).stockQty]).toEqual([69, 69]);
 });
 
-test('a refill and a correction work offline, and agree with the server later', async () => {
+test("the offline result of a refill and a correction equals the server's", async () => {
   await phone.setOnline(false);
   await ann.waitUntil('08:30');
-  await phone.commands().refill('metformin', 10.5);
-  const taken = await phone.commands().take(phone.dose('08:00'));
+  await phone.getCommands().refill('metformin', 10.5);
+  const taken = await phone.getCommands().take(phone.getDose('08:00'));
   await phone
-    .commands()
+    .getCommands()
     .correct(taken, {takenAt: ann.time('08:10'), amount: 2});
-  expect(phone.stock()).toBe(38.5);
-  expect([...phone.view().waitingMedicineIds]).toEqual(['metformin']);
-  const shown = phone.dose('08:00');
+  expect(phone.getStock()).toBe(38.5);
+  expect([...phone.getView().waitingMedicineIds]).toEqual(['metformin']);
+  const offlineDose = phone.getDose('08:00');
 
   await phone.setOnline(true);
-  expect(await ann.dose('08:00')).toEqual(shown);
-  expect(shown).toMatchObject({
+  expect(await ann.dose('08:00')).toEqual(offlineDose);
+  expect(offlineDose).toMatchObject({
     takenAt: ann.time('08:10'),
     recordedAt: ann.time('08:30'),
   });
   expect((await ann.medicine()).stockQty).toBe(38.5);
 });
 
-test('a count made after an offline tap stands', async () => {
+test('a stock count overrides earlier offline actions', async () => {
   await phone.setOnline(false);
   await ann.waitUntil('08:00');
-  await phone.take('08:00');
-  await phone.commands().refill('metformin', 10);
+  await phone.takeDose('08:00');
+  await phone.getCommands().refill('metformin', 10);
   await ann.waitUntil('09:00');
   await ann.edit({stockQty: 12});
   await phone.setOnline(true);
-  expect(phone.stock()).toBe(12);
+  expect(phone.getStock()).toBe(12);
 });
 
-test('the undo limit is judged by the tap, not by its arrival', async () => {
-  await phone.take('08:00');
-  await phone.take('20:00');
+test('the undo limit applies to the time of the tap, not of the sync', async () => {
+  await phone.takeDose('08:00');
+  await phone.takeDose('20:00');
   await phone.setOnline(false);
   server.clock.advance(23 * HOUR);
-  await phone.undo('2027-01-04 08:00');
+  await phone.undoDose('2027-01-04 08:00');
   server.clock.advance(DAY);
-  await expect(phone.undo('2027-01-04 20:00')).rejects.toMatchObject({
+  await expect(phone.undoDose('2027-01-04 20:00')).rejects.toMatchObject({
     code: 'undo_expired',
   });
 
@@ -149,34 +158,39 @@ test('the undo limit is judged by the tap, not by its arrival', async () => {
   expect(await ann.day('2027-01-04')).toEqual(['08:00 missed', '20:00 taken']);
 });
 
-test.each([20, -20])(
-  'a clock %i minutes out is reported, and its taps corrected',
-  async minutes => {
+describe.each([20, -20])('a clock error of %i minutes', minutes => {
+  beforeEach(async () => {
     phone.clock.setError(minutes * MINUTE);
-    await phone.take('08:00');
-    expect((await ann.dose('08:00')).takenAt).toBe(server.clock.now());
-    expect(phone.runtime.store.getState().sync.clockErrorMinutes).toBe(minutes);
-  },
-);
+    await phone.takeDose('08:00');
+  });
 
-test('a reply that waited for a suspended app is no clock error', async () => {
+  test('is subtracted from the time of a tap', async () => {
+    expect((await ann.dose('08:00')).takenAt).toBe(server.clock.now());
+  });
+
+  test('is reported', () => {
+    expect(phone.runtime.store.getState().sync.clockErrorMinutes).toBe(minutes);
+  });
+});
+
+test('a reply delayed by app suspension is not reported as a clock error', async () => {
   await phone.setForeground(false);
-  const release = phone.wire.hold('getHome');
+  const releaseReply = phone.transport.delayNextReply('getHome');
   await phone.runBackgroundSync();
   server.clock.advance(30 * MINUTE);
-  phone.wire.fateOf = () => 'requestLost';
-  release();
-  await phone.settled();
+  phone.transport.getOutcome = () => 'requestLost';
+  releaseReply();
+  await phone.waitUntilIdle();
   expect(phone.runtime.store.getState().sync.clockErrorMinutes).toBe(0);
 });
 
 test('a tap keeps its time when a wrong clock is corrected before the sync', async () => {
   phone.clock.setError(40 * MINUTE);
-  await phone.sync();
+  await phone.runSync();
   await phone.setOnline(false);
   await ann.waitUntil('07:30');
   await phone.launch();
-  await phone.take('08:00');
+  await phone.takeDose('08:00');
 
   await ann.waitUntil('11:00');
   phone.clock.setError(0);

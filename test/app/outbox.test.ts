@@ -14,114 +14,138 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-const timesSent = name => phone.wire.sent.filter(sent => sent === name).length;
-const twice = command => Promise.all([command(), command()]);
+const countRequests = name =>
+  phone.transport.sentRoutes.filter(route => route === name).length;
+const runTwice = command => Promise.all([command(), command()]);
 
-test('a tap shows before the disk answers, and is on disk before it is sent', async () => {
-  const steps = [];
+test('a tap is in the view before the disk write resolves', async () => {
+  const pendingTake = phone.takeDose('08:00');
+  expect(phone.getDose('08:00').state).toBe('taken');
+  await pendingTake;
+});
+
+test('a tap is on disk before it is sent', async () => {
+  const storedValues = [];
   phone.onStep = name =>
     name === 'http.recordDose' &&
-    steps.push(phone.disk.values.get(`account/${ann.id}/outbox/0`));
-  const taking = phone.take('08:00');
-  expect(phone.dose('08:00').state).toBe('taken');
-  await taking;
-  expect(steps).toEqual([
-    expect.stringContaining(phone.dose('08:00').actions[0].clientId),
+    storedValues.push(phone.disk.values.get(`account/${ann.id}/outbox/0`));
+  await phone.takeDose('08:00');
+  expect(storedValues).toEqual([
+    expect.stringContaining(phone.getDose('08:00').actions[0].clientId),
   ]);
 });
 
-test('a tap that the disk refuses is taken back, reported and never sent', async () => {
-  phone.disk.fails = (operation, key) =>
+test('a tap is rolled back if its disk write fails', async () => {
+  phone.disk.shouldFail = (operation, key) =>
     operation === 'write' && key.includes('/outbox/');
-  await expect(phone.take('08:00')).rejects.toMatchObject({code: 'storage'});
-  await phone.sync();
-  expect([phone.dose('08:00').state, phone.stock()]).toEqual(['pending', 30]);
-  expect(timesSent('recordDose')).toBe(0);
+  await expect(phone.takeDose('08:00')).rejects.toMatchObject({
+    code: 'storage',
+  });
+  await phone.runSync();
+  expect([phone.getDose('08:00').state, phone.getStock()]).toEqual([
+    'pending',
+    30,
+  ]);
+  expect(countRequests('recordDose')).toBe(0);
 });
 
 test('an action stays in the outbox until a snapshot with its effect is on disk', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  phone.disk.fails = (operation, key) =>
+  phone.disk.shouldFail = (operation, key) =>
     operation === 'write' && key.endsWith('home');
-  await phone.take('08:00');
-  expect([phone.unsynced(), phone.stock()]).toEqual([1, 29]);
+  await phone.takeDose('08:00');
+  expect([phone.countUnsynced(), phone.getStock()]).toEqual([1, 29]);
 
-  phone.disk.fails = () => false;
-  await phone.sync();
+  phone.disk.shouldFail = () => false;
+  await phone.runSync();
   await phone.setOnline(false);
   await phone.launch();
-  expect([phone.unsynced(), phone.stock()]).toEqual([0, 29]);
+  expect([phone.countUnsynced(), phone.getStock()]).toEqual([0, 29]);
 });
 
 test.each(['requestLost', 'replyLost', 'repeated', 200, 403, 404, 502])(
-  'a dose and a refill each count once when their fate is %s',
-  async fate => {
-    phone.wire.once('recordDose', fate);
-    phone.wire.once('refill', fate);
-    await phone.take('08:00');
-    await phone.commands().refill('metformin', 10);
-    await phone.settled();
-    expect(phone.stock()).toBe(39);
+  'a dose and a refill are each applied once after outcome %s',
+  async outcome => {
+    phone.transport.setNextOutcome('recordDose', outcome);
+    phone.transport.setNextOutcome('refill', outcome);
+    await phone.takeDose('08:00');
+    await phone.getCommands().refill('metformin', 10);
+    await phone.waitUntilIdle();
+    expect(phone.getStock()).toBe(39);
 
     server.clock.advance(2_000);
-    await phone.settled();
-    expect([phone.stock(), (await ann.medicine()).stockQty]).toEqual([39, 39]);
-    expect([phone.unsynced(), phone.notices()]).toEqual([0, []]);
+    await phone.waitUntilIdle();
+    expect([phone.getStock(), (await ann.medicine()).stockQty]).toEqual([
+      39, 39,
+    ]);
+    expect([phone.countUnsynced(), phone.describeNotices()]).toEqual([0, []]);
   },
 );
 
-test('retries back off up to five minutes, and keep their order', async () => {
-  await phone.setForeground(false);
-  phone.wire.fateOf = () => 503;
-  await phone.take('20:00');
-  const triedAt = [server.clock.now()];
-  phone.onStep = name =>
-    name === 'http.recordDose' && triedAt.push(server.clock.now());
-  while (triedAt.length <= 10) {
-    server.clock.moveTo(server.clock.nextTimerAt());
-    await phone.settled();
-  }
-  expect(
-    triedAt.slice(1).map((at, index) => (at - triedAt[index]) / 1000),
-  ).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+describe('after ten failed retries', () => {
+  let attemptTimes;
+  beforeEach(async () => {
+    await phone.setForeground(false);
+    phone.transport.getOutcome = () => 503;
+    await phone.takeDose('20:00');
+    attemptTimes = [server.clock.now()];
+    phone.onStep = name =>
+      name === 'http.recordDose' && attemptTimes.push(server.clock.now());
+    while (attemptTimes.length <= 10) {
+      server.clock.moveTo(server.clock.nextTimerAt());
+      await phone.waitUntilIdle();
+    }
+  });
 
-  await phone.undo('20:00');
-  server.clock.advance(1);
-  await phone.skip('20:00');
-  phone.wire.fateOf = () => 'delivered';
-  server.clock.advance(5 * MINUTE);
-  await phone.settled();
-  expect((await ann.dose('20:00')).actions.map(({kind}) => kind)).toEqual([
-    'taken',
-    'undo',
-    'skip',
-  ]);
+  test('the backoff has doubled up to five minutes', () => {
+    const delaysInSeconds = attemptTimes
+      .slice(1)
+      .map((time, index) => (time - attemptTimes[index]) / 1000);
+    expect(delaysInSeconds).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+  });
+
+  test('actions still reach the server in order', async () => {
+    await phone.undoDose('20:00');
+    server.clock.advance(1);
+    await phone.skipDose('20:00');
+    phone.transport.getOutcome = () => 'delivered';
+    server.clock.advance(5 * MINUTE);
+    await phone.waitUntilIdle();
+    expect((await ann.dose('20:00')).actions.map(({kind}) => kind)).toEqual([
+      'taken',
+      'undo',
+      'skip',
+    ]);
+  });
 });
 
 test('a slow reply cannot undo a later tap', async () => {
   await ann.refill(10);
-  const release = phone.wire.hold('getHome');
+  const releaseReply = phone.transport.delayNextReply('getHome');
   void phone.runtime.sync();
-  await phone.settled();
-  await phone.take('08:00');
-  expect(phone.unsynced()).toBe(0);
+  await phone.waitUntilIdle();
+  await phone.takeDose('08:00');
+  expect(phone.countUnsynced()).toBe(0);
 
-  phone.wire.fateOf = () => 'requestLost';
-  release();
-  await phone.settled();
-  expect([phone.dose('08:00').state, phone.stock()]).toEqual(['taken', 39]);
+  phone.transport.getOutcome = () => 'requestLost';
+  releaseReply();
+  await phone.waitUntilIdle();
+  expect([phone.getDose('08:00').state, phone.getStock()]).toEqual([
+    'taken',
+    39,
+  ]);
 });
 
 test('a slow token refresh does not move the time of a tap', async () => {
   await phone.setForeground(false);
   server.clock.advance(3 * HOUR);
-  await phone.settled();
+  await phone.waitUntilIdle();
   server.clock.advance(2 * HOUR);
-  const release = phone.wire.hold('refreshSession');
-  await phone.take('20:00');
+  const releaseReply = phone.transport.delayNextReply('refreshSession');
+  await phone.takeDose('20:00');
   server.clock.advance(10 * MINUTE);
-  release();
-  await phone.settled();
+  releaseReply();
+  await phone.waitUntilIdle();
   expect((await ann.dose('20:00')).takenAt).toBe(ann.time('12:00'));
 });
 
@@ -130,66 +154,71 @@ test('a double tap records once, whatever the action', async () => {
     id: 'ibuprofen',
     schedule: AS_NEEDED_SCHEDULE,
   });
-  await phone.sync();
+  await phone.runSync();
   await phone.setOnline(false);
-  const commands = phone.commands();
-  const [morning, evening] = [phone.dose('08:00'), phone.dose('20:00')];
+  const commands = phone.getCommands();
+  const [morning, evening] = [phone.getDose('08:00'), phone.getDose('20:00')];
 
-  const [taken, again] = await twice(() => commands.take(morning));
-  await twice(() =>
+  const [taken, duplicateResult] = await runTwice(() => commands.take(morning));
+  await runTwice(() =>
     commands.correct(taken, {takenAt: ann.time('06:50'), amount: 1}),
   );
-  await twice(() => commands.undo(taken));
-  await twice(() => commands.skip(evening));
-  await twice(() => commands.refill('metformin', 10));
-  const [extra] = await twice(() => commands.takeAsNeeded('ibuprofen'));
-  expect(phone.stock('ibuprofen')).toBe(28);
-  await twice(() => commands.undo(extra));
-  expect([again, phone.unsynced()]).toEqual([null, 7]);
-  expect([phone.stock(), phone.stock('ibuprofen')]).toEqual([40, 30]);
+  await runTwice(() => commands.undo(taken));
+  await runTwice(() => commands.skip(evening));
+  await runTwice(() => commands.refill('metformin', 10));
+  const [asNeededDose] = await runTwice(() =>
+    commands.takeAsNeeded('ibuprofen'),
+  );
+  expect(phone.getStock('ibuprofen')).toBe(28);
+  await runTwice(() => commands.undo(asNeededDose));
+  expect([duplicateResult, phone.countUnsynced()]).toEqual([null, 7]);
+  expect([phone.getStock(), phone.getStock('ibuprofen')]).toEqual([40, 30]);
 
   await commands.takeAsNeeded('ibuprofen');
   server.clock.advance(2_000);
   await commands.takeAsNeeded('ibuprofen');
   await phone.setOnline(true);
-  expect([phone.stock(), phone.stock('ibuprofen')]).toEqual([40, 26]);
+  expect([phone.getStock(), phone.getStock('ibuprofen')]).toEqual([40, 26]);
 });
 
-test('stock never flickers while the undo of an as-needed dose is confirmed', async () => {
+test('stock has no intermediate value while the undo of an as-needed dose syncs', async () => {
   await ann.edit({
     schedule: AS_NEEDED_SCHEDULE,
   });
-  await phone.sync();
-  const extra = await phone.commands().takeAsNeeded('metformin');
-  await phone.settled();
+  await phone.runSync();
+  const asNeededDose = await phone.getCommands().takeAsNeeded('metformin');
+  await phone.waitUntilIdle();
 
-  const stocks = new Set();
-  phone.runtime.views.subscribe(() => stocks.add(phone.stock()));
-  phone.wire.once('recordDose', 'replyLost');
-  await phone.undo(extra);
-  await phone.sync();
-  expect([...stocks]).toEqual([30]);
+  const observedStocks = new Set();
+  phone.runtime.views.subscribe(() => observedStocks.add(phone.getStock()));
+  phone.transport.setNextOutcome('recordDose', 'replyLost');
+  await phone.undoDose(asNeededDose);
+  await phone.runSync();
+  expect([...observedStocks]).toEqual([30]);
 });
 
 test.each([
   [
-    'an amount of nothing',
-    () => phone.commands().take(phone.dose('08:00'), {amount: 0}),
+    'an amount of zero',
+    () => phone.getCommands().take(phone.getDose('08:00'), {amount: 0}),
   ],
-  ['an oversized refill', () => phone.commands().refill('metformin', 10_001)],
-])('%s is refused at once, not when it syncs', async (_, command) => {
+  [
+    'an oversized refill',
+    () => phone.getCommands().refill('metformin', 10_001),
+  ],
+])('%s is rejected before it is queued', async (_, command) => {
   await expect(command()).rejects.toMatchObject({
     code: 'invalid_input',
     message: 'outOfRange',
   });
-  expect(phone.unsynced()).toBe(0);
+  expect(phone.countUnsynced()).toBe(0);
 });
 
 test('the background sync drains the outbox even if the phone missed the reconnection', async () => {
   await phone.setOnline(false);
-  await phone.take('08:00');
+  await phone.takeDose('08:00');
   await phone.setForeground(false);
-  await phone.setOnline(true, {tellsApp: false});
+  await phone.setOnline(true, {notifiesApp: false});
   await phone.runBackgroundSync();
   expect((await ann.dose('08:00')).state).toBe('taken');
 });

@@ -13,7 +13,7 @@ describe('a long outbox', () => {
   const quantities = Array.from({length: 30}, (_, index) => index + 1);
   beforeEach(async () => {
     for (const quantity of quantities) {
-      await phone.commands().refill('metformin', quantity);
+      await phone.getCommands().refill('metformin', quantity);
     }
   });
 
@@ -27,7 +27,7 @@ describe('a long outbox', () => {
 
   test('keeps its order across a restart', async () => {
     await phone.launch();
-    await phone.commands().refill('metformin', 31);
+    await phone.getCommands().refill('metformin', 31);
     await phone.launch();
     const {entries} = phone.runtime.store.getState().outbox;
     expect(entries.map(({action}) => action.quantity)).toEqual([
@@ -43,15 +43,15 @@ describe.each([
   ['from a later version', '{"version":2,"data":{}}'],
 ])('a stored tap that is %s', (_, value) => {
   beforeEach(async () => {
-    await phone.take('08:00');
-    await phone.skip('20:00');
+    await phone.takeDose('08:00');
+    await phone.skipDose('20:00');
     phone.disk.values.set(getOutboxKey(0), value);
     await phone.launch();
     await phone.setOnline(true);
   });
 
   test('is reported', () => {
-    expect(phone.notices()).toMatchObject([
+    expect(phone.describeNotices()).toMatchObject([
       {title: 'Some records may be missing'},
     ]);
   });
@@ -61,20 +61,20 @@ describe.each([
   });
 
   test('stays on disk until its notice is dismissed', async () => {
-    await phone.take('08:00');
+    await phone.takeDose('08:00');
     expect(phone.disk.values.get(getOutboxKey(0))).toBe(value);
 
-    await phone.runtime.dismissNotice(phone.notices()[0].id);
+    await phone.runtime.dismissNotice(phone.describeNotices()[0].id);
     expect(phone.disk.values.has(getOutboxKey(0))).toBe(false);
   });
 });
 
 describe('an action that always gets a 5xx', () => {
   beforeEach(async () => {
-    await phone.skip('08:00');
-    await phone.undo('08:00');
-    await phone.take('20:00');
-    phone.wire.fateOf = (_, requestBody) =>
+    await phone.skipDose('08:00');
+    await phone.undoDose('08:00');
+    await phone.takeDose('20:00');
+    phone.transport.getOutcome = (_, requestBody) =>
       requestBody?.includes('"skip"') ? 500 : 'delivered';
     await phone.setOnline(true);
   });
@@ -89,21 +89,23 @@ describe('an action that always gets a 5xx', () => {
 
   test('does not block a change of settings', async () => {
     await phone.runtime.changes.updateSettings({graceMinutes: 30});
-    expect(phone.view().patient.graceMinutes).toBe(30);
+    expect(phone.getView().patient.graceMinutes).toBe(30);
   });
 
   test('is retried until the server accepts it', async () => {
-    phone.wire.fateOf = () => 'delivered';
+    phone.transport.getOutcome = () => 'delivered';
     server.clock.advance(MINUTE);
-    await phone.settled();
+    await phone.waitUntilIdle();
     expect((await ann.dose('08:00')).actions).toHaveLength(2);
   });
 });
 
 test('a server outage gets one action per sync, not the whole outbox', async () => {
-  await phone.take('08:00');
-  await phone.take('20:00');
-  phone.wire.fateOf = () => 503;
+  await phone.takeDose('08:00');
+  await phone.takeDose('20:00');
+  phone.transport.getOutcome = () => 503;
   await phone.setOnline(true);
-  expect(phone.wire.sent.filter(name => name === 'recordDose')).toHaveLength(1);
+  expect(
+    phone.transport.sentRoutes.filter(name => name === 'recordDose'),
+  ).toHaveLength(1);
 });

@@ -11,22 +11,22 @@ import {createAppProcess, type AppProcess} from './appProcess';
 import {
   createDisk,
   createKeychain,
-  createSwitch,
+  createObservableFlag,
   createWallClock,
 } from './hardware';
-import {createWire} from './wire';
+import {createTransport} from './transport';
 
 export type PhoneOptions = {
   platform?: 'android' | 'ios';
   hasPush?: boolean;
   locale?: Partial<LocaleSettings>;
-  /** The ports that only screens use, and any other to replace. */
+  /** Additional ports for screens, and overrides of the default ports. */
   services?: Partial<Services>;
 };
 
 /**
- * A whole phone that runs the real app logic against a test server, on its
- * clock. The disk, keychain and notifications outlive the app's process.
+ * A simulated phone that runs the app's runtime against `server`, on `server.clock`.
+ * The disk, keychain and notifications persist across app processes.
  */
 export const createPhone = (
   server: TestServer,
@@ -35,10 +35,10 @@ export const createPhone = (
   const clock = createWallClock(server.clock);
   const disk = createDisk();
   const keychain = createKeychain();
-  const online = createSwitch(true);
-  const foreground = createSwitch(false);
+  const online = createObservableFlag(true);
+  const foreground = createObservableFlag(false);
   let isConnected = true;
-  const wire = createWire(server, () => isConnected);
+  const transport = createTransport(server, () => isConnected);
   const push = createLocalPushChannel(disk.port);
   const notifier = createLocalNotifier({
     clock,
@@ -47,27 +47,27 @@ export const createPhone = (
   });
   notifier.setStatus({permission: 'granted'});
 
-  let app: AppProcess | undefined;
-  let backgroundTask = async () => {};
+  let appProcess: AppProcess | undefined;
+  let runBackgroundTask = async () => {};
 
-  const createServices = ({stepping, createClock}: AppProcess) =>
+  const createServices = ({wrapPort, createClock}: AppProcess) =>
     ({
       apiUrl: 'https://api.dosewren.test',
       clock: createClock(server.clock, clock.now),
-      storage: stepping('disk', disk.port),
-      secrets: stepping('keychain', keychain.port),
+      storage: wrapPort('disk', disk.port),
+      secrets: wrapPort('keychain', keychain.port),
       network: {isOnline: online.get, onChange: online.onChange},
       lifecycle: {isForeground: foreground.get, onChange: foreground.onChange},
-      notifier: stepping('notifier', notifier, [
+      notifier: wrapPort('notifier', notifier, [
         'schedule',
         'show',
         'cancelPending',
         'dismiss',
       ]),
-      backgroundSync: {register: task => (backgroundTask = task)},
+      backgroundSync: {register: task => (runBackgroundTask = task)},
       locale: {read: () => ({...phone.locale})},
       push: hasPush
-        ? stepping('push', push, ['register', 'unregister'])
+        ? wrapPort('push', push, ['register', 'unregister'])
         : undefined,
       ...services,
     }) as Services;
@@ -76,10 +76,10 @@ export const createPhone = (
     clock,
     disk,
     keychain,
-    wire,
+    transport,
     push,
     notifier,
-    /** That of the last launch. */
+    /** The runtime of the most recent `launch`. */
     runtime: undefined as unknown as Runtime,
     locale: {
       languageTag: 'en-US',
@@ -88,55 +88,57 @@ export const createPhone = (
       firstWeekday: 0,
       ...locale,
     },
-    /** Runs before each step. Killing the app here keeps that step from happening. */
+    /** Runs before each step. Killing the app here prevents that step. */
     onStep: (_name: string) => {},
 
-    isRunning: () => app?.isAlive() ?? false,
-    settled: async () => app?.settled(),
-    suspend: () => app?.suspend(),
-    resume: () => app?.resume(),
+    isRunning: () => appProcess?.isAlive() ?? false,
+    waitUntilIdle: async () => appProcess?.waitUntilIdle(),
+    suspend: () => appProcess?.suspend(),
+    resume: () => appProcess?.resume(),
 
     kill: () => {
-      app?.kill();
+      appProcess?.kill();
       foreground.set(false);
     },
 
-    /** A cold start, which ends any process still running. */
+    /** Kills any running process, then cold-starts the app. */
     launch: async ({isForeground = true} = {}) => {
       phone.kill();
       foreground.set(isForeground);
-      const started = (app = createAppProcess(name => phone.onStep(name)));
-      phone.runtime = createRuntime(createServices(started), {
-        adapter: wire.adapterFor(started),
+      const newProcess = (appProcess = createAppProcess(name =>
+        phone.onStep(name),
+      ));
+      phone.runtime = createRuntime(createServices(newProcess), {
+        adapter: transport.createAdapter(newProcess),
       });
-      const stop = started.own(phone.runtime.stop);
-      if (!started.isAlive()) {
-        stop();
+      const stopRuntime = newProcess.registerCleanUp(phone.runtime.stop);
+      if (!newProcess.isAlive()) {
+        stopRuntime();
       }
-      await phone.settled();
+      await phone.waitUntilIdle();
     },
 
-    /** In the background, iOS does not tell the app. */
-    setOnline: (isOnline: boolean, {tellsApp = true} = {}) => {
+    /** `notifiesApp: false` simulates iOS, which sends a background app no network event. */
+    setOnline: (isOnline: boolean, {notifiesApp = true} = {}) => {
       isConnected = isOnline;
-      if (tellsApp) {
+      if (notifiesApp) {
         online.set(isOnline);
       }
-      return phone.settled();
+      return phone.waitUntilIdle();
     },
     setForeground: (isForeground: boolean) => {
       foreground.set(isForeground);
-      return phone.settled();
+      return phone.waitUntilIdle();
     },
     runBackgroundSync: () => {
-      void backgroundTask();
-      return phone.settled();
+      void runBackgroundTask();
+      return phone.waitUntilIdle();
     },
 
     signIn: async (email: string) => {
       await phone.runtime.session.requestCode(email);
       await phone.runtime.session.signIn(email, server.codeFor(email));
-      await phone.settled();
+      await phone.waitUntilIdle();
     },
   };
   return phone;

@@ -10,12 +10,12 @@ beforeEach(async () => {
   sendPush = jest.fn(async () => {});
   server.dependencies.pushSender = {send: sendPush};
   services = {};
-  phone = await household.phoneOf(ben, {hasPush: true, services});
+  phone = await household.createSignedInPhone(ben, {hasPush: true, services});
 });
 
 const setPermission = permission => {
   phone.notifier.setStatus({permission});
-  return phone.sync();
+  return phone.runSync();
 };
 
 const countMissedDoseMessages = async () => {
@@ -40,7 +40,7 @@ test('an alert is pushed again once the phone allows notifications', async () =>
 test("an alert is pushed as soon as the app's permission prompt is accepted", async () => {
   await setPermission('undetermined');
   await phone.runtime.reminders.requestPermission();
-  await phone.settled();
+  await phone.waitUntilIdle();
   expect(await countMissedDoseMessages()).toEqual({push: 1, mail: 0});
 });
 

@@ -3,60 +3,84 @@ import {call, signUp} from '../server/client';
 import {createHousehold} from './household';
 import {createPhone} from './phone';
 
-let server, ann, phone, phoneOf;
+let server, ann, phone, createSignedInPhone;
 beforeEach(async () => {
-  ({server, ann, phone, phoneOf} = await createHousehold());
+  ({server, ann, phone, createSignedInPhone} = await createHousehold());
 });
 afterEach(() => jest.restoreAllMocks());
 
-const expectWarnings = () =>
+const silenceWarnings = () =>
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-const storedKeys = ({disk} = phone) => [...disk.values.keys()];
-const tokensOf = ({keychain}) => JSON.parse(keychain.secret).data.active;
+const listStoredKeys = ({disk} = phone) => [...disk.values.keys()];
+const readTokens = ({keychain}) => JSON.parse(keychain.secret).data.active;
 
-const outliveTheToken = () => {
+const expireSessionToken = () => {
   phone.kill();
   server.clock.advance(2 * HOUR);
-  phone.wire.sent = [];
+  phone.transport.sentRoutes = [];
 };
 
-const queueADoseAndEndTheSession = async () => {
+const queueDoseAndRevokeSession = async () => {
   await phone.setOnline(false);
-  await phone.take('08:00');
+  await phone.takeDose('08:00');
   await phone.endSession();
   await phone.setOnline(true);
 };
 
-test('a new user signs in, gives a profile, and stays signed in', async () => {
-  const fresh = createPhone(server, {locale: {languageTag: 'es-ES'}});
-  const status = () => fresh.runtime.session.state().status;
-  await fresh.launch();
-  expect(status()).toBe('signedOut');
-  await fresh.signIn('eva@example.com');
-  await fresh.launch();
-  expect(status()).toBe('needsProfile');
+describe('a new user', () => {
+  let newPhone;
+  const getStatus = () => newPhone.runtime.session.state().status;
+  const signInAndRestart = async () => {
+    await newPhone.signIn('eva@example.com');
+    await newPhone.launch();
+  };
 
-  await fresh.runtime.session.createProfile({
-    displayName: 'Eva',
-    timeZone: 'Europe/Madrid',
+  beforeEach(async () => {
+    newPhone = createPhone(server, {locale: {languageTag: 'es-ES'}});
+    await newPhone.launch();
   });
-  await fresh.setOnline(false);
-  await fresh.launch();
-  const {session, views} = fresh.runtime;
-  expect(status()).toBe('signedIn');
-  expect(views.of(session.state().account.id).patient).toMatchObject({
-    displayName: 'Eva',
-    language: 'es',
+
+  test('starts signed out', () => {
+    expect(getStatus()).toBe('signedOut');
   });
-  expect([...fresh.disk.values.values()].join()).not.toContain(
-    tokensOf(fresh).refreshToken,
-  );
+
+  test('needs a profile after signing in', async () => {
+    await signInAndRestart();
+    expect(getStatus()).toBe('needsProfile');
+  });
+
+  describe('with a profile, after an offline restart', () => {
+    beforeEach(async () => {
+      await signInAndRestart();
+      await newPhone.runtime.session.createProfile({
+        displayName: 'Eva',
+        timeZone: 'Europe/Madrid',
+      });
+      await newPhone.setOnline(false);
+      await newPhone.launch();
+    });
+
+    test('is signed in with that profile', () => {
+      const {session, views} = newPhone.runtime;
+      expect(getStatus()).toBe('signedIn');
+      expect(views.of(session.state().account.id).patient).toMatchObject({
+        displayName: 'Eva',
+        language: 'es',
+      });
+    });
+
+    test('has no refresh token on disk', () => {
+      expect([...newPhone.disk.values.values()].join()).not.toContain(
+        readTokens(newPhone).refreshToken,
+      );
+    });
+  });
 });
 
-test('requests that meet an expired token share one refresh', async () => {
+test('concurrent requests with an expired token share one refresh', async () => {
   await phone.setOnline(false);
   server.clock.advance(2 * HOUR);
-  await phone.settled();
+  await phone.waitUntilIdle();
   await Promise.all([
     phone.setOnline(true),
     ...[1, 2, 3].map(() =>
@@ -64,90 +88,102 @@ test('requests that meet an expired token share one refresh', async () => {
     ),
   ]);
   expect(
-    phone.wire.sent.filter(name => name === 'refreshSession'),
+    phone.transport.sentRoutes.filter(name => name === 'refreshSession'),
   ).toHaveLength(1);
 });
 
 test.each(['replyLost', 'requestLost', 503, 401])(
-  'a refresh whose fate is %s signs nobody out',
-  async fate => {
-    outliveTheToken();
-    phone.wire.fateOf = name =>
-      name === 'refreshSession' ? fate : 'delivered';
+  'a refresh with outcome %s does not end the session',
+  async outcome => {
+    expireSessionToken();
+    phone.transport.getOutcome = name =>
+      name === 'refreshSession' ? outcome : 'delivered';
     await phone.launch();
-    await phone.take('20:00');
-    expect([phone.status(), phone.unsynced()]).toEqual(['signedIn', 1]);
+    await phone.takeDose('20:00');
+    expect([phone.getSessionStatus(), phone.countUnsynced()]).toEqual([
+      'signedIn',
+      1,
+    ]);
 
-    phone.wire.fateOf = () => 'delivered';
-    await phone.sync();
+    phone.transport.getOutcome = () => 'delivered';
+    await phone.runSync();
     expect((await ann.dose('20:00')).state).toBe('taken');
   },
 );
 
-test('a locked keychain signs nobody out, and taps wait for it', async () => {
+test('a locked keychain only delays the sync', async () => {
   phone.keychain.isLocked = true;
   await phone.launch();
-  await phone.take('08:00');
-  expect([phone.status(), phone.unsynced()]).toEqual(['signedIn', 1]);
+  await phone.takeDose('08:00');
+  expect([phone.getSessionStatus(), phone.countUnsynced()]).toEqual([
+    'signedIn',
+    1,
+  ]);
 
   phone.keychain.isLocked = false;
-  await phone.sync();
+  await phone.runSync();
   expect((await ann.dose('08:00')).state).toBe('taken');
 });
 
-test('tokens that outlive an uninstall are cleared', async () => {
+test('tokens left by an uninstall are cleared', async () => {
   phone.disk.values.clear();
   await phone.launch();
-  expect([phone.status(), phone.keychain.secret]).toEqual(['signedOut', null]);
+  expect([phone.getSessionStatus(), phone.keychain.secret]).toEqual([
+    'signedOut',
+    null,
+  ]);
 });
 
 test.each(['session', 'outbox/0', 'home'])(
-  'an unreadable %s is never taken for an empty one',
+  'an unreadable %s is not treated as empty',
   async name => {
-    expectWarnings();
+    silenceWarnings();
     await phone.setOnline(false);
-    await phone.take('08:00');
-    const [stored, {pending}] = [
+    await phone.takeDose('08:00');
+    const [storedValues, {pending}] = [
       new Map(phone.disk.values),
       phone.notifier.state(),
     ];
-    phone.disk.fails = (operation, key) =>
+    phone.disk.shouldFail = (operation, key) =>
       operation === 'read' && key.endsWith(name);
     await phone.launch();
-    expect(phone.status()).toBe('unreadable');
-    expect(phone.disk.values).toEqual(stored);
+    expect(phone.getSessionStatus()).toBe('unreadable');
+    expect(phone.disk.values).toEqual(storedValues);
     expect(phone.notifier.state().pending).toEqual(pending);
 
-    phone.disk.fails = () => false;
+    phone.disk.shouldFail = () => false;
     await phone.runtime.session.ready();
-    expect([phone.status(), phone.stock()]).toEqual(['signedIn', 29]);
+    expect([phone.getSessionStatus(), phone.getStock()]).toEqual([
+      'signedIn',
+      29,
+    ]);
   },
 );
 
-test('when the session really ends, reminders go on and the outbox waits for that account', async () => {
-  await queueADoseAndEndTheSession();
-  expect(phone.status()).toBe('expired');
+test('doses recorded under a revoked session sync after the next sign-in', async () => {
+  await queueDoseAndRevokeSession();
+  expect(phone.getSessionStatus()).toBe('expired');
   await phone.launch();
-  expect(phone.status()).toBe('expired');
+  expect(phone.getSessionStatus()).toBe('expired');
 
   await ann.waitUntil('20:00');
   const [reminder] = phone.notifier.state().tray;
   await phone.notifier.press(reminder.id, 'taken');
-  expect(phone.unsynced()).toBe(2);
+  expect(phone.countUnsynced()).toBe(2);
 
   await phone.signIn(ann.email);
   expect(await ann.day()).toEqual(['08:00 taken', '20:00 taken']);
 });
 
-test('another account never sees or sends what waits, and it still arrives in the end', async () => {
-  await queueADoseAndEndTheSession();
+test('an outbox is visible to and sent by its own account only', async () => {
+  await queueDoseAndRevokeSession();
   const cal = await signUp(server, 'Cal');
-  phone.wire.sent = [];
+  phone.transport.sentRoutes = [];
   await phone.signIn(cal.email);
-  expect([phone.view(), phone.unsynced()]).toEqual([null, 0]);
-  expect(phone.wire.sent).not.toContain('recordDose');
+  expect([phone.getView(), phone.countUnsynced()]).toEqual([null, 0]);
+  expect(phone.transport.sentRoutes).not.toContain('recordDose');
   expect(phone.notifier.state().pending).toEqual([]);
-  expect(storedKeys().filter(key => key.includes(ann.id))).toEqual([
+  expect(listStoredKeys().filter(key => key.includes(ann.id))).toEqual([
     `account/${ann.id}/outbox/0`,
   ]);
 
@@ -156,79 +192,85 @@ test('another account never sees or sends what waits, and it still arrives in th
   expect((await ann.dose('08:00')).state).toBe('taken');
 });
 
-test('signing out offline clears the phone, and the server hears of it later', async () => {
-  const pushed = await phoneOf(ann, {hasPush: true});
-  const body = tokensOf(pushed);
-  expect(pushed.wire.sent).toContain('setPushToken');
-  await pushed.setOnline(false);
-  await pushed.take('08:00');
-  expect(pushed.unsynced()).toBe(1);
+describe('signing out offline', () => {
+  let pushPhone, tokens;
+  beforeEach(async () => {
+    pushPhone = await createSignedInPhone(ann, {hasPush: true});
+    tokens = readTokens(pushPhone);
+    expect(pushPhone.transport.sentRoutes).toContain('setPushToken');
+    await pushPhone.setOnline(false);
+    await pushPhone.takeDose('08:00');
+    expect(pushPhone.countUnsynced()).toBe(1);
 
-  await pushed.runtime.session.signOut();
-  await pushed.settled();
-  expect([pushed.status(), pushed.view(), pushed.unsynced()]).toEqual([
-    'signedOut',
-    null,
-    0,
-  ]);
-  expect(storedKeys(pushed)).toEqual(['session']);
-  expect(pushed.notifier.state().pending).toEqual([]);
-  expect(await pushed.push.token()).toBeNull();
+    await pushPhone.runtime.session.signOut();
+    await pushPhone.waitUntilIdle();
+  });
 
-  await pushed.launch();
-  await pushed.setOnline(true);
-  expect(pushed.keychain.secret).toBeNull();
-  await expect(call(server, 'refreshSession', {body})).rejects.toMatchObject({
-    code: 'unauthenticated',
+  test("clears the account's data from the phone", async () => {
+    expect(pushPhone.getSessionStatus()).toBe('signedOut');
+    expect(pushPhone.getView()).toBeNull();
+    expect(pushPhone.countUnsynced()).toBe(0);
+    expect(listStoredKeys(pushPhone)).toEqual(['session']);
+    expect(pushPhone.notifier.state().pending).toEqual([]);
+    expect(await pushPhone.push.token()).toBeNull();
+  });
+
+  test('revokes the session on reconnection', async () => {
+    await pushPhone.launch();
+    await pushPhone.setOnline(true);
+    expect(pushPhone.keychain.secret).toBeNull();
+    await expect(
+      call(server, 'refreshSession', {body: tokens}),
+    ).rejects.toMatchObject({code: 'unauthenticated'});
   });
 });
 
 test.each(['getHome', 'recordDose'])(
-  'a reply to %s that arrives after sign-out leaves no trace',
+  'a reply to %s that arrives after sign-out is not stored',
   async name => {
-    const release = phone.wire.hold(name);
-    await phone.take('08:00');
+    const releaseReply = phone.transport.delayNextReply(name);
+    await phone.takeDose('08:00');
     await phone.runtime.session.signOut();
-    release();
-    await phone.settled();
-    expect(storedKeys()).toEqual(['session']);
+    releaseReply();
+    await phone.waitUntilIdle();
+    expect(listStoredKeys()).toEqual(['session']);
     expect(phone.runtime.queryClient.getQueriesData({})).toEqual([]);
   },
 );
 
 test('a new session gets the push token again', async () => {
-  const pushed = await phoneOf(ann, {hasPush: true});
-  await pushed.sync();
-  await pushed.endSession();
-  await pushed.sync();
-  await pushed.signIn(ann.email);
-  expect(pushed.wire.sent.filter(name => name === 'setPushToken')).toHaveLength(
-    2,
-  );
+  const pushPhone = await createSignedInPhone(ann, {hasPush: true});
+  await pushPhone.runSync();
+  await pushPhone.endSession();
+  await pushPhone.runSync();
+  await pushPhone.signIn(ann.email);
+  expect(
+    pushPhone.transport.sentRoutes.filter(name => name === 'setPushToken'),
+  ).toHaveLength(2);
 });
 
-test('a push channel that never answers holds nothing up', async () => {
+test('a push registration that never resolves does not block the sync', async () => {
   const push = {
     register: () => new Promise(() => {}),
     onMessage: () => () => {},
   };
-  const stuck = await phoneOf(ann, {services: {push}});
+  const hangingPushPhone = await createSignedInPhone(ann, {services: {push}});
   await ann.take('08:00');
-  await stuck.sync();
-  expect(stuck.stock()).toBe(29);
+  await hangingPushPhone.runSync();
+  expect(hangingPushPhone.getStock()).toBe(29);
 });
 
 test.each(['delivered', 'replyLost'])(
   'deleting the account clears the phone (%s)',
-  async fate => {
-    phone.wire.once('deleteAccount', fate);
+  async outcome => {
+    phone.transport.setNextOutcome('deleteAccount', outcome);
     await Promise.allSettled([phone.runtime.session.deleteAccount()]);
-    await phone.sync();
-    expect([phone.status(), phone.keychain.secret]).toEqual([
+    await phone.runSync();
+    expect([phone.getSessionStatus(), phone.keychain.secret]).toEqual([
       'signedOut',
       null,
     ]);
-    expect(storedKeys()).toEqual(['session']);
+    expect(listStoredKeys()).toEqual(['session']);
     expect(phone.notifier.state().pending).toEqual([]);
   },
 );
@@ -238,18 +280,20 @@ test('a download refreshes its token like any request', async () => {
     .fn()
     .mockResolvedValueOnce({status: 401})
     .mockResolvedValue({status: 200});
-  const sharer = await phoneOf(ann, {services: {sharing: {shareDownload}}});
+  const sharingPhone = await createSignedInPhone(ann, {
+    services: {sharing: {shareDownload}},
+  });
   const query = {from: '2027-01-01', to: '2027-01-04'};
-  await sharer.runtime.api.shareFile(
+  await sharingPhone.runtime.api.shareFile(
     'exportDoseLog',
     {params: ann.params, query},
     'doses.csv',
   );
 
-  expect(sharer.wire.sent.at(-1)).toBe('refreshSession');
+  expect(sharingPhone.transport.sentRoutes.at(-1)).toBe('refreshSession');
   expect(shareDownload).toHaveBeenLastCalledWith({
     url: `https://api.dosewren.test/v1/patients/${ann.id}/doses.csv?from=2027-01-01&to=2027-01-04`,
-    headers: {Authorization: `Bearer ${tokensOf(sharer).sessionToken}`},
+    headers: {Authorization: `Bearer ${readTokens(sharingPhone).sessionToken}`},
     fileName: 'doses.csv',
     mimeType: 'text/csv',
   });

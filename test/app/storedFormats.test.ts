@@ -2,40 +2,42 @@ import {queryKeys} from '../../src/features/cache/queryKeys';
 import version1 from './fixtures/storedVersion1.json';
 import {createHousehold} from './household';
 
-// The fixture is what a phone holds. Never edit it: add a migration instead.
-test('a phone that stored version 1 opens offline, and then sends what waited', async () => {
+// The fixture is a dump of a phone's storage. Never edit it: add a migration instead.
+test('storage in format version 1 is still usable', async () => {
   const {ann, phone} = await createHousehold();
   phone.kill();
-  const textOf = value =>
+  const serialiseFixture = value =>
     JSON.stringify(value)
       .replaceAll('ANN', ann.id)
       .replace('refresh-token', ann.tokens.refreshToken);
-  phone.keychain.secret = textOf(version1.keychain);
+  phone.keychain.secret = serialiseFixture(version1.keychain);
   phone.disk.values = new Map(
     Object.entries(version1.disk).map(([key, value]) => [
       key.replaceAll('ANN', ann.id),
-      textOf(value),
+      serialiseFixture(value),
     ]),
   );
   await ann.waitUntil('2027-01-05 08:30');
 
   await phone.setOnline(false);
   await phone.launch();
-  expect(phone.status()).toBe('signedIn');
-  expect([phone.day(), phone.stock(), phone.unsynced()]).toEqual([
-    ['08:00 taken'],
-    38,
-    2,
-  ]);
-  expect(phone.notices()).toMatchObject([{title: 'Already recorded'}]);
-  const cached = key => phone.runtime.queryClient.getQueryData(key);
+  expect(phone.getSessionStatus()).toBe('signedIn');
+  expect([
+    phone.describeToday(),
+    phone.getStock(),
+    phone.countUnsynced(),
+  ]).toEqual([['08:00 taken'], 38, 2]);
+  expect(phone.describeNotices()).toMatchObject([{title: 'Already recorded'}]);
+  const getCachedData = key => phone.runtime.queryClient.getQueryData(key);
   expect(
-    cached(queryKeys.historyMonth(ann.id, '2027-01-01')).doses,
+    getCachedData(queryKeys.historyMonth(ann.id, '2027-01-01')).doses,
   ).toHaveLength(3);
-  expect(cached(queryKeys.labels(ann.id))).toMatchObject([{name: 'Metformin'}]);
-  expect(cached(queryKeys.supportDesk).opensAt).toBe('09:00');
+  expect(getCachedData(queryKeys.labels(ann.id))).toMatchObject([
+    {name: 'Metformin'},
+  ]);
+  expect(getCachedData(queryKeys.supportDesk).opensAt).toBe('09:00');
 
   await phone.setOnline(true);
-  expect(phone.unsynced()).toBe(0);
-  expect(phone.dose('08:00').takenAt).toBe(ann.time('07:30'));
+  expect(phone.countUnsynced()).toBe(0);
+  expect(phone.getDose('08:00').takenAt).toBe(ann.time('07:30'));
 });

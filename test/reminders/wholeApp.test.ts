@@ -4,19 +4,23 @@ import {linkPeople} from '../server/care';
 import {signUp} from '../server/client';
 import {daily} from '../server/patient';
 
-const trayOf = phone => phone.notifier.state().tray;
-const pendingOf = phone => phone.notifier.state().pending;
+const listDisplayed = phone => phone.notifier.state().tray;
+const listScheduled = phone => phone.notifier.state().pending;
 
-/** The system starts a killed app, with no screen, to hand it the event. */
-const report = (phone, type, {id, data} = trayOf(phone)[0]) => {
+/** Like the OS, launches a killed app in the background to deliver the event. */
+const emitNotificationEvent = (
+  phone,
+  type,
+  {id, data} = listDisplayed(phone)[0],
+) => {
   void phone.notifier.emit({type, id, data});
   return phone.isRunning()
-    ? phone.settled()
+    ? phone.waitUntilIdle()
     : phone.launch({isForeground: false});
 };
 
-/** The 08:00 reminder shows on a phone that is offline, with the app killed. */
-const ringing = async () => {
+/** The 08:00 reminder is displayed on an offline phone, with the app killed. */
+const setUpDisplayedReminder = async () => {
   const household = await createHousehold();
   household.phone.kill();
   await household.phone.setOnline(false);
@@ -25,14 +29,14 @@ const ringing = async () => {
 };
 
 describe('Taken from a notification', () => {
-  test('survives a kill while offline, and syncs later with the time of the tap', async () => {
-    const {ann, phone} = await ringing();
-    await report(phone, 'taken');
-    expect(trayOf(phone)).toEqual([]);
+  test('syncs with the time of the tap after an offline kill', async () => {
+    const {ann, phone} = await setUpDisplayedReminder();
+    await emitNotificationEvent(phone, 'taken');
+    expect(listDisplayed(phone)).toEqual([]);
 
     phone.kill();
     await ann.waitUntil('11:00');
-    expect(trayOf(phone)).toEqual([]);
+    expect(listDisplayed(phone)).toEqual([]);
     await phone.setOnline(true);
     await phone.launch();
     expect(await ann.dose('08:00')).toMatchObject({
@@ -42,77 +46,79 @@ describe('Taken from a notification', () => {
     });
   });
 
-  test('does not wait for a server that never answers', async () => {
-    const {phone} = await ringing();
+  test('is stored even if the server never replies', async () => {
+    const {phone} = await setUpDisplayedReminder();
     await phone.setOnline(true);
-    phone.wire.fateOf = () => ({replyAfter: new Promise(() => {})});
-    await report(phone, 'taken');
+    phone.transport.getOutcome = () => ({replyAfter: new Promise(() => {})});
+    await emitNotificationEvent(phone, 'taken');
     phone.kill();
     await phone.setOnline(false);
     await phone.launch();
-    expect(phone.day()).toEqual(['08:00 taken', '20:00 pending']);
+    expect(phone.describeToday()).toEqual(['08:00 taken', '20:00 pending']);
   });
 
-  test('counts once, at whichever step the app is killed and the event repeated', async () => {
-    for (let allowed = 0, wasKilled = true; wasKilled; allowed++) {
-      const {ann, phone} = await ringing();
-      const [reminder] = trayOf(phone);
+  test('is idempotent, whichever step is killed before the event repeats', async () => {
+    for (let killStepIndex = 0, wasKilled = true; wasKilled; killStepIndex++) {
+      const {ann, phone} = await setUpDisplayedReminder();
+      const [reminder] = listDisplayed(phone);
       await phone.setOnline(true);
-      let steps = 0;
+      let stepCount = 0;
       phone.onStep = name =>
-        name !== 'notifier.schedule' && steps++ === allowed && phone.kill();
-      await report(phone, 'taken', reminder);
+        name !== 'notifier.schedule' &&
+        stepCount++ === killStepIndex &&
+        phone.kill();
+      await emitNotificationEvent(phone, 'taken', reminder);
       wasKilled = !phone.isRunning();
       phone.onStep = () => {};
 
-      await report(phone, 'taken', reminder);
+      await emitNotificationEvent(phone, 'taken', reminder);
       expect((await ann.dose('08:00')).actions).toHaveLength(1);
-      expect(phone.stock()).toBe(29);
-      expect(pendingOf(phone)[0].at).toBe(ann.time('20:00'));
+      expect(phone.getStock()).toBe(29);
+      expect(listScheduled(phone)[0].at).toBe(ann.time('20:00'));
     }
   });
 
   test('is not replayed over an undo', async () => {
-    const {phone} = await ringing();
-    const [reminder] = trayOf(phone);
-    await report(phone, 'taken');
-    await phone.undo('08:00');
+    const {phone} = await setUpDisplayedReminder();
+    const [reminder] = listDisplayed(phone);
+    await emitNotificationEvent(phone, 'taken');
+    await phone.undoDose('08:00');
     phone.kill();
-    await report(phone, 'taken', reminder);
-    expect(phone.day()[0]).toBe('08:00 pending');
+    await emitNotificationEvent(phone, 'taken', reminder);
+    expect(phone.describeToday()[0]).toBe('08:00 pending');
   });
 
-  test('records only the doses that it names and that are still open', async () => {
+  test('records only the open doses that the notification lists', async () => {
     const {ann, phone} = await createHousehold();
     await ann.add({id: 'aspirin', name: 'Aspirin', schedule: daily('08:00')});
-    await phone.sync();
+    await phone.runSync();
     await ann.waitUntil('08:05');
-    const [reminder] = trayOf(phone);
-    await phone.skip('08:00');
+    const [reminder] = listDisplayed(phone);
+    await phone.skipDose('08:00');
     await ann.add({id: 'zinc', name: 'Zinc', schedule: daily('08:00')});
-    await phone.sync();
+    await phone.runSync();
 
-    await report(phone, 'taken', reminder);
-    expect(phone.day().slice(0, 3)).toEqual([
+    await emitNotificationEvent(phone, 'taken', reminder);
+    expect(phone.describeToday().slice(0, 3)).toEqual([
       '08:00 skipped',
       '08:00 taken',
       '08:00 pending',
     ]);
-    expect(trayOf(phone).map(({body}) => body)).toEqual([
+    expect(listDisplayed(phone).map(({body}) => body)).toEqual([
       'Zinc 500 mg, 1 tablet',
     ]);
   });
 
-  test('reaches History though the medicine was deleted meanwhile', async () => {
+  test('is recorded even if the medicine has been deleted', async () => {
     const {ann, phone} = await createHousehold();
     phone.kill();
     await ann.remove();
     await ann.waitUntil('08:05');
-    const [reminder] = trayOf(phone);
+    const [reminder] = listDisplayed(phone);
     await phone.launch();
-    expect([...trayOf(phone), ...pendingOf(phone)]).toEqual([]);
+    expect([...listDisplayed(phone), ...listScheduled(phone)]).toEqual([]);
 
-    await report(phone, 'taken', reminder);
+    await emitNotificationEvent(phone, 'taken', reminder);
     expect(await ann.doses()).toMatchObject([
       {name: 'Metformin', state: 'taken'},
     ]);
@@ -121,103 +127,112 @@ describe('Taken from a notification', () => {
   test('works after the session has ended', async () => {
     const {ann, phone} = await createHousehold();
     await phone.endSession();
-    await phone.sync();
+    await phone.runSync();
     await ann.waitUntil('08:05');
-    await report(phone, 'taken');
-    expect(phone.status()).toBe('expired');
+    await emitNotificationEvent(phone, 'taken');
+    expect(phone.getSessionStatus()).toBe('expired');
     await phone.signIn(ann.email);
     expect((await ann.day())[0]).toBe('08:00 taken');
   });
 
-  test('is never recorded for whoever signed in next', async () => {
-    const {server, phone} = await ringing();
-    const [reminder] = trayOf(phone);
+  test('is ignored after another account signs in', async () => {
+    const {server, phone} = await setUpDisplayedReminder();
+    const [reminder] = listDisplayed(phone);
     await phone.setOnline(true);
     await phone.launch();
     await phone.runtime.session.signOut();
-    expect([...trayOf(phone), ...pendingOf(phone)]).toEqual([]);
+    expect([...listDisplayed(phone), ...listScheduled(phone)]).toEqual([]);
     expect([...phone.disk.values.keys()].join()).not.toContain('reminders');
 
     await phone.signIn((await signUp(server, 'Ben')).email);
-    await report(phone, 'taken', reminder);
-    await report(phone, 'opened', reminder);
-    expect(phone.wire.sent).not.toContain('recordDose');
+    await emitNotificationEvent(phone, 'taken', reminder);
+    await emitNotificationEvent(phone, 'opened', reminder);
+    expect(phone.transport.sentRoutes).not.toContain('recordDose');
     expect(phone.runtime.reminders.opened.get()).toBeNull();
   });
 });
 
 test('Snooze works with the app killed and no network', async () => {
-  const {ann, phone} = await ringing();
-  await report(phone, 'snoozed');
+  const {ann, phone} = await setUpDisplayedReminder();
+  await emitNotificationEvent(phone, 'snoozed');
   phone.kill();
   await ann.waitUntil('08:20');
-  expect(trayOf(phone)).toMatchObject([{shownAt: ann.time('08:15')}]);
+  expect(listDisplayed(phone)).toMatchObject([{shownAt: ann.time('08:15')}]);
 });
 
-test('opening a reminder names its doses for the screen', async () => {
-  const {phone} = await ringing();
-  await report(phone, 'opened');
+test('opening a reminder publishes its dose ids', async () => {
+  const {phone} = await setUpDisplayedReminder();
+  await emitNotificationEvent(phone, 'opened');
   expect(phone.runtime.reminders.opened.get()).toEqual({
     kind: 'reminder',
-    doseIds: [phone.dose('08:00').id],
+    doseIds: [phone.getDose('08:00').id],
   });
 });
 
-test('a delivery syncs, and takes back a reminder for a dose recorded elsewhere', async () => {
-  const {ann, phone} = await ringing();
+test('a delivery event dismisses the reminder of a dose recorded elsewhere', async () => {
+  const {ann, phone} = await setUpDisplayedReminder();
   await ann.take('08:00');
   await phone.setOnline(true);
-  await report(phone, 'delivered');
-  expect(trayOf(phone)).toEqual([]);
+  await emitNotificationEvent(phone, 'delivered');
+  expect(listDisplayed(phone)).toEqual([]);
 });
 
-test('answering reminders keeps them coming through a month offline', async () => {
-  const {server, phone} = await ringing();
-  for (let answered = 0; answered < 60; answered++) {
-    await report(phone, 'taken');
+test('notification actions extend the schedule through a month offline', async () => {
+  const {server, phone} = await setUpDisplayedReminder();
+  for (let doseIndex = 0; doseIndex < 60; doseIndex++) {
+    await emitNotificationEvent(phone, 'taken');
     phone.kill();
     server.clock.advance(12 * 60 * 60_000);
-    expect(trayOf(phone)[0].title).toMatch(/^1 dose due/);
+    expect(listDisplayed(phone)[0].title).toMatch(/^1 dose due/);
   }
-  expect(phone.unsynced()).toBe(60);
+  expect(phone.countUnsynced()).toBe(60);
 });
 
-test("a caretaker's phone never rings for the patient on show", async () => {
+test("a caretaker's phone schedules no reminders for the selected patient", async () => {
   const {ann, addCaretaker} = await createHousehold();
   const {bensPhone} = await addCaretaker();
   bensPhone.runtime.selectPatient(ann.id);
-  await bensPhone.sync();
-  expect(bensPhone.day()).toHaveLength(2);
-  expect(pendingOf(bensPhone)).toEqual([]);
+  await bensPhone.runSync();
+  expect(bensPhone.describeToday()).toHaveLength(2);
+  expect(listScheduled(bensPhone)).toEqual([]);
 });
 
 test('coming to the foreground rewrites every trigger', async () => {
   const {phone} = await createHousehold();
   await phone.setForeground(false);
-  let writes = 0;
-  phone.onStep = name => name === 'notifier.schedule' && writes++;
+  let writeCount = 0;
+  phone.onStep = name => name === 'notifier.schedule' && writeCount++;
   await phone.setForeground(true);
-  expect(writes).toBe(pendingOf(phone).length);
+  expect(writeCount).toBe(listScheduled(phone).length);
 });
 
-test('a push shows only for the signed-in account, and opens its patient', async () => {
-  const {ann, phoneOf} = await createHousehold();
-  const phone = await phoneOf(ann, {hasPush: true});
+describe('a push', () => {
   const message = {
     patientId: 'mum',
     title: 'Mum missed a dose',
     body: 'Due at 08:00',
   };
-  await phone.push.inject({...message, alertId: 'a', recipientId: 'another'});
-  await phone.push.inject({...message, alertId: 'b', recipientId: ann.id});
-  expect(trayOf(phone)).toMatchObject([
-    {id: 'alert:b', category: 'notice', title: message.title},
-  ]);
+  let phone;
 
-  await report(phone, 'opened');
-  expect(phone.runtime.reminders.opened.get()).toEqual({
-    kind: 'alert',
-    patientId: 'mum',
+  beforeEach(async () => {
+    const {ann, createSignedInPhone} = await createHousehold();
+    phone = await createSignedInPhone(ann, {hasPush: true});
+    await phone.push.inject({...message, alertId: 'a', recipientId: 'another'});
+    await phone.push.inject({...message, alertId: 'b', recipientId: ann.id});
+  });
+
+  test('is displayed only for the signed-in account', () => {
+    expect(listDisplayed(phone)).toMatchObject([
+      {id: 'alert:b', category: 'notice', title: message.title},
+    ]);
+  });
+
+  test('publishes its patient id when opened', async () => {
+    await emitNotificationEvent(phone, 'opened');
+    expect(phone.runtime.reminders.opened.get()).toEqual({
+      kind: 'alert',
+      patientId: 'mum',
+    });
   });
 });
 
@@ -228,7 +243,7 @@ test('a background sync rewrites every trigger after the time zone changes', asy
   let writeCount = 0;
   phone.onStep = name => name === 'notifier.schedule' && writeCount++;
   await phone.runBackgroundSync();
-  expect(writeCount).toBe(pendingOf(phone).length);
+  expect(writeCount).toBe(listScheduled(phone).length);
 });
 
 describe("a pushed alert in a caretaker's tray", () => {
@@ -241,34 +256,34 @@ describe("a pushed alert in a caretaker's tray", () => {
   });
 
   test('is dismissed when the link ends', async () => {
-    const {ann, phoneOf, addCaretaker} = await createHousehold();
+    const {ann, createSignedInPhone, addCaretaker} = await createHousehold();
     const {ben, endLink} = await addCaretaker();
-    const phone = await phoneOf(ben, {hasPush: true});
+    const phone = await createSignedInPhone(ben, {hasPush: true});
     await phone.push.inject(createMessage(ben, ann));
-    expect(trayOf(phone)).toHaveLength(1);
+    expect(listDisplayed(phone)).toHaveLength(1);
 
     await endLink();
-    await phone.sync();
-    expect(trayOf(phone)).toEqual([]);
+    await phone.runSync();
+    expect(listDisplayed(phone)).toEqual([]);
   });
 
   test('stays if the phone has not cached the link yet', async () => {
-    const {server, ann, phoneOf} = await createHousehold();
+    const {server, ann, createSignedInPhone} = await createHousehold();
     const ben = await signUp(server, 'Ben');
-    const phone = await phoneOf(ben, {hasPush: true});
+    const phone = await createSignedInPhone(ben, {hasPush: true});
     await phone.setOnline(false);
     await linkPeople(ann, ben);
     await phone.push.inject(createMessage(ben, ann));
-    expect(trayOf(phone)).toHaveLength(1);
+    expect(listDisplayed(phone)).toHaveLength(1);
   });
 });
 
-test('a phone with a slow clock still rings for a dose that the server has marked missed', async () => {
+test('a phone with a slow clock still displays the reminder of a dose marked missed', async () => {
   const {ann, phone} = await createHousehold();
   phone.clock.setError(-2 * HOUR);
   await ann.waitUntil('09:30');
-  await phone.sync();
+  await phone.runSync();
   phone.kill();
   await ann.waitUntil('10:00');
-  expect(trayOf(phone)).toMatchObject([{title: '1 dose due · 08:00'}]);
+  expect(listDisplayed(phone)).toMatchObject([{title: '1 dose due · 08:00'}]);
 });

@@ -16,19 +16,22 @@ import {createScreenServices, pressButton, renderApp} from './renderApp';
 
 configure({asyncUtilTimeout: 20_000});
 
-let server, patient, caretaker, phoneOf, services;
+let server, patient, caretaker, createSignedInPhone, services;
 beforeEach(async () => {
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
-  ({server, ann: patient, phoneOf} = await createHousehold());
+  ({server, ann: patient, createSignedInPhone} = await createHousehold());
   caretaker = await signUp(server, 'Ben');
   services = createScreenServices();
 });
 afterEach(() => jest.useRealTimers());
 
 const renderAppAs = async user => {
-  const phone = await phoneOf(user, {platform: Platform.OS, services});
+  const phone = await createSignedInPhone(user, {
+    platform: Platform.OS,
+    services,
+  });
   await renderApp(phone);
   return phone;
 };
@@ -88,7 +91,7 @@ test('Link retries a code whose response was lost', async () => {
   const {code} = await patient.call('createInvite');
   const phone = await renderAppAs(caretaker);
   await openCareTab();
-  phone.wire.once('redeemInvite', 'replyLost');
+  phone.transport.setNextOutcome('redeemInvite', 'replyLost');
   await fireEventAsync.changeText(
     await screen.findByLabelText('Enter code'),
     code,
@@ -103,8 +106,8 @@ test('Link retries a code whose response was lost', async () => {
 test('Unlink sends a queued dose action before it ends the link', async () => {
   await setLink(server, patient, caretaker, 'record');
   const phone = await renderAppAs(caretaker);
-  phone.wire.once('recordDose', 503);
-  await act(() => phone.take('08:00'));
+  phone.transport.setNextOutcome('recordDose', 503);
+  await act(() => phone.takeDose('08:00'));
   await openCareTab();
 
   await pressButton('Unlink Ann');

@@ -19,7 +19,10 @@ beforeEach(async () => {
   const household = await createHousehold();
   ({server, ann: patient} = household);
   services = createScreenServices();
-  phone = await household.phoneOf(patient, {platform: Platform.OS, services});
+  phone = await household.createSignedInPhone(patient, {
+    platform: Platform.OS,
+    services,
+  });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -34,9 +37,9 @@ const getRow = label =>
 
 const advanceClock = durationMs =>
   act(async () => {
-    await phone.settled();
+    await phone.waitUntilIdle();
     server.clock.advance(durationMs);
-    await phone.settled();
+    await phone.waitUntilIdle();
   });
 
 /** Each render of a row creates a new props object for its `DoseChips`. */
@@ -45,13 +48,13 @@ const getRowRenderTokens = () =>
 
 test('Taken shows before the server replies', async () => {
   await renderHome();
-  phone.wire.hold('recordDose');
+  phone.transport.delayNextReply('recordDose');
 
   await pressButton(`Taken: ${MORNING}`);
 
   expect(getRow(`${MORNING}, Taken`)).toBeOnTheScreen();
-  await act(phone.settled);
-  expect(phone.unsynced()).toBe(1);
+  await act(phone.waitUntilIdle);
+  expect(phone.countUnsynced()).toBe(1);
 });
 
 test('Taken and its sync render no other dose row', async () => {
@@ -62,14 +65,14 @@ test('Taken and its sync render no other dose row', async () => {
   await advanceClock(1_000);
 
   const [morningAfter, eveningAfter] = getRowRenderTokens();
-  expect(phone.unsynced()).toBe(0);
+  expect(phone.countUnsynced()).toBe(0);
   expect(morningAfter).not.toBe(morningBefore);
-  expect(eveningAfter.dose).toBe(phone.dose('20:00'));
+  expect(eveningAfter.dose).toBe(phone.getDose('20:00'));
   expect(eveningAfter).toBe(eveningBefore);
 });
 
 test('Taken and its sync render no earlier Activity row', async () => {
-  await phone.skip('20:00');
+  await phone.skipDose('20:00');
   await renderHome();
   const getRenderToken = () => screen.getByText('Skipped · Today, 20:00').props;
   const tokenBefore = getRenderToken();
@@ -83,7 +86,7 @@ test('Taken and its sync render no earlier Activity row', async () => {
 test("Taken on the evening dose asks first just after the morning's was missed", async () => {
   await renderHome();
   await advanceClock(
-    phone.dose('08:00').missedAt + 60_000 - server.clock.now(),
+    phone.getDose('08:00').missedAt + 60_000 - server.clock.now(),
   );
 
   await pressButton(`Taken: ${EVENING}`);
@@ -93,7 +96,7 @@ test("Taken on the evening dose asks first just after the morning's was missed",
       "This dose of Metformin 500 mg isn't due yet (Today, 20:00). To record the missed one (Today, 08:00), cancel and tap Mark as taken.",
     ),
   ).toBeOnTheScreen();
-  expect(phone.dose('20:00').state).toBe('pending');
+  expect(phone.getDose('20:00').state).toBe('pending');
 });
 
 test('Undo replaces Skip after Taken', async () => {
@@ -122,7 +125,7 @@ test('Taken is announced to screen readers', async () => {
 
 test('a failed disk write shows an error and leaves the dose pending', async () => {
   await renderHome();
-  phone.disk.fails = operation => operation === 'write';
+  phone.disk.shouldFail = operation => operation === 'write';
 
   await pressButton(`Taken: ${MORNING}`);
   await advanceClock(1_000);
@@ -135,7 +138,7 @@ test('with 40 medicines, only the rows near the viewport are mounted', async () 
   for (let index = 1; index < 40; index++) {
     await patient.add({id: `medicine-${index}`, name: `Medicine ${index}`});
   }
-  await phone.sync();
+  await phone.runSync();
 
   await renderHome();
 
@@ -156,11 +159,11 @@ test('a tapped notification opens the reminder, where Taken records the dose', a
 });
 
 test('a calendar day exposes its adherence and selection to screen readers', async () => {
-  await phone.take('08:00');
+  await phone.takeDose('08:00');
   await renderHome();
 
   await fireEventAsync.press(screen.getByText('History'));
-  await act(phone.settled);
+  await act(phone.waitUntilIdle);
 
   expect(
     await screen.findByRole('radio', {

@@ -40,7 +40,7 @@ beforeEach(async () => {
   });
   const household = await createHousehold();
   patient = household.ann;
-  phone = await household.phoneOf(patient, {
+  phone = await household.createSignedInPhone(patient, {
     platform: Platform.OS,
     services: {...createScreenServices(), controls},
   });

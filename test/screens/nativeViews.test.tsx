@@ -17,9 +17,11 @@ beforeEach(() =>
 afterEach(() => jest.useRealTimers());
 
 const renderHome = async () => {
-  const {ann, phoneOf} = await createHousehold();
+  const {ann, createSignedInPhone} = await createHousehold();
   const services = createScreenServices();
-  await renderApp(await phoneOf(ann, {platform: Platform.OS, services}));
+  await renderApp(
+    await createSignedInPhone(ann, {platform: Platform.OS, services}),
+  );
 };
 
 const getStyle = node => StyleSheet.flatten(node.props.style);

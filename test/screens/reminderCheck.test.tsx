@@ -13,9 +13,11 @@ beforeEach(async () => {
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
-  const {ann, phoneOf} = await createHousehold();
+  const {ann, createSignedInPhone} = await createHousehold();
   const services = {...createScreenServices(), systemSettings};
-  await renderApp(await phoneOf(ann, {platform: Platform.OS, services}));
+  await renderApp(
+    await createSignedInPhone(ann, {platform: Platform.OS, services}),
+  );
   await pressButton('Settings');
   await pressButton(/^Reminder check/);
 });

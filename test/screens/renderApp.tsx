@@ -27,7 +27,7 @@ export const createScreenServices = () =>
 /** Renders the whole app on the runtime of a launched `phone`. */
 export const renderApp = async (phone: Phone) => {
   render(<App runtime={phone.runtime} />);
-  await act(phone.settled);
+  await act(phone.waitUntilIdle);
 };
 
 export const pressButton = async (name: string | RegExp) =>

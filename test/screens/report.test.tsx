@@ -20,11 +20,13 @@ beforeEach(async () => {
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
   const services = createScreenServices();
-  const {ann, phoneOf} = await createHousehold();
+  const {ann, createSignedInPhone} = await createHousehold();
   shareDownload = services.sharing.shareDownload.mockReturnValue(
     new Promise(() => {}),
   );
-  await renderApp(await phoneOf(ann, {platform: Platform.OS, services}));
+  await renderApp(
+    await createSignedInPhone(ann, {platform: Platform.OS, services}),
+  );
   await fireEventAsync.press(await screen.findByText('History'));
   await pressButton('Report');
   await pressButton('Share');

@@ -14,8 +14,8 @@ beforeEach(async () => {
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
   });
   jest.mocked(useColorScheme).mockReturnValue('light');
-  const {ann, phoneOf} = await createHousehold();
-  phone = await phoneOf(ann, {
+  const {ann, createSignedInPhone} = await createHousehold();
+  phone = await createSignedInPhone(ann, {
     platform: Platform.OS,
     services: createScreenServices(),
   });

@@ -1,6 +1,6 @@
 import type {NotificationEvent} from '../../src/shared/ports/notifier';
 import {createPhone, type PhoneOptions} from '../app/phone';
-import type {Fate} from '../app/wire';
+import type {RequestOutcome} from '../app/transport';
 import type {TestUser} from '../server/client';
 import type {TestServer} from '../server/testServer';
 import type {Environment} from './environment';
@@ -84,7 +84,7 @@ export const createDevice = (
       );
 
       void phone.setOnline(device.isOnline, {
-        tellsApp: isForeground || device.platform === 'android',
+        notifiesApp: isForeground || device.platform === 'android',
       });
       if (!phone.isRunning()) {
         incrementCount('app: cold starts');
@@ -111,11 +111,11 @@ export const createDevice = (
     setOnline: (isOnline: boolean) => {
       logEvent(`${name}: ${isOnline ? 'online' : 'offline'}`);
       device.isOnline = isOnline;
-      void phone.setOnline(isOnline, {tellsApp: device.isActive});
+      void phone.setOnline(isOnline, {notifiesApp: device.isActive});
     },
   };
 
-  const delayReply = (): Fate => {
+  const delayReply = (): RequestOutcome => {
     device.delayedReplyCount += 1;
     const replyAfter = new Promise<void>(resolve =>
       scheduleTask(random.nextInteger(100, 14 * SECOND), () => {
@@ -127,7 +127,7 @@ export const createDevice = (
     return {replyAfter};
   };
 
-  phone.wire.fateOf = route => {
+  phone.transport.getOutcome = route => {
     if (environment.isServerDown) {
       return 503;
     }

@@ -55,7 +55,7 @@ const createEventLoop = (world: World, errors: unknown[]) => {
     };
 
   for (const device of devices) {
-    device.phone.wire.onExchange = captureErrors(exchange =>
+    device.phone.transport.onExchange = captureErrors(exchange =>
       observeExchange(world, device, exchange),
     );
   }
@@ -115,7 +115,7 @@ const createEventLoop = (world: World, errors: unknown[]) => {
 
   const runTask = async (task?: Task) => {
     await task?.();
-    await Promise.all(devices.map(({phone}) => phone.settled()));
+    await Promise.all(devices.map(({phone}) => phone.waitUntilIdle()));
     if (errors.length > 0) {
       throw errors[0];
     }

@@ -19,9 +19,9 @@ export type Changes = {
   medicineSaver(
     firstClientId?: string,
   ): (draft: MedicineDraft) => Promise<string>;
-  setMedicineStatus(sendChange: StatusChange): Promise<void>;
+  setMedicineStatus(change: StatusChange): Promise<void>;
   deleteMedicine(medicineId: string): Promise<void>;
-  pauseMedicines(sendChange: PauseChange): Promise<void>;
+  pauseMedicines(change: PauseChange): Promise<void>;
   updateSettings(settings: Partial<Settings>): Promise<void>;
 };
 

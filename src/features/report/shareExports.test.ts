@@ -8,11 +8,13 @@ beforeEach(async () => {
   const household = await createHousehold();
   ann = household.ann;
   shareDownload = jest.fn(async () => ({status: 200}));
-  phone = await household.phoneOf(ann, {services: {sharing: {shareDownload}}});
+  phone = await household.createSignedInPhone(ann, {
+    services: {sharing: {shareDownload}},
+  });
 });
 
 const sharePdf = (
-  patient = phone.view().patient,
+  patient = phone.getView().patient,
   {signal} = new AbortController(),
 ) => shareReport(phone.runtime, {patient, period, format: 'pdf'}, signal);
 
@@ -30,8 +32,8 @@ test("the request has the phone's region and first weekday", async () => {
 });
 
 test('a queued dose reaches the server before the download starts', async () => {
-  phone.wire.once('recordDose', 'requestLost');
-  await phone.take('08:00');
+  phone.transport.setNextOutcome('recordDose', 'requestLost');
+  await phone.takeDose('08:00');
   let stateAtDownload;
   shareDownload.mockImplementation(async () => {
     stateAtDownload = (await ann.dose('08:00')).state;
@@ -44,8 +46,9 @@ test('a queued dose reaches the server before the download starts', async () => 
 });
 
 test('nothing is exported while a queued dose cannot be sent', async () => {
-  phone.wire.fateOf = name => (name === 'recordDose' ? 503 : 'delivered');
-  await phone.take('08:00');
+  phone.transport.getOutcome = name =>
+    name === 'recordDose' ? 503 : 'delivered';
+  await phone.takeDose('08:00');
 
   await expect(sharePdf()).rejects.toMatchObject({code: 'unavailable'});
   expect(shareDownload).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {correctTapTime, type RouteInput} from '@dosewren/domain';
-import type {Exchange} from '../../app/wire';
+import type {Exchange} from '../../app/transport';
 import type {Device} from '../device';
 import {applyAction, applyRefill} from '../model/actions';
 import {DAY, formatInstant} from '../model/calendar';

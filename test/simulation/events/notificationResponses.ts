@@ -33,13 +33,13 @@ const pressAction = async (
   const {phone} = device;
   device.activateApp({isForeground: false});
   device.emitEvent({type, id, data});
-  await phone.settled();
+  await phone.waitUntilIdle();
   if (environment.random.nextBoolean(0.03)) {
     environment.incrementCount('faults: duplicate notification events');
     environment.logEvent(`${device.name}: duplicate ${type} event`);
     device.activateApp({isForeground: false});
     device.emitEvent({type, id, data});
-    await phone.settled();
+    await phone.waitUntilIdle();
   }
   return phone.isRunning();
 };

@@ -61,6 +61,13 @@ describe('undo', () => {
     expect(story.medicine.stockQty).toBe(30);
   });
 
+  test('keeps the record that caretakers were alerted', () => {
+    const story = twiceDaily();
+    story.dose('08:00').alerted = true;
+    story.at('10:00').take(story.dose('08:00')).undo(story.dose('08:00'));
+    expect(story.dose('08:00').alerted).toBe(true);
+  });
+
   test('lasts 24 hours', () => {
     const story = twiceDaily().takeAt('08:00');
     const dose = story.dose('08:00');

@@ -43,7 +43,7 @@ test.each([
     'The two records are over 30 minutes apart, so check whether it was taken twice.',
   ],
 ])(
-  'a second Taken at %s gives the notice "%s" in place of a deduction',
+  'a second Taken at %s gives the notice "%s" instead of a deduction',
   async (time, title, expectedAdvice) => {
     await bensPhone.setOnline(false);
     await ann.waitUntil('08:00');

@@ -34,9 +34,9 @@ export type Accounts = {
   require(): OpenAccount;
   /** Reads an account's data from disk, unless it is open already. */
   open(accountId: string): Promise<void>;
-  /** Stops all work for the open account, and forgets what memory holds of it. */
+  /** Stops all work for the open account, and clears its in-memory state. */
   close(): Promise<void>;
-  /** Clears the disk of closed accounts. Their outboxes wait, but for `discarding`'s. */
+  /** Deletes the stored data of closed accounts. Keeps their outboxes, except that of `discarding`. */
   removeLeftovers(discarding?: string): Promise<void>;
 };
 

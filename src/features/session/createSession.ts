@@ -54,8 +54,8 @@ export const createSession = ({
   const {load, save} = createStoredSession(services);
   const inTurn = createSerialQueue();
   let loading: Promise<void> | undefined;
-  /** A session whose deletion got no reply. If it then ends, the deletion counted. */
-  let perhapsDeleted: SessionState | undefined;
+  /** A session whose `deleteAccount` got no reply. If it then expires, the account was deleted. */
+  let sessionPendingDeletion: SessionState | undefined;
 
   const state = (): SessionState => store.getState().session;
 
@@ -168,11 +168,11 @@ export const createSession = ({
       }),
 
     deleteAccount: async () => {
-      // Doses recorded for others outlive the account, so they go first.
+      // Doses recorded for other patients are kept after the deletion, so send them first.
       await accounts.require().sync.run();
       await api.call('deleteAccount').catch((error: unknown) => {
         if (hasCode(error, 'unreachable')) {
-          perhapsDeleted = state();
+          sessionPendingDeletion = state();
         }
         throw error;
       });
@@ -190,7 +190,7 @@ export const createSession = ({
         ) {
           return;
         }
-        if (state() === perhapsDeleted) {
+        if (state() === sessionPendingDeletion) {
           return endSession({keepOutbox: false});
         }
         const session: SessionState = {status: 'expired', account};

@@ -130,11 +130,11 @@ export const createSync = ({
       ...[...touched].filter(cache.home),
     ]);
     touched.clear();
-    // Not awaited: a push vendor that never answers must not hold up the doses.
+    // Not awaited: an unresponsive push provider must not block the sync.
     device.sendPushToken().catch(warnIfUnexpected);
     await Promise.all([
       ...[...patientIds].map(readHome),
-      // The circle also tells of a link that has ended, whose data must go.
+      // The care circle also reveals an ended link, whose cached data must be evicted.
       (isOnScreen || cache.careCircle()?.patients.length) &&
         queryClient.query(careCircleQuery(api)).catch(ignore),
       isOnScreen && readForScreens(),

@@ -57,10 +57,14 @@ for (const [variant, options] of variants) {
   }) => {
     await patient.addCaretaker(caretaker, {canRecord: true});
     await patient.addCaretaker(await newAccount(LONG_NAME));
+    await caretaker.changeSettings({notificationsEnabled: false});
     const phone = await openPhone({account: patient, ...options});
     const {page} = phone;
     await openTab(page, t('common.tabs.Care'));
     await expect(page.getByRole('switch')).toHaveCount(2);
+    await expect(
+      page.getByText(t('care.caretakers.notificationsOff')),
+    ).toHaveCount(1);
     await inspect(phone, `care-caretakers-${variant}`);
 
     await tap(page, t('care.caretakers.invite'));

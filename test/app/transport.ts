@@ -66,7 +66,7 @@ export const createTransport = (
     },
 
     createAdapter:
-      ({step}: AppProcess): AxiosAdapter =>
+      ({runStep}: AppProcess): AxiosAdapter =>
       async config => {
         const {name} = routePatterns.find(({pattern}) =>
           pattern.test(`${config.method} ${config.url}`),
@@ -96,7 +96,7 @@ export const createTransport = (
           };
         };
 
-        const reply = await step(`http.${name}`, async () => {
+        const reply = await runStep(`http.${name}`, async () => {
           transport.sentRoutes.push(name);
           if (typeof outcome === 'number') {
             return {status: outcome, headers: {}, data: '<html>Proxy</html>'};
@@ -111,7 +111,7 @@ export const createTransport = (
         });
         if (typeof outcome === 'object') {
           await outcome.replyAfter;
-          await step('http.lateReply', async () => {});
+          await runStep('http.lateReply', async () => {});
         }
         return {...reply, statusText: '', config} as AxiosResponse;
       },

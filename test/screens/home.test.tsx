@@ -167,7 +167,7 @@ test('a calendar day exposes its adherence and selection to screen readers', asy
 
   expect(
     await screen.findByRole('radio', {
-      name: 'Monday, January 4, Today, All taken',
+      name: 'Monday, January 4, Today, Partial',
     }),
   ).toBeChecked();
 });

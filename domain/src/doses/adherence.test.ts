@@ -1,4 +1,4 @@
-import {adherencePercent, dayAdherence, tallyOf} from '..';
+import {adherencePercent, getDayAdherence, tallyOf} from '..';
 
 const scheduled = (...states) =>
   states.map(state => ({kind: 'scheduled', state}));
@@ -20,8 +20,9 @@ test('rounding never hides one missed or one taken dose', () => {
 test.each([
   [['taken', 'taken'], 'all'],
   [['taken', 'skipped'], 'partial'],
+  [['taken', 'pending'], 'partial'],
   [['missed', 'skipped'], 'none'],
   [['pending'], null],
 ])('a day of %j is %s', (states, mark) => {
-  expect(dayAdherence(tallyOf(scheduled(...states)))).toBe(mark);
+  expect(getDayAdherence(tallyOf(scheduled(...states)))).toBe(mark);
 });

@@ -1,22 +1,27 @@
 import type {Dose} from '../model/dose';
 
-export type Tally = {taken: number; skipped: number; missed: number};
+export type Tally = Record<Dose['state'], number>;
 export type DayAdherence = 'all' | 'partial' | 'none';
 
 type Counted = Pick<Dose, 'kind' | 'state'>;
 
-export const emptyTally = (): Tally => ({taken: 0, skipped: 0, missed: 0});
+export const createEmptyTally = (): Tally => ({
+  pending: 0,
+  taken: 0,
+  skipped: 0,
+  missed: 0,
+});
 
-/** Adds a dose to a running tally. Pending and as-needed doses do not count. */
+/** Increments `tally` for the dose's state. As-needed doses do not count. */
 export const countDose = (tally: Tally, {kind, state}: Counted): Tally => {
-  if (kind !== 'asNeeded' && state !== 'pending') {
+  if (kind !== 'asNeeded') {
     tally[state] += 1;
   }
   return tally;
 };
 
 export const tallyOf = (doses: readonly Counted[]): Tally =>
-  doses.reduce(countDose, emptyTally());
+  doses.reduce(countDose, createEmptyTally());
 
 /** A whole percentage, or null with no doses. Only all is 100, and only none is 0. */
 export const adherencePercent = ({
@@ -34,7 +39,8 @@ export const adherencePercent = ({
     : percent;
 };
 
-export const dayAdherence = (tally: Tally): DayAdherence | null => {
+/** A day with a pending dose is never 'all': the user still has one to take. */
+export const getDayAdherence = (tally: Tally): DayAdherence | null => {
   const percent = adherencePercent(tally);
   if (percent === null) {
     return null;
@@ -42,5 +48,5 @@ export const dayAdherence = (tally: Tally): DayAdherence | null => {
   if (percent === 0) {
     return 'none';
   }
-  return percent === 100 ? 'all' : 'partial';
+  return percent === 100 && tally.pending === 0 ? 'all' : 'partial';
 };

@@ -1,6 +1,6 @@
 import {
   countDose,
-  emptyTally,
+  createEmptyTally,
   type Dose,
   type Instant,
   type LocalDate,
@@ -35,21 +35,18 @@ export type ReportData = {
 
 export const sumTallies = (tallies: readonly Tally[]): Tally =>
   tallies.reduce(
-    (sum, {taken, skipped, missed}) => ({
+    (sum, {pending, taken, skipped, missed}) => ({
+      pending: sum.pending + pending,
       taken: sum.taken + taken,
       skipped: sum.skipped + skipped,
       missed: sum.missed + missed,
     }),
-    emptyTally(),
+    createEmptyTally(),
   );
 
 const convertToTally = (count: DoseCount): Tally => {
-  const {taken, skipped, missed} = countDose(emptyTally(), count);
-  return {
-    taken: taken * count.doseCount,
-    skipped: skipped * count.doseCount,
-    missed: missed * count.doseCount,
-  };
+  const tally = countDose(createEmptyTally(), count);
+  return {...tally, [count.state]: tally[count.state] * count.doseCount};
 };
 
 const groupTallies = <Count extends DoseCount>(

@@ -22,7 +22,7 @@ test.each([
   },
 );
 
-test('adherenceByDay ignores pending and as-needed doses', () => {
+test('adherenceByDay marks each date by its scheduled doses', () => {
   const adherence = adherenceByDay([
     createTakenDose('2027-02-08 08:00'),
     createDose('2027-02-08 20:00', {state: 'skipped'}),
@@ -35,7 +35,7 @@ test('adherenceByDay ignores pending and as-needed doses', () => {
   expect(Object.fromEntries(adherence)).toEqual({
     '2027-02-08': 'partial',
     '2027-02-09': 'none',
-    '2027-02-10': 'all',
+    '2027-02-10': 'partial',
     '2027-02-11': null,
   });
 });

@@ -3,8 +3,8 @@ import {
   addMonths,
   countDose,
   datesBetween,
-  dayAdherence,
-  emptyTally,
+  getDayAdherence,
+  createEmptyTally,
   endOfMonth,
   weekdayOf,
   type DayAdherence,
@@ -38,11 +38,11 @@ export const adherenceByDay = (
 ): Map<LocalDate, DayAdherence | null> => {
   const tallies = new Map<LocalDate, Tally>();
   for (const dose of doses) {
-    const tally = tallies.get(dose.localDate) ?? emptyTally();
+    const tally = tallies.get(dose.localDate) ?? createEmptyTally();
     tallies.set(dose.localDate, countDose(tally, dose));
   }
   return new Map(
-    [...tallies].map(([date, tally]) => [date, dayAdherence(tally)]),
+    [...tallies].map(([date, tally]) => [date, getDayAdherence(tally)]),
   );
 };
 

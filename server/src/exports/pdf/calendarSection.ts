@@ -1,8 +1,8 @@
 import {
   adherencePercent,
   datesBetween,
-  dayAdherence,
-  emptyTally,
+  getDayAdherence,
+  createEmptyTally,
   endOfMonth,
   startOfMonth,
   weekdayOf,
@@ -55,7 +55,7 @@ const listMonths = (
   {from, to}: Period,
 ): CalendarMonth[] => {
   const getTally = (date: LocalDate): Tally =>
-    talliesByDate.get(date) ?? emptyTally();
+    talliesByDate.get(date) ?? createEmptyTally();
   const firstDates = new Set(Array.from(talliesByDate.keys(), startOfMonth));
   return Array.from(firstDates, firstDate => {
     const dates = datesBetween(firstDate, endOfMonth(firstDate));
@@ -64,7 +64,7 @@ const listMonths = (
       percent: adherencePercent(sumTallies(dates.map(getTally))),
       days: dates.map(date => ({
         isInPeriod: from <= date && date <= to,
-        adherence: dayAdherence(getTally(date)),
+        adherence: getDayAdherence(getTally(date)),
       })),
     };
   }).filter(({percent}) => percent !== null);

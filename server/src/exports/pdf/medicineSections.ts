@@ -2,7 +2,7 @@ import {
   adherencePercent,
   describeSchedule,
   describeSpan,
-  emptyTally,
+  createEmptyTally,
   hasEnded,
   isCurrent,
   isKnownUnit,
@@ -117,7 +117,7 @@ export function* createMedicineSections(
     createNameCell(medicine),
     createScheduleCell(medicine, today, format),
     ...createTallyCells(
-      talliesByMedicine.get(medicine.id) ?? emptyTally(),
+      talliesByMedicine.get(medicine.id) ?? createEmptyTally(),
       format,
     ),
   ];

@@ -59,14 +59,12 @@ describe('a recount stands against', () => {
   test('a dose whose time is corrected to before the count', () => {
     const story = recountAtNine(withStock(30));
     story.take(story.dose('08:00'));
-    story
-      .at('10:05')
-      .act(story.dose('08:00'), {
-        kind: 'correct',
-        takenAt: story.instant('08:00'),
-        amount: 1,
-        seen: ['tap1'],
-      });
+    story.at('10:05').act(story.dose('08:00'), {
+      kind: 'correct',
+      takenAt: story.instant('08:00'),
+      amount: 1,
+      seen: ['tap1'],
+    });
     expect(stockOf(story)).toBe(20);
   });
 

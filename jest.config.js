@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // Babel writes this address into index.js. Tests answer it in memory.
 process.env.API_URL = 'https://api.dosewren.test';
 
@@ -27,7 +29,7 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${esmPackages.join('|')})/)`,
 ];
 
-const folders = '<rootDir>/{domain,server,src,dev,test}';
+const sourceDirectories = '<rootDir>/{domain,server,src,dev,test}';
 
 const phoneProject = platform => ({
   displayName: platform,
@@ -43,17 +45,21 @@ const phoneProject = platform => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setUpViews.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
-  testMatch: [`${folders}/**/*.{test.tsx,phone.test.ts}`],
+  testMatch: [`${sourceDirectories}/**/*.{test.tsx,phone.test.ts}`],
   transformIgnorePatterns,
 });
 
 module.exports = {
   testTimeout: 60_000,
+  // More workers could exceed PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
+  // A worker's heap grows with each test file, so Jest restarts it at this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: [`${folders}/**/*.test.ts`],
+      testMatch: [`${sourceDirectories}/**/*.test.ts`],
       testPathIgnorePatterns: ['/node_modules/', '\\.phone\\.test\\.ts$'],
       transformIgnorePatterns,
     },

@@ -3,14 +3,14 @@ import {describeNotice} from '../../src/features/outbox/describeNotice';
 import {linkPeople} from '../server/care';
 import {signUp, type TestUser} from '../server/client';
 import {createMemoryServer} from '../server/memoryServer';
-import {newPatient} from '../server/patient';
+import {createTestPatient} from '../server/patient';
 import {createPhone, type PhoneOptions} from './phone';
 import {revokeSession} from './revokeSession';
 
 /** Monday at 07:00 in New York. Ann has 30 Metformin, due at 08:00 and 20:00. */
 export const createHousehold = async () => {
   const server = createMemoryServer();
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   await ann.add();
 
   /** Launches a phone signed in as `user`, with helpers that read and record Ann's doses. */

@@ -1,6 +1,6 @@
 import {name} from '../../app.json';
 import {createMemoryServer} from '../server/memoryServer';
-import {newPatient} from '../server/patient';
+import {createTestPatient} from '../server/patient';
 import {TEST_START} from '../server/testServer';
 import {
   API_URL,
@@ -78,7 +78,7 @@ const createConnectedPhone = server => {
 /** Signs in a patient with one `medicine`, and schedules their reminders. */
 export const createSignedInPhone = async (medicine = {}) => {
   const server = createMemoryServer();
-  const patient = await newPatient(server);
+  const patient = await createTestPatient(server);
   await patient.add(medicine);
 
   const phone = createConnectedPhone(server);

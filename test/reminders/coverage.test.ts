@@ -1,6 +1,6 @@
 import * as domain from '@dosewren/domain';
 import {daily, timesAt} from '../domain/patientStory';
-import {reminderRig} from './reminderRig';
+import {createReminderHarness} from './reminderHarness';
 
 const START = '2027-01-07 05:00';
 const stampsOf = (rig, prefix) =>
@@ -18,7 +18,7 @@ describe.each(['android', 'ios'])(
   'with the app left closed on %s',
   platform => {
     test('a week of doses rings, then a daily notice asks to open the app', async () => {
-      const rig = reminderRig(START, {platform});
+      const rig = createReminderHarness(START, {platform});
       rig.story.prescribe('Metformin', daily('08:00', '20:00'));
       await leaveUntil(rig, '2027-01-17 12:00');
       expect(stampsOf(rig, 'due')).toHaveLength(16);
@@ -31,7 +31,7 @@ describe.each(['android', 'ios'])(
     });
 
     test('ten medicines twice a day ring soonest first, up to the notice', async () => {
-      const rig = reminderRig(START, {platform});
+      const rig = createReminderHarness(START, {platform});
       for (let minute = 0; minute < 10; minute++) {
         rig.story.prescribe(
           `M${minute}`,
@@ -56,7 +56,7 @@ describe.each(['android', 'ios'])(
     });
 
     test('a dose weeks away brings the notice on its day, and nothing sooner', async () => {
-      const rig = reminderRig(START, {platform});
+      const rig = createReminderHarness(START, {platform});
       rig.story.prescribe('B12', {
         kind: 'monthly',
         dayOfMonth: 3,
@@ -67,7 +67,7 @@ describe.each(['android', 'ios'])(
     });
 
     test('when the notice wakes the app, the reminder takes its place', async () => {
-      const rig = reminderRig(START, {platform});
+      const rig = createReminderHarness(START, {platform});
       rig.story.prescribe('Aspirin', daily('08:00'));
       await leaveUntil(rig, '2027-01-15 08:00');
       await rig.run();
@@ -75,7 +75,7 @@ describe.each(['android', 'ios'])(
     });
 
     test('no notice follows the end of a course or an open-ended pause', async () => {
-      const rig = reminderRig(START, {platform});
+      const rig = createReminderHarness(START, {platform});
       rig.story
         .prescribe('Amoxicillin', daily('08:00'), {endDate: '2027-01-09'})
         .prescribe('Aspirin', daily('12:00'))
@@ -88,7 +88,7 @@ describe.each(['android', 'ios'])(
     });
 
     test('reminders keep their local time when the clocks change', async () => {
-      const rig = reminderRig('2027-03-13 07:00', {
+      const rig = createReminderHarness('2027-03-13 07:00', {
         platform,
         timeZone: 'America/New_York',
       });
@@ -106,7 +106,7 @@ describe.each(['android', 'ios'])(
 
 describe('the 09:00 notices', () => {
   const lowAndPaused = options => {
-    const rig = reminderRig(START, options);
+    const rig = createReminderHarness(START, options);
     rig.story
       .prescribe('Metformin', daily('20:00'), {stockQty: 4})
       .prescribe('Amoxicillin', daily('20:00'), {
@@ -144,7 +144,7 @@ describe('the 09:00 notices', () => {
   });
 
   test('leave the tray once a refill makes them untrue', async () => {
-    const rig = reminderRig(START);
+    const rig = createReminderHarness(START);
     rig.story.prescribe('Metformin', daily('20:00'), {stockQty: 4});
     await leaveUntil(rig, '10:00');
     await rig.run();
@@ -173,7 +173,7 @@ describe('when the phone fails', () => {
   let rig;
   beforeEach(() => {
     jest.spyOn(console, 'warn').mockImplementation(() => {});
-    rig = reminderRig(START);
+    rig = createReminderHarness(START);
     rig.story.prescribe('Aspirin', daily('08:00'));
   });
   afterEach(() => jest.restoreAllMocks());

@@ -2,7 +2,7 @@ import * as domain from '@dosewren/domain';
 import fc from 'fast-check';
 import {readReminder} from '../../src/features/reminders/notificationData';
 import {timesAt} from '../domain/patientStory';
-import {reminderRig} from './reminderRig';
+import {createReminderHarness} from './reminderHarness';
 
 const {DAY, MINUTE} = domain;
 const RUNS = {seed: 20270107, numRuns: 60};
@@ -58,7 +58,7 @@ const step = fc.record({
 });
 
 const start = async ({schedules, ...options}) => {
-  const rig = reminderRig('2027-03-11 06:00', options);
+  const rig = createReminderHarness('2027-03-11 06:00', options);
   schedules.forEach(each => steps.add(rig, {schedule: each}));
   await rig.run();
   return rig;

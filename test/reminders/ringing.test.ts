@@ -1,10 +1,13 @@
 import * as domain from '@dosewren/domain';
 import {daily} from '../domain/patientStory';
-import {reminderRig} from './reminderRig';
+import {createReminderHarness} from './reminderHarness';
 
 describe.each(['android', 'ios'])('on %s', platform => {
   const withMetformin = async (time = '07:00', options) => {
-    const rig = reminderRig(`2027-01-07 ${time}`, {platform, ...options});
+    const rig = createReminderHarness(`2027-01-07 ${time}`, {
+      platform,
+      ...options,
+    });
     rig.story.prescribe('Metformin', daily('08:00', '20:00'), {
       strength: '500 mg',
     });
@@ -85,7 +88,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test('16:00 moved to 17:50 rings once, at 17:50', async () => {
-    const rig = reminderRig('2027-01-07 12:00', {platform});
+    const rig = createReminderHarness('2027-01-07 12:00', {platform});
     rig.story.prescribe('Aspirin', daily('16:00'));
     await rig.run();
     rig.story.revise('Aspirin', {schedule: daily('17:50')});
@@ -132,7 +135,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   test.each([1, 1_000, 5_000, 5_001])(
     'a dose learnt of %d ms ahead rings once, though the app is killed',
     async lead => {
-      const rig = reminderRig('2027-01-07 07:00', {platform});
+      const rig = createReminderHarness('2027-01-07 07:00', {platform});
       await rig.until(rig.story.instant('08:00') - lead);
       rig.story.prescribe('Aspirin', daily('08:00'));
       for (let launch = 0; launch < 2; launch++) {
@@ -146,7 +149,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   );
 
   test('a dose that fell due without permission rings once it is given', async () => {
-    const rig = reminderRig('2027-01-07 07:00', {platform});
+    const rig = createReminderHarness('2027-01-07 07:00', {platform});
     rig.notifier.setStatus({permission: 'undetermined'});
     rig.story.prescribe('Aspirin', daily('08:00'));
     await rig.run();

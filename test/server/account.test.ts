@@ -3,7 +3,7 @@ import {hashOf} from '../../server/src/services/secrets';
 import {addCaretaker, linkPeople} from './care';
 import {call, outcomeOf, signIn, signUp} from './client';
 import {describeEachStore, withPostgres} from './eachStore';
-import {newPatient, setLink} from './patient';
+import {createTestPatient, setLink} from './patient';
 
 const supportCall = {
   clientId: 'call',
@@ -27,7 +27,7 @@ describeEachStore(start => {
   });
 
   test('a profile starts with the defaults, and saving it again changes nothing', async () => {
-    const ann = await newPatient(server);
+    const ann = await createTestPatient(server);
     await signUp(server, 'Ann', {displayName: 'Other', timeZone: 'Asia/Tokyo'});
     expect(await ann.home()).toMatchObject({
       access: 'owner',
@@ -43,7 +43,7 @@ describeEachStore(start => {
   });
 
   test('a change of settings leaves the others as they are', async () => {
-    const ann = await newPatient(server);
+    const ann = await createTestPatient(server);
     const {patient} = await ann.home();
     const changes = {displayName: 'Zoë 李 <b>💊</b>', hideMedicineNames: true};
     await ann.changeSettings(changes);
@@ -63,7 +63,7 @@ describeEachStore(start => {
   });
 
   test('a deleted account is signed out, and its address starts afresh', async () => {
-    const ann = await newPatient(server);
+    const ann = await createTestPatient(server);
     await ann.add();
     await ann.call('deleteAccount');
     expect(await outcomeOf(ann.home())).toBe('unauthenticated');
@@ -74,7 +74,7 @@ describeEachStore(start => {
   });
 
   test('doses that a deleted caretaker recorded stay, without their name', async () => {
-    const ann = await newPatient(server);
+    const ann = await createTestPatient(server);
     const ben = await signUp(server, 'Ben');
     await ann.add();
     await setLink(server, ann, ben, 'record');
@@ -115,8 +115,8 @@ describe("by the database's own catalogue", () => {
   test('deleting an account leaves no row about that person in any table', async () => {
     await runMigrations({connectionString: postgres.url()});
     const server = postgres.start();
-    const ann = await newPatient(server);
-    const leaver = await newPatient(server, 'Bartholomew');
+    const ann = await createTestPatient(server);
+    const leaver = await createTestPatient(server, 'Bartholomew');
     for (const [patient, caretaker] of [
       [ann, leaver],
       [leaver, ann],
@@ -185,7 +185,7 @@ describe("by the database's own catalogue", () => {
 
   test('expired codes, sessions and rate limits are swept away', async () => {
     const server = postgres.start();
-    const ann = await newPatient(server);
+    const ann = await createTestPatient(server);
     await call(server, 'requestSignInCode', {body: {email: ann.email}});
     const traces = [ann.email, ann.tokens.refreshToken].map(hashOf);
     await ann.waitUntil('07:09');

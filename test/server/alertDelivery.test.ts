@@ -16,7 +16,7 @@ import {
 } from './care';
 import {describeEachStore} from './eachStore';
 import {createMemoryServer} from './memoryServer';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 import {waitForCondition} from './waitForCondition';
 
 let server, pushSender, log, ann, ben;
@@ -28,7 +28,7 @@ const setUpServer = async start => {
     pushSender,
     logger: createLogger('warn', {write: line => (log += line)}),
   });
-  ann = await newPatient(server);
+  ann = await createTestPatient(server);
   await ann.add();
   ben = await addCaretaker(server, ann);
   await registerPush(ben);
@@ -118,7 +118,7 @@ describeEachStore(start => {
     );
 
     test("is delivered if any of the recipient's phones accepts it", async () => {
-      const tablet = await newPatient(server, 'Ben');
+      const tablet = await createTestPatient(server, 'Ben');
       await tablet.call('setPushToken', {body: {pushToken: 'expired'}});
       pushSender.send.mockImplementation(async pushToken => {
         if (pushToken === 'expired') {

@@ -2,13 +2,13 @@ import {DAY, limits} from '@dosewren/domain';
 import {createAlert} from '../../server/src/alerts/alertRecords';
 import {addCaretaker, listAlerts} from './care';
 import {describeEachStore} from './eachStore';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 
 describeEachStore(start => {
   let server, ann, ben, alerts;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add();
     ben = await addCaretaker(server, ann);
     await ann.waitUntil('09:00');

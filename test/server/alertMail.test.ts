@@ -2,7 +2,7 @@ import {createLogger} from '../../server/src/logger';
 import {createSmtpMailer} from '../../server/src/mail/smtpMailer';
 import {addCaretaker} from './care';
 import {createMemoryServer} from './memoryServer';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 import {startSmtpInbox} from './smtpInbox';
 
 let inbox, server, log, ann, ben;
@@ -12,7 +12,7 @@ beforeEach(async () => {
   server = createMemoryServer({
     logger: createLogger('warn', {write: line => (log += line)}),
   });
-  ann = await newPatient(server);
+  ann = await createTestPatient(server);
   await ann.add();
   ben = await addCaretaker(server, ann);
   await server.runJobs();

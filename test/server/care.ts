@@ -1,6 +1,6 @@
 import type {AlertKind, NewProfile, PushMessage} from '@dosewren/domain';
 import type {TestUser} from './client';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 import type {TestServer} from './testServer';
 
 export const redeemCode = (caretaker: TestUser, code: string) =>
@@ -20,7 +20,7 @@ export const addCaretaker = async (
   name = 'Ben',
   profile?: Partial<NewProfile>,
 ) => {
-  const caretaker = await newPatient(server, name, profile);
+  const caretaker = await createTestPatient(server, name, profile);
   return {...caretaker, linkParams: await linkPeople(patient, caretaker)};
 };
 

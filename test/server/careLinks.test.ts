@@ -2,13 +2,13 @@ import {asNeededDose} from '@dosewren/domain';
 import {addCaretaker, linkPeople, listAlertMails, listAlerts} from './care';
 import {outcomeOf} from './client';
 import {describeEachStore} from './eachStore';
-import {daily, newPatient} from './patient';
+import {daily, createTestPatient} from './patient';
 
 describeEachStore(start => {
   let server, ann, ben;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add();
     ben = await addCaretaker(server, ann);
   });
@@ -245,7 +245,7 @@ describeEachStore(start => {
       await ann.remove();
       const patients = {};
       for (const name of ['Stale', 'Low', 'Missed', 'Abe']) {
-        patients[name] = await newPatient(server, name);
+        patients[name] = await createTestPatient(server, name);
         await linkPeople(patients[name], ben);
       }
       await patients.Missed.add();

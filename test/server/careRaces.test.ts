@@ -4,7 +4,7 @@ import {createAlert} from '../../server/src/alerts/alertRecords';
 import {addCaretaker, linkPeople, listAlerts, redeemCode} from './care';
 import {outcomeOf, signUp} from './client';
 import {withPostgres} from './eachStore';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 
 const ROUND_COUNT = 10;
 
@@ -13,7 +13,7 @@ let server, otherServer, ann;
 beforeEach(async () => {
   server = postgres.start();
   otherServer = postgres.start({clock: server.clock});
-  ann = await newPatient(server);
+  ann = await createTestPatient(server);
   await ann.add({stockQty: 4});
 });
 

@@ -7,14 +7,14 @@ import {
   registerPush,
 } from './care';
 import {describeEachStore} from './eachStore';
-import {daily, newPatient} from './patient';
+import {daily, createTestPatient} from './patient';
 
 describeEachStore(start => {
   let server, pushSender, ann, ben;
   beforeEach(async () => {
     pushSender = createPushSenderMock();
     server = start({pushSender});
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add({schedule: daily('20:00'), stockQty: 4});
     ben = await addCaretaker(server, ann);
     await server.runJobs();
@@ -58,7 +58,7 @@ describeEachStore(start => {
     });
 
     test('is separate for each patient of a caretaker', async () => {
-      const cy = await newPatient(server, 'Cy');
+      const cy = await createTestPatient(server, 'Cy');
       await cy.add({stockQty: 4});
       await linkPeople(cy, ben);
       await ben.add({stockQty: 4});

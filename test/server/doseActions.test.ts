@@ -9,13 +9,13 @@ import {
 } from '@dosewren/domain';
 import {outcomeOf, signUp} from './client';
 import {describeEachStore} from './eachStore';
-import {daily, newPatient, setLink, tapOn} from './patient';
+import {daily, createTestPatient, setLink, tapOn} from './patient';
 
 describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add();
     await ann.waitUntil('08:00');
   });

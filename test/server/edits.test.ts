@@ -1,12 +1,12 @@
 import {limits} from '@dosewren/domain';
 import {outcomeOf} from './client';
 import {describeEachStore} from './eachStore';
-import {daily, metformin, newPatient, onWeekdays} from './patient';
+import {daily, metformin, createTestPatient, onWeekdays} from './patient';
 
 describeEachStore(start => {
   let ann;
   beforeEach(async () => {
-    ann = await newPatient(start());
+    ann = await createTestPatient(start());
   });
 
   const takeAtEight = async schedule => {

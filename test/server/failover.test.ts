@@ -2,7 +2,7 @@ import {EventEmitter, once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {serverPath} from '../../server/src/paths';
 import {call} from './client';
-import {newPatient, tapOn} from './patient';
+import {createTestPatient, tapOn} from './patient';
 import {withServerProcesses} from './serverProcess';
 
 const PATIENT_COUNT = 4;
@@ -104,7 +104,7 @@ const startLoad = (servers, patients) => {
 const createPatients = async server => {
   const patients = [];
   for (let index = 0; index < PATIENT_COUNT; index++) {
-    const patient = await newPatient(server, `Patient${index}`);
+    const patient = await createTestPatient(server, `Patient${index}`);
     const {doses} = await patient.add({
       startDate: '2020-01-01',
       stockQty: INITIAL_STOCK,

@@ -1,13 +1,13 @@
 import {daysLeft, MINUTE, recentActivity} from '@dosewren/domain';
 import {send, signUp} from './client';
 import {describeEachStore} from './eachStore';
-import {daily, newPatient, setLink} from './patient';
+import {daily, createTestPatient, setLink} from './patient';
 
 describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add();
   });
 

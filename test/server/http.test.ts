@@ -3,7 +3,7 @@ import {handlers} from '../../server/src/api/handlers';
 import {createLogger} from '../../server/src/logger';
 import {outcomeOf, send} from './client';
 import {createMemoryServer} from './memoryServer';
-import {newPatient, onWeekdays} from './patient';
+import {createTestPatient, onWeekdays} from './patient';
 import {TEST_START} from './testServer';
 
 const post = (payload, type = 'application/json') => ({
@@ -37,7 +37,7 @@ test.each([
 );
 
 test('a refusal names the field at fault and the problem', async () => {
-  const ann = await newPatient(createMemoryServer());
+  const ann = await createTestPatient(createMemoryServer());
   await expect(
     ann.add({schedule: onWeekdays([], ['08:00'], 0.333)}),
   ).rejects.toMatchObject({
@@ -96,7 +96,7 @@ test('logs and failures hold no token, code, address or medicine name', async ()
   const server = createMemoryServer({
     logger: createLogger('debug', {write: line => (log += line)}),
   });
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   await ann.add();
   await send(server, 'getHome', {
     params: ann.params,

@@ -2,14 +2,14 @@ import {DAY, HOUR, limits, MINUTE} from '@dosewren/domain';
 import {addCaretaker, listAlertMails, listAlerts, redeemCode} from './care';
 import {outcomeOf, signIn, signUp} from './client';
 import {describeEachStore} from './eachStore';
-import {newPatient, setLink} from './patient';
+import {createTestPatient, setLink} from './patient';
 
 describeEachStore(start => {
   let server, ann, ben, code;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
-    ben = await newPatient(server, 'Ben');
+    ann = await createTestPatient(server);
+    ben = await createTestPatient(server, 'Ben');
     ({code} = await ann.call('createInvite'));
   });
 

@@ -2,13 +2,13 @@ import {jobs, runJobs} from '../../server/src/jobs/runJobs';
 import {createLogger} from '../../server/src/logger';
 import {StoreUnavailable} from '../../server/src/store/store';
 import {describeEachStore, withPostgres} from './eachStore';
-import {daily, newPatient} from './patient';
+import {daily, createTestPatient} from './patient';
 
 describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start({logger: createLogger('silent')});
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add();
   });
 
@@ -22,7 +22,7 @@ describeEachStore(start => {
   });
 
   test("another day is generated at each patient's own midnight", async () => {
-    const kai = await newPatient(server, 'Kai');
+    const kai = await createTestPatient(server, 'Kai');
     await kai.changeSettings({timeZone: 'America/Chicago'});
     const lastDays = () =>
       Promise.all(
@@ -85,7 +85,7 @@ describeEachStore(start => {
   });
 
   test('a batch is not retried per patient while the store is unavailable', async () => {
-    await (await newPatient(server, 'Kai')).add();
+    await (await createTestPatient(server, 'Kai')).add();
     const transaction = jest
       .spyOn(server.store, 'transaction')
       .mockRejectedValue(new StoreUnavailable());
@@ -107,8 +107,8 @@ describe('a patient whose row cannot be written', () => {
         write: line => logEntries.push(JSON.parse(line)),
       }),
     });
-    ann = await newPatient(server);
-    kai = await newPatient(server, 'Kai');
+    ann = await createTestPatient(server);
+    kai = await createTestPatient(server, 'Kai');
     await ann.add();
     await kai.add();
     await postgres.query(

@@ -1,7 +1,7 @@
 import {addDays, limits, timeOfDayAt} from '@dosewren/domain';
 import {call, outcomeOf, send, signUp} from './client';
 import {createMemoryServer} from './memoryServer';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const MAX_REQUEST_COUNT = 2_000;
@@ -10,7 +10,7 @@ let server;
 let ann;
 beforeEach(async () => {
   server = createMemoryServer();
-  ann = await newPatient(server);
+  ann = await createTestPatient(server);
 });
 
 test.each([

@@ -7,14 +7,14 @@ import {
   registerPush,
 } from './care';
 import {describeEachStore} from './eachStore';
-import {daily, newPatient, tapOn} from './patient';
+import {daily, createTestPatient, tapOn} from './patient';
 
 describeEachStore(start => {
   let server, pushSender, ann, ben;
   beforeEach(async () => {
     pushSender = createPushSenderMock();
     server = start({pushSender});
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add({stockQty: 1_000});
     ben = await addCaretaker(server, ann);
     await registerPush(ben);

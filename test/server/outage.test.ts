@@ -4,7 +4,7 @@ import {createLogger} from '../../server/src/logger';
 import {createPostgresStore} from '../../server/src/store/postgres/createPostgresStore';
 import {call, outcomeOf} from './client';
 import {withPostgres} from './eachStore';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 import {createTestServer} from './testServer';
 
 const postgres = withPostgres();
@@ -12,7 +12,7 @@ const logger = createLogger('error', {write: () => {}});
 
 test('a write that loses its connection is a 503 and leaves nothing, and its retry counts once', async () => {
   const server = postgres.start({logger});
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   await ann.add();
   const {transaction} = server.store;
   jest.spyOn(server.store, 'transaction').mockImplementationOnce(work =>

@@ -51,7 +51,7 @@ export const tapOn = (dose: Dose, kind: DoseAction['kind'], at: number) => ({
  * A signed-up patient, with short ways to do what their phone does. Times are
  * written in the patient's zone, as `HH:mm` for today or `YYYY-MM-DD HH:mm`.
  */
-export const newPatient = async (
+export const createTestPatient = async (
   server: TestServer,
   name = 'Ann',
   profile?: Partial<NewProfile>,
@@ -172,7 +172,7 @@ export const newPatient = async (
     },
   };
 };
-export type TestPatient = Awaited<ReturnType<typeof newPatient>>;
+export type TestPatient = Awaited<ReturnType<typeof createTestPatient>>;
 
 /** Sets a link's standing straight in the store, with no invite and no alert. */
 export const setLink = (

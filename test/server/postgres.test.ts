@@ -2,14 +2,14 @@ import {Client} from 'pg';
 import {linkPeople, redeemCode} from './care';
 import {outcomeOf, signIn} from './client';
 import {withPostgres} from './eachStore';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 
 const postgres = withPostgres();
 let server, otherCopy, ann;
 beforeEach(async () => {
   server = postgres.start();
   otherCopy = postgres.start({clock: server.clock});
-  ann = await newPatient(server);
+  ann = await createTestPatient(server);
   await ann.add();
 });
 
@@ -65,7 +65,7 @@ test('the limit on invite guesses holds across copies of the server', async () =
 test('the care circle takes as many statements for five patients as for one', async () => {
   const statementCounts = [];
   for (let index = 0; index < 5; index++) {
-    const patient = await newPatient(server, `Patient${index}`);
+    const patient = await createTestPatient(server, `Patient${index}`);
     await patient.add();
     await linkPeople(patient, ann);
     const query = jest.spyOn(Client.prototype, 'query');

@@ -5,7 +5,7 @@ import {runMigrations} from 'graphile-worker';
 import {testLogins} from '../../dev/protocol';
 import {serverPath} from '../../server/src/paths';
 import {call, outcomeOf, send, signUp} from './client';
-import {daily, newPatient} from './patient';
+import {daily, createTestPatient} from './patient';
 import {withServerProcesses} from './serverProcess';
 
 const main = serverPath('dist', 'main.js');
@@ -70,7 +70,7 @@ test("the dev server's routes respond with 404", async () => {
 });
 
 test('the support desk is read from the environment', async () => {
-  const ann = await newPatient(
+  const ann = await createTestPatient(
     await start({SUPPORT_DAYS: 'Sat, sun', SUPPORT_HOURS: '08:00 - 20:00'}),
   );
   expect(await ann.call('getSupportDesk')).toMatchObject({
@@ -81,7 +81,7 @@ test('the support desk is read from the environment', async () => {
 });
 
 test('a patient signs in over SMTP, adds a medicine and takes a dose', async () => {
-  const ann = await newPatient(await start());
+  const ann = await createTestPatient(await start());
   const {doses} = await ann.add({startDate: '2020-01-01'});
   expect(await ann.take(doses[0])).toMatchObject({
     stockQty: 29,
@@ -91,7 +91,7 @@ test('a patient signs in over SMTP, adds a medicine and takes a dose', async () 
 
 test('the report is a complete PDF with embedded fonts', async () => {
   const server = await start();
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   const {doses} = await ann.add({name: 'Метформин', startDate: '2020-01-01'});
   await ann.take(doses[0]);
   const date = localDateOf(doses[0].scheduledAt, doses[0].timeZone);
@@ -109,7 +109,7 @@ test("a missed dose is mailed to the patient's caretaker", async () => {
   // The build uses the system clock, so a test server creates the data in the past.
   const dueAt = Date.now() - 90 * MINUTE;
   const pastServer = postgres.start({now: dueAt - HOUR});
-  const ann = await newPatient(pastServer, 'Ann', {timeZone: 'UTC'});
+  const ann = await createTestPatient(pastServer, 'Ann', {timeZone: 'UTC'});
   const ben = await signUp(pastServer, 'Ben');
   await ben.call('redeemInvite', {body: await ann.call('createInvite')});
   await ann.add({

@@ -17,7 +17,7 @@ import {
 } from './care';
 import {withPostgres} from './eachStore';
 import {createMemoryServer} from './memoryServer';
-import {newPatient} from './patient';
+import {createTestPatient} from './patient';
 import {waitForCondition} from './waitForCondition';
 
 const postgres = withPostgres();
@@ -70,7 +70,7 @@ test('doses are marked as missed while every push send hangs', async () => {
     pushSender,
     logger: createLogger('silent'),
   });
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   await ann.add();
   await registerPush(ann);
   await registerPush(await addCaretaker(server, ann));
@@ -102,7 +102,7 @@ test('doses are marked as missed while every push send hangs', async () => {
 
 test('a caretaker is alerted while dose generation blocks every cron worker', async () => {
   const server = createMemoryServer();
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   await ann.add();
   const ben = await addCaretaker(server, ann);
   const stopping = new AbortController();

@@ -1,13 +1,13 @@
 import {outcomeOf} from './client';
 import {describeEachStore} from './eachStore';
-import {newPatient, setLink} from './patient';
+import {createTestPatient, setLink} from './patient';
 
 describeEachStore(start => {
   let server, ann, ben;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
-    ben = await newPatient(server, 'Ben');
+    ann = await createTestPatient(server);
+    ben = await createTestPatient(server, 'Ben');
     await ann.add();
   });
 

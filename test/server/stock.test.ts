@@ -1,12 +1,12 @@
 import {daysLeft, sumQuantities} from '@dosewren/domain';
 import {describeEachStore} from './eachStore';
-import {newPatient, onWeekdays} from './patient';
+import {createTestPatient, onWeekdays} from './patient';
 
 describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
   });
 
   const expectStock = async quantity => {
@@ -101,7 +101,7 @@ describeEachStore(start => {
   });
 
   test("one patient's ids mean nothing to another", async () => {
-    const kai = await newPatient(server, 'Kai');
+    const kai = await createTestPatient(server, 'Kai');
     await kai.add({stockQty: 1});
     await kai.refill(1, {clientId: 'box'});
     await ann.add();

@@ -1,6 +1,6 @@
 import {HOUR} from '@dosewren/domain';
 import {describeEachStore} from './eachStore';
-import {daily, newPatient} from './patient';
+import {daily, createTestPatient} from './patient';
 
 const inUtc = ({scheduledAt}) =>
   new Date(scheduledAt).toISOString().slice(11, 16);
@@ -13,14 +13,14 @@ describeEachStore(start => {
     ['2027-03-14', ['02:30', '03:30'], ['07:30', '07:30']],
     ['2027-11-07', ['01:30'], ['05:30']],
   ])('on %s in New York, %j is %j in UTC', async (date, times, utc) => {
-    const ann = await newPatient(start());
+    const ann = await createTestPatient(start());
     await ann.add({schedule: daily(...times), startDate: date});
     await ann.waitUntil(`${date} 00:00`);
     expect((await ann.doses()).map(inUtc)).toEqual(utc);
   });
 
   test('a new zone moves future doses, and leaves recorded ones', async () => {
-    const ann = await newPatient(start());
+    const ann = await createTestPatient(start());
     await ann.add();
     await ann.waitUntil('08:00');
     const {dose} = await ann.take('08:00');
@@ -33,7 +33,9 @@ describeEachStore(start => {
 
   test('from Auckland to Honolulu the date repeats, with its doses, and none is doubled later', async () => {
     const server = start();
-    const ann = await newPatient(server, 'Ann', {timeZone: 'Pacific/Auckland'});
+    const ann = await createTestPatient(server, 'Ann', {
+      timeZone: 'Pacific/Auckland',
+    });
     await ann.add();
     await ann.waitUntil('2027-01-05 20:00');
     await ann.take('20:00');

@@ -8,7 +8,7 @@ import {
 import {createPushSenderMock, registerPush} from './care';
 import {signUp} from './client';
 import {withPostgres} from './eachStore';
-import {newPatient, setLink} from './patient';
+import {createTestPatient, setLink} from './patient';
 
 // More than the batch size of any job.
 const PATIENT_COUNT = 1_101;
@@ -72,7 +72,7 @@ beforeEach(async () => {
   pushSender = createPushSenderMock();
   server = postgres.start({pushSender});
   otherServer = postgres.start({pushSender, clock: server.clock});
-  ann = await newPatient(server);
+  ann = await createTestPatient(server);
   await ann.add();
   ben = await signUp(server, 'Ben');
   await registerPush(ben);

@@ -1,6 +1,10 @@
 import {localDateOf, type NewProfile} from '@dosewren/domain';
 import type {TestUser} from '../../server/client';
-import {newPatient, setLink, type TestPatient} from '../../server/patient';
+import {
+  createTestPatient,
+  setLink,
+  type TestPatient,
+} from '../../server/patient';
 import {HOME_ZONE} from './homeZone';
 import type {Server} from './server';
 
@@ -13,7 +17,7 @@ export const createAccount = async (
   name: string,
   profile?: Partial<NewProfile>,
 ) => {
-  const patient = await newPatient(server, firstWordOf(name), {
+  const patient = await createTestPatient(server, firstWordOf(name), {
     displayName: name,
     timeZone: HOME_ZONE,
     ...profile,

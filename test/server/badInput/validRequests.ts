@@ -1,6 +1,6 @@
 import {routes, type RouteName} from '@dosewren/domain';
 import {send, signUp} from '../client';
-import {metformin, newPatient, tapOn} from '../patient';
+import {metformin, createTestPatient, tapOn} from '../patient';
 import type {TestServer} from '../testServer';
 
 const period = {from: '2027-01-01', to: '2027-01-31', medicineId: 'metformin'};
@@ -79,7 +79,7 @@ export const requestBuilders = {
 
 /** Creates a patient with a medicine, a caretaker and an alert, who makes the requests. */
 export const createRequestFixture = async (server: TestServer) => {
-  const ann = await newPatient(server);
+  const ann = await createTestPatient(server);
   const {patient, doses} = await ann.add();
   const ben = await signUp(server, 'Ben');
   const link = await ben.call('redeemInvite', {

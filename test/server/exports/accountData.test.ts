@@ -3,7 +3,7 @@ import {BATCH_ROW_COUNT} from '../../../server/src/exports/batches';
 import {addCaretaker} from '../care';
 import {signIn} from '../client';
 import {describeEachStore, withPostgres} from '../eachStore';
-import {newPatient} from '../patient';
+import {createTestPatient} from '../patient';
 import {TEST_START} from '../testServer';
 import {downloadExport, storeMissedDays} from './fixtures';
 
@@ -53,7 +53,7 @@ describe('the schema', () => {
 
   test('no stored secret is in the file', async () => {
     const server = postgres.start();
-    const ann = await newPatient(server);
+    const ann = await createTestPatient(server);
     await ann.call('setPushToken', {body: {pushToken: 'secret-push-token'}});
     await ann.call('createInvite');
 
@@ -72,7 +72,7 @@ describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add({stockQty: 4});
   });
 

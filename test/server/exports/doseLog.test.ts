@@ -1,6 +1,6 @@
 import {addCaretaker} from '../care';
 import {describeEachStore} from '../eachStore';
-import {newPatient, onWeekdays} from '../patient';
+import {createTestPatient, onWeekdays} from '../patient';
 import {
   addAsNeededMedicine,
   downloadExport,
@@ -16,7 +16,7 @@ describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
   });
 
   const downloadLog = (options?) =>

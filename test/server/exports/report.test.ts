@@ -2,7 +2,7 @@ import {addDays} from '@dosewren/domain';
 import * as dayMarks from '../../../server/src/exports/pdf/dayMarks';
 import {addCaretaker} from '../care';
 import {describeEachStore} from '../eachStore';
-import {daily, newPatient} from '../patient';
+import {daily, createTestPatient} from '../patient';
 import {
   addAsNeededMedicine,
   downloadExport,
@@ -17,7 +17,7 @@ describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start();
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add({instructions: 'With food'});
   });
 

@@ -1,6 +1,6 @@
 import {addDays, limits} from '@dosewren/domain';
 import {createMemoryServer} from '../memoryServer';
-import {newPatient} from '../patient';
+import {createTestPatient} from '../patient';
 import {downloadExport} from './fixtures';
 import {countBlankGlyphsPerFont, readPdf} from './readFiles';
 
@@ -8,7 +8,7 @@ const PAGE_MARGIN = 44;
 
 const renderMedicine = async (details, displayName = 'Ann') => {
   const server = createMemoryServer();
-  const patient = await newPatient(server, 'Ann', {displayName});
+  const patient = await createTestPatient(server, 'Ann', {displayName});
   await patient.add(details);
   await patient.waitUntil('10:00');
   return downloadExport(server, 'exportReport', patient);

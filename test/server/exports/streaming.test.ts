@@ -8,7 +8,7 @@ import {createLogger} from '../../../server/src/logger';
 import {StoreUnavailable} from '../../../server/src/store/store';
 import {addCaretaker} from '../care';
 import {describeEachStore} from '../eachStore';
-import {newPatient} from '../patient';
+import {createTestPatient} from '../patient';
 import {downloadExport, requestExport, storeMissedDays} from './fixtures';
 
 const exportRoutes = [
@@ -31,7 +31,7 @@ describeEachStore(start => {
   let server, ann;
   beforeEach(async () => {
     server = start({logger: createLogger('silent')});
-    ann = await newPatient(server);
+    ann = await createTestPatient(server);
     await ann.add();
   });
   afterEach(() => server.close());

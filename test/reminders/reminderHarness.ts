@@ -96,7 +96,7 @@ export const reminderStory = (start, timeZone) => {
 const drain = () => new Promise(setImmediate);
 
 /** The real reminders on a stand-in phone, fed straight from the pure rules. */
-export const reminderRig = (start, options = {}) => {
+export const createReminderHarness = (start, options = {}) => {
   const {
     platform = 'android',
     hasPush = false,

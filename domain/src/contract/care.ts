@@ -7,7 +7,11 @@ import {
   timeZoneSchema,
 } from '../model/primitives';
 import {personSchema} from '../model/user';
+import {DAY} from '../time/dates';
 import type {Routes} from './route';
+
+/** The age of `lastSyncedAt` at which a patient needs a caretaker's attention. */
+export const STALE_SYNC_AGE_MS = DAY;
 
 export const normaliseInviteCode = (typed: string): string =>
   typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();

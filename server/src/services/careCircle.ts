@@ -1,8 +1,9 @@
 import {
-  DAY,
   indexById,
   isPaused,
   lowMedicines,
+  STALE_SYNC_AGE_MS,
+  tallyOf,
   type CareCircle,
   type CareLink,
   type FollowedPatient,
@@ -13,23 +14,17 @@ import {toApiLink} from './careLinks';
 import type {CallerContext} from './context';
 import {readPatientDays, type PatientDay} from './patientDays';
 
-const STALE_SYNC_AGE = DAY;
-
 const toFollowedPatient = (
   link: StoredCareLink,
   {patient, today, medicines, doses}: PatientDay,
 ): FollowedPatient => {
-  const scheduled = doses.filter(({kind}) => kind !== 'asNeeded');
+  const {pending, taken, skipped, missed} = tallyOf(doses);
   return {
     ...toApiLink(link, patient),
     timeZone: patient.timeZone,
     lastSyncedAt: patient.syncedAt,
     phoneIsBehind: patient.syncedRevision < patient.revision,
-    today: {
-      total: scheduled.length,
-      taken: scheduled.filter(({state}) => state === 'taken').length,
-      missed: scheduled.filter(({state}) => state === 'missed').length,
-    },
+    today: {total: pending + taken + skipped + missed, taken, missed},
     lowMedicines: lowMedicines(medicines, doses, today).length,
     pausedMedicines: medicines.filter(medicine => isPaused(medicine, today))
       .length,
@@ -44,7 +39,7 @@ const getPriority = (patient: FollowedPatient, now: Instant): number => {
   if (patient.lowMedicines > 0) {
     return 2;
   }
-  const isSyncStale = now - (patient.lastSyncedAt ?? 0) >= STALE_SYNC_AGE;
+  const isSyncStale = now - (patient.lastSyncedAt ?? 0) >= STALE_SYNC_AGE_MS;
   return isSyncStale || !patient.notificationsEnabled ? 1 : 0;
 };
 

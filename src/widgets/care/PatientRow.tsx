@@ -1,4 +1,4 @@
-import {DAY, type FollowedPatient} from '@dosewren/domain';
+import {STALE_SYNC_AGE_MS, type FollowedPatient} from '@dosewren/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,8 +14,6 @@ import {Touchable} from '../../shared/ui/Touchable';
 import {EndLinkButton} from './EndLinkButton';
 import {PatientStatus} from './PatientStatus';
 import {PersonHeader} from './PersonHeader';
-
-const SYNC_WARNING_AGE_MS = DAY;
 
 type LastSyncProps = {patient: FollowedPatient};
 
@@ -37,7 +35,7 @@ const LastSync = ({
   }
   const time = format.dayAndTime(lastSyncedAt, timeZone, now);
   const mayHaveUnsyncedDoses =
-    now - lastSyncedAt > SYNC_WARNING_AGE_MS ||
+    now - lastSyncedAt > STALE_SYNC_AGE_MS ||
     (today.missed > 0 && phoneIsBehind);
   return (
     <AppText

@@ -1,4 +1,5 @@
 import {HOUR} from '@dosewren/domain';
+import type {Page} from '@playwright/test';
 import {
   createInviteCode,
   getActiveText,
@@ -14,6 +15,11 @@ import {doseRow, MORNING, openTab} from './support/doses';
 import {expect} from './support/test';
 
 const INVITE_CODE = /^[A-Z\d]{6}$/;
+
+const enterInviteCode = async (page: Page, code: string) => {
+  await openTab(page, 'Care');
+  await getCodeField(page).fill(code);
+};
 
 test('acceptance 6: a caretaker enters an invite code and sees the patient read-only', async ({
   patient,
@@ -44,13 +50,11 @@ test('acceptance 7: a used code is rejected for a second user', async ({
 }) => {
   const code = await createInviteCode(patient);
   const firstPhone = await openPhone({account: caretaker});
-  await openTab(firstPhone.page, 'Care');
-  await getCodeField(firstPhone.page).fill(code);
+  await enterInviteCode(firstPhone.page, code);
   await expect(getPatientRow(firstPhone.page, 'Ann Reed')).toBeVisible();
 
   const {page} = await openPhone({account: await newAccount('Cara')});
-  await openTab(page, 'Care');
-  await getCodeField(page).fill(code);
+  await enterInviteCode(page, code);
 
   await expect(page.getByRole('alert')).toHaveText('Code invalid or expired.');
   expect(await listCaretakers(patient)).toHaveLength(1);
@@ -61,8 +65,7 @@ test('an unknown code shows the same message as a used one', async ({
   openPhone,
 }) => {
   const {page} = await openPhone({account: caretaker});
-  await openTab(page, 'Care');
-  await getCodeField(page).fill('ABCDEF');
+  await enterInviteCode(page, 'ABCDEF');
 
   await expect(page.getByRole('alert')).toHaveText('Code invalid or expired.');
 });
@@ -72,8 +75,7 @@ test('a rejected code can be cleared with one tap', async ({
   openPhone,
 }) => {
   const {page} = await openPhone({account: caretaker});
-  await openTab(page, 'Care');
-  await getCodeField(page).fill('ABCDEF');
+  await enterInviteCode(page, 'ABCDEF');
 
   await tap(page, 'Clear the code');
 
@@ -83,8 +85,7 @@ test('a rejected code can be cleared with one tap', async ({
 
 test("a patient's own code is rejected", async ({patient, openPhone}) => {
   const {page} = await openPhone({account: patient});
-  await openTab(page, 'Care');
-  await getCodeField(page).fill(await createInviteCode(patient));
+  await enterInviteCode(page, await createInviteCode(patient));
 
   await expect(page.getByRole('alert')).toHaveText(
     "You can't link to yourself.",
@@ -98,8 +99,7 @@ test('a code pasted in lower case with spaces and a dash is accepted', async ({
 }) => {
   const code = (await createInviteCode(patient)).toLowerCase();
   const {page} = await openPhone({account: caretaker});
-  await openTab(page, 'Care');
-  await getCodeField(page).fill(` ${code.slice(0, 3)} - ${code.slice(3)} `);
+  await enterInviteCode(page, ` ${code.slice(0, 3)} - ${code.slice(3)} `);
 
   await expect(getPatientRow(page, 'Ann Reed')).toBeVisible();
   await expect(getCodeField(page)).toHaveValue('');
